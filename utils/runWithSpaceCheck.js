@@ -1,0 +1,35 @@
+import { UserError } from './UserError';
+
+// Headroom for the database and its write-ahead log.
+const RESERVED_BYTES = 5_000_000;
+const DISK_FULL_MESSAGE = 'Not enough space';
+
+/** Returns the disk-full UserError if less than `requiredBytes` is available, otherwise `error`. */
+export function classifyWriteError(fileSystem, error, requiredBytes = 0) {
+  // expo-file-system has no disk-full error code, so the available space identifies the cause.
+  if (error instanceof UserError || error.name === 'AbortError') {
+    return error;
+  }
+  return hasSpace(fileSystem, requiredBytes)
+    ? error
+    : new UserError(DISK_FULL_MESSAGE, { cause: error });
+}
+
+/**
+ * Runs `write` if `requiredBytes` is available. Delete partial files after this rejects, not inside
+ * `write`: the space they occupy is what identifies a full disk.
+ */
+export async function runWithSpaceCheck(fileSystem, requiredBytes, write) {
+  if (!hasSpace(fileSystem, requiredBytes)) {
+    throw new UserError(DISK_FULL_MESSAGE);
+  }
+  try {
+    return await write();
+  } catch (error) {
+    throw classifyWriteError(fileSystem, error, requiredBytes);
+  }
+}
+
+function hasSpace(fileSystem, requiredBytes) {
+  return fileSystem.getAvailableBytes() >= requiredBytes + RESERVED_BYTES;
+}
