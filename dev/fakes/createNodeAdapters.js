@@ -1,0 +1,51 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { createNodeDatabase } from './node/createNodeDatabase';
+import { createNodeDialogs } from './node/createNodeDialogs';
+import { createNodeDocumentPicker } from './node/createNodeDocumentPicker';
+import { createNodeFileSystem } from './node/createNodeFileSystem';
+import { createNodeImagePicker } from './node/createNodeImagePicker';
+import { createNodeImageProcessor } from './node/createNodeImageProcessor';
+import { createNodeKeyValueStore } from './node/createNodeKeyValueStore';
+import { createNodePdfRenderer } from './node/createNodePdfRenderer';
+import { createNodeSharing } from './node/createNodeSharing';
+import { createFakeLinking } from './shared/createFakeLinking';
+import { createFakeLocation } from './shared/createFakeLocation';
+import { createFakeNotifications } from './shared/createFakeNotifications';
+import { createFakeSummarizer } from './shared/createFakeSummarizer';
+import { createFakeWakeLock } from './shared/createFakeWakeLock';
+
+/**
+ * Returns a fake of every adapter except DatePicker, for tests and scripts. Files are stored in
+ * `rootDirectory`, or in a new temporary directory. `databaseBytes` is an initial database file.
+ * `dispose()` closes Chromium and deletes the temporary directory, never a given `rootDirectory`.
+ */
+export async function createNodeAdapters({ rootDirectory, databaseBytes } = {}) {
+  const directory = rootDirectory ?? fs.mkdtempSync(path.join(os.tmpdir(), 'field-notes-'));
+  const fileSystem = createNodeFileSystem(directory);
+  const pdfRenderer = createNodePdfRenderer(fileSystem);
+
+  return {
+    database: await createNodeDatabase({ databaseBytes }),
+    dialogs: createNodeDialogs(),
+    documentPicker: createNodeDocumentPicker(fileSystem),
+    fileSystem,
+    imagePicker: createNodeImagePicker(fileSystem),
+    imageProcessor: createNodeImageProcessor(fileSystem),
+    keyValueStore: createNodeKeyValueStore(),
+    linking: createFakeLinking(),
+    location: createFakeLocation(),
+    notifications: createFakeNotifications(),
+    pdfRenderer,
+    sharing: createNodeSharing(fileSystem),
+    summarizer: createFakeSummarizer(),
+    wakeLock: createFakeWakeLock(),
+    async dispose() {
+      await pdfRenderer.dispose();
+      if (!rootDirectory) {
+        fs.rmSync(directory, { recursive: true, force: true });
+      }
+    },
+  };
+}

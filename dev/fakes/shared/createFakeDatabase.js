@@ -1,0 +1,99 @@
+// Metro and Jest cannot load the package's entry point. This build defines sqlite3InitModule.
+import '../../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js';
+
+// Suppresses the start-up warning that OPFS storage, which is unused here, is unavailable.
+globalThis.sqlite3ApiConfig = { warn: () => {} };
+
+let sqlitePromise;
+
+/**
+ * Returns a database adapter over in-memory SQLite. `wasmBinary` is the content of sqlite3.wasm, and
+ * the optional `databaseBytes` is the content of a database file.
+ */
+export async function createFakeDatabase({ wasmBinary, databaseBytes }) {
+  sqlitePromise ??= globalThis.sqlite3InitModule({ wasmBinary });
+  const sqlite = await sqlitePromise;
+  const handle = new sqlite.oo1.DB(':memory:');
+  if (databaseBytes) {
+    loadDatabaseBytes(sqlite, handle, databaseBytes);
+  }
+
+  let transactionOwner = null;
+
+  function isInTransaction() {
+    return sqlite.capi.sqlite3_get_autocommit(handle) === 0;
+  }
+
+  function runOnConnection(connectionState, sql, operation) {
+    if (connectionState.isTerminated) {
+      throw new Error(`openConnection() terminated this connection's transaction: sql=${sql}`);
+    }
+    try {
+      return operation();
+    } finally {
+      transactionOwner = isInTransaction() ? (transactionOwner ?? connectionState) : null;
+    }
+  }
+
+  return {
+    /** As after a process kill, an open transaction is rolled back and foreign keys are off. */
+    async openConnection() {
+      if (transactionOwner) {
+        handle.exec('ROLLBACK');
+        transactionOwner.isTerminated = true;
+        transactionOwner = null;
+      }
+      handle.exec('PRAGMA foreign_keys = OFF');
+
+      const connectionState = { isTerminated: false };
+      return {
+        async executeScript(sql) {
+          runOnConnection(connectionState, sql, () => handle.exec(sql));
+        },
+        async runStatement(sql, params = []) {
+          runOnConnection(connectionState, sql, () => executeStatement(handle, sql, params));
+        },
+        async getRows(sql, params = []) {
+          return runOnConnection(connectionState, sql, () => executeStatement(handle, sql, params));
+        },
+      };
+    },
+
+    // Test controls
+    isInTransaction,
+    exportBytes: () => sqlite.capi.sqlite3_js_db_export(handle),
+  };
+}
+
+function executeStatement(handle, sql, params) {
+  if (!Array.isArray(params) || params.includes(undefined)) {
+    throw new Error(
+      `params must be an array without undefined: params=${JSON.stringify(params)}, sql=${sql}`,
+    );
+  }
+  // Like expo-sqlite, prepare() compiles only the first statement of `sql`.
+  const statement = handle.prepare(sql);
+  try {
+    if (params.length > 0) {
+      statement.bind(params);
+    }
+    const rows = [];
+    while (statement.step()) {
+      rows.push(statement.get({}));
+    }
+    return rows;
+  } finally {
+    statement.finalize();
+  }
+}
+
+function loadDatabaseBytes({ capi, wasm }, handle, databaseBytes) {
+  const bytes = new Uint8Array(databaseBytes);
+  // Header bytes 18 and 19 select the journal mode. An in-memory database cannot use WAL (2).
+  bytes.fill(1, 18, 20);
+  const pointer = wasm.allocFromTypedArray(bytes);
+  const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+  handle.checkRc(
+    capi.sqlite3_deserialize(handle, 'main', pointer, bytes.length, bytes.length, flags),
+  );
+}
