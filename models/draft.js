@@ -1,0 +1,19 @@
+import { getDistanceMeters } from './location';
+
+/** Returns whether discarding `draft` would lose user input. */
+export function hasUnsavedChanges(draft) {
+  if (!draft.isNew) {
+    return draft.isEdited;
+  }
+  const hasText = `${draft.text}${draft.tagInput}`.trim() !== '';
+  return hasText || draft.photos.length > 0 || draft.tags.length > 0;
+}
+
+/** Returns whether the draft's fix is far from the card that supplied its default group. */
+export function hasLeftPreviousSite(draft, inheritRadiusM) {
+  if (draft.gpsSource !== 'device' || draft.previousLat === null || draft.groupId === null) {
+    return false;
+  }
+  const previousPoint = { lat: draft.previousLat, lon: draft.previousLon };
+  return getDistanceMeters(previousPoint, draft) > inheritRadiusM;
+}

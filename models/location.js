@@ -1,0 +1,56 @@
+const EARTH_RADIUS_M = 6_371_009;
+
+export const NO_LOCATION = {
+  lat: null,
+  lon: null,
+  accuracyM: null,
+  altitudeM: null,
+  altitudeDatum: null,
+  gpsSource: 'none',
+};
+
+/** Returns only the location fields of a card or draft. */
+export function pickLocation({ lat, lon, accuracyM, altitudeM, altitudeDatum, gpsSource }) {
+  return { lat, lon, accuracyM, altitudeM, altitudeDatum, gpsSource };
+}
+
+/** Returns the great-circle distance between two `{ lat, lon }` points, by the haversine formula. */
+export function getDistanceMeters(origin, destination) {
+  const [originLat, destinationLat, lonDelta] = [
+    origin.lat,
+    destination.lat,
+    destination.lon - origin.lon,
+  ].map((degrees) => (degrees * Math.PI) / 180);
+  const haversine =
+    Math.sin((destinationLat - originLat) / 2) ** 2 +
+    Math.cos(originLat) * Math.cos(destinationLat) * Math.sin(lonDelta / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function formatCoordinates({ lat, lon }) {
+  return `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
+}
+
+/** Returns "±5 m · altitude 271 m" without the unknown parts, or "inherited". */
+export function formatLocationDetails({ accuracyM, altitudeM, gpsSource }) {
+  if (gpsSource === 'inherited') {
+    return 'inherited';
+  }
+  return [
+    accuracyM !== null && `±${Math.ceil(accuracyM)} m`,
+    altitudeM !== null && `altitude ${Math.round(altitudeM)} m`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Returns 'device', 'inherited', 'off', 'locating' or 'none' for a card or draft. */
+export function getLocationStatus({ gpsSource, isLocationOff }, isRequestPending) {
+  if (gpsSource !== 'none') {
+    return gpsSource;
+  }
+  if (isLocationOff) {
+    return 'off';
+  }
+  return isRequestPending ? 'locating' : 'none';
+}

@@ -1,0 +1,36 @@
+import { UserError } from '../utils/UserError';
+
+export const MAX_NAME_LENGTH = 60;
+export const MAX_TITLE_LENGTH = 200;
+
+/** Trims `input` and collapses each run of white space to one space. */
+export function normalizeSpaces(input) {
+  return input.trim().replace(/\s+/g, ' ');
+}
+
+/** Returns the key under which names and tags are unique, ignoring case and Unicode composition. */
+export function getNameKey(name) {
+  // Uppercasing first also folds ß to ss and ς to σ.
+  return normalizeSpaces(name).toUpperCase().toLowerCase().normalize('NFC');
+}
+
+/** Returns `input` as a group or subgroup name, or throws a UserError. */
+export function parseName(input) {
+  return parseSingleLine(input, 'name', MAX_NAME_LENGTH);
+}
+
+/** Returns `input` as a report or activity title, or throws a UserError. */
+export function parseTitle(input) {
+  return parseSingleLine(input, 'title', MAX_TITLE_LENGTH);
+}
+
+function parseSingleLine(input, noun, maxLength) {
+  const text = normalizeSpaces(input);
+  if (text === '') {
+    throw new UserError(`Enter a ${noun}`);
+  }
+  if (text.length > maxLength) {
+    throw new UserError(`A ${noun} can have at most ${maxLength} characters`);
+  }
+  return text;
+}

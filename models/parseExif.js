@@ -1,0 +1,34 @@
+const EXIF_DATE_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) (\d{2}:\d{2}:\d{2})/;
+const EXIF_OFFSET_PATTERN = /^[+-]\d{2}:\d{2}/;
+
+/** Returns `{ takenAt, lat, lon }` from the flat EXIF tags `exif`, with null for unknown values. */
+export function parseExif(exif) {
+  const lat = parseCoordinate(exif.GPSLatitude, exif.GPSLatitudeRef === 'S', 90);
+  const lon = parseCoordinate(exif.GPSLongitude, exif.GPSLongitudeRef === 'W', 180);
+  // Android's picker redacts coordinates to 0,0.
+  const hasCoordinates = lat !== null && lon !== null && (lat !== 0 || lon !== 0);
+  return {
+    takenAt: parseTakenAt(exif),
+    lat: hasCoordinates ? lat : null,
+    lon: hasCoordinates ? lon : null,
+  };
+}
+
+function parseTakenAt({ DateTimeOriginal, OffsetTimeOriginal }) {
+  const match = EXIF_DATE_PATTERN.exec(DateTimeOriginal);
+  if (!match) {
+    return null;
+  }
+  const [, year, month, day, time] = match;
+  // Without an offset, Date parses the time in the phone's time zone.
+  const offset = EXIF_OFFSET_PATTERN.exec(OffsetTimeOriginal)?.[0] ?? '';
+  const date = new Date(`${year}-${month}-${day}T${time}${offset}`);
+  return Number.isNaN(date.getTime()) ? null : date.toISOString();
+}
+
+function parseCoordinate(degrees, isNegative, maxDegrees) {
+  if (!Number.isFinite(degrees) || Math.abs(degrees) > maxDegrees) {
+    return null;
+  }
+  return isNegative ? -Math.abs(degrees) : degrees;
+}
