@@ -1,0 +1,38 @@
+import { v4 as createUuid } from 'uuid';
+import { getNameKey, parseName } from '../models/names';
+import { groupByKey } from '../utils/groupByKey';
+
+/** Returns every group as `{ id, name, subgroups: [{ id, groupId, name }] }`, sorted by name. */
+export async function listGroups(database) {
+  const groups = await database.getRows('SELECT id, name FROM groups ORDER BY nameKey');
+  const subgroups = await database.getRows(
+    'SELECT id, groupId, name FROM subgroups ORDER BY nameKey',
+  );
+  const subgroupsByGroupId = groupByKey(subgroups, (subgroup) => subgroup.groupId);
+  return groups.map((group) => ({ ...group, subgroups: subgroupsByGroupId.get(group.id) ?? [] }));
+}
+
+/** Returns the `{ id, name }` of the group named `nameInput`, ignoring case, creating it if needed. */
+export async function findOrCreateGroup(database, nameInput) {
+  const name = parseName(nameInput);
+  const nameKey = getNameKey(name);
+  await database.runStatement(
+    'INSERT INTO groups (id, name, nameKey, createdAt) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING',
+    [createUuid(), name, nameKey, new Date().toISOString()],
+  );
+  return database.getRow('SELECT id, name FROM groups WHERE nameKey = ?', [nameKey]);
+}
+
+/** Like findOrCreateGroup, among the subgroups of `groupId`. */
+export async function findOrCreateSubgroup(database, groupId, nameInput) {
+  const name = parseName(nameInput);
+  const nameKey = getNameKey(name);
+  await database.runStatement(
+    'INSERT INTO subgroups (id, groupId, name, nameKey) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING',
+    [createUuid(), groupId, name, nameKey],
+  );
+  return database.getRow('SELECT id, name FROM subgroups WHERE groupId = ? AND nameKey = ?', [
+    groupId,
+    nameKey,
+  ]);
+}

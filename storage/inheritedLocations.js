@@ -1,0 +1,35 @@
+import { resolveCardLocation } from '../models/resolveCardLocation';
+import { groupByKey } from '../utils/groupByKey';
+import { getSettings } from './settings';
+
+function selectNearestSourceId(comparison, direction) {
+  return `SELECT id FROM cards
+    WHERE gpsSource = 'device' AND subgroupId = target.value ->> 'subgroupId'
+      AND createdAt ${comparison} target.value ->> 'createdAt'
+    ORDER BY createdAt ${direction} LIMIT 1`;
+}
+
+/** Returns `cards` with resolveCardLocation applied to each that has no location of its own. */
+export async function applyInheritedLocations(database, cards) {
+  const targets = cards
+    .filter((card) => card.gpsSource === 'none' && card.subgroupId !== null)
+    .map(({ id, subgroupId, createdAt }) => ({ id, subgroupId, createdAt }));
+  if (targets.length === 0) {
+    return cards;
+  }
+
+  const sources = await database.getRows(
+    `SELECT target.value ->> 'id' AS targetId, source.lat, source.lon, source.createdAt
+     FROM json_each(?) AS target CROSS JOIN cards AS source
+     WHERE source.id IN ((${selectNearestSourceId('<=', 'DESC')}), (${selectNearestSourceId('>', 'ASC')}))
+     ORDER BY source.createdAt`,
+    [targets],
+  );
+  const sourcesByTargetId = groupByKey(sources, (source) => source.targetId);
+  const { inheritRadiusM } = await getSettings(database);
+  return cards.map((card) =>
+    sourcesByTargetId.has(card.id)
+      ? { ...card, ...resolveCardLocation(card, sourcesByTargetId.get(card.id), inheritRadiusM) }
+      : card,
+  );
+}

@@ -1,0 +1,63 @@
+import { groupByKey } from '../utils/groupByKey';
+import { decodeBooleans, insertRow, updateRows } from './rows';
+
+/** Inserts `photo`, which names its owner in exactly one of `cardId`, `eventId` and `draftCardId`. */
+export function insertPhoto(database, photo) {
+  const { id, shortId, status, width, height, takenAt, lat, lon } = photo;
+  const { cardId = null, eventId = null, draftCardId = null, isCameraCapture = false } = photo;
+  return insertRow(database, 'photos', {
+    id,
+    cardId,
+    eventId,
+    draftCardId,
+    shortId,
+    status,
+    hasSourceFile: status === 'pending',
+    isCameraCapture,
+    width,
+    height,
+    takenAt,
+    lat,
+    lon,
+  });
+}
+
+/**
+ * Returns a Map from each of `ownerIds` to its photos, ordered by shortId. `ownerColumn` is
+ * 'cardId', 'eventId' or 'draftCardId'.
+ */
+export async function getPhotosByOwnerId(database, ownerColumn, ownerIds) {
+  const rows = await database.getRows(
+    `SELECT ${ownerColumn} AS ownerId, id, shortId, status, width, height, takenAt, lat, lon
+     FROM photos WHERE ${ownerColumn} IN (SELECT value FROM json_each(?)) ORDER BY shortId`,
+    [ownerIds],
+  );
+  const photosByOwnerId = groupByKey(rows, (row) => row.ownerId);
+  return new Map(ownerIds.map((id) => [id, photosByOwnerId.get(id) ?? []]));
+}
+
+export async function listPhotoIds(database) {
+  const rows = await database.getRows('SELECT id FROM photos');
+  return rows.map((row) => row.id);
+}
+
+/** Returns the oldest photo whose picked file is still on disk, other than `excludedIds`, or null. */
+export async function getNextPhotoWithSourceFile(database, excludedIds) {
+  const row = await database.getRow(
+    `SELECT id, shortId, status, isCameraCapture FROM photos
+     WHERE hasSourceFile = 1 AND id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY rowid LIMIT 1`,
+    [excludedIds],
+  );
+  return row && decodeBooleans(row, ['isCameraCapture']);
+}
+
+export function updatePhoto(database, id, changes) {
+  return updateRows(database, 'photos', { id }, changes);
+}
+
+export async function deletePhotoRows(database, ids) {
+  await database.runStatement('DELETE FROM photos WHERE id IN (SELECT value FROM json_each(?))', [
+    ids,
+  ]);
+}

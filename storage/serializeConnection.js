@@ -1,0 +1,50 @@
+import { createSerialQueue } from '../utils/createSerialQueue';
+
+/**
+ * Returns the `database` that repositories use. Its calls run one at a time, so no statement joins
+ * another caller's transaction.
+ *
+ * `runTransaction(callback)` passes `callback` an object with the same functions. Use only that
+ * object inside `callback`: a call on the outer `database` waits for the commit, and so deadlocks.
+ */
+export function serializeConnection(connection) {
+  const enqueue = createSerialQueue();
+
+  const transaction = {
+    executeScript: (sql) => connection.executeScript(sql),
+    runStatement: (sql, params = []) => connection.runStatement(sql, params.map(encodeParam)),
+    getRows: (sql, params = []) => connection.getRows(sql, params.map(encodeParam)),
+    getRow: async (sql, params) => (await transaction.getRows(sql, params))[0] ?? null,
+    // A nested transaction joins the outer one.
+    runTransaction: (callback) => callback(transaction),
+  };
+
+  async function runTransaction(callback) {
+    await connection.executeScript('BEGIN');
+    try {
+      const result = await callback(transaction);
+      await connection.executeScript('COMMIT');
+      return result;
+    } catch (error) {
+      // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already, and ROLLBACK fails.
+      await connection.executeScript('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+
+  return {
+    executeScript: (sql) => enqueue(() => transaction.executeScript(sql)),
+    runStatement: (sql, params) => enqueue(() => transaction.runStatement(sql, params)),
+    getRows: (sql, params) => enqueue(() => transaction.getRows(sql, params)),
+    getRow: (sql, params) => enqueue(() => transaction.getRow(sql, params)),
+    runTransaction: (callback) => enqueue(() => runTransaction(callback)),
+  };
+}
+
+/** Binds a boolean as 0 or 1, and an array as JSON text, which `json_each(?)` can read. */
+function encodeParam(value) {
+  if (Array.isArray(value)) {
+    return JSON.stringify(value);
+  }
+  return typeof value === 'boolean' ? Number(value) : value;
+}

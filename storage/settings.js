@@ -1,0 +1,18 @@
+import { v4 as createUuid } from 'uuid';
+import { decodeBooleans, updateRows } from './rows';
+
+/** Creates the settings row, with a new device id, unless it exists. */
+export async function initializeSettings(database) {
+  await database.runStatement('INSERT OR IGNORE INTO settings (id, deviceId) VALUES (1, ?)', [
+    createUuid(),
+  ]);
+}
+
+export async function getSettings(database) {
+  const row = await database.getRow('SELECT deviceId, autoAttachGps, inheritRadiusM FROM settings');
+  return decodeBooleans(row, ['autoAttachGps']);
+}
+
+export function updateSettings(database, changes) {
+  return updateRows(database, 'settings', { id: 1 }, changes);
+}
