@@ -1,0 +1,29 @@
+import { openDatabase } from '../storage/openDatabase';
+import { getSettings, initializeSettings } from '../storage/settings';
+import { createEmitter } from '../utils/createEmitter';
+import { createSerialQueue } from '../utils/createSerialQueue';
+
+/**
+ * Returns the `runtime` that every service takes first: `adapters` with an open database, plus the
+ * state of work that outlives a screen.
+ */
+export async function openRuntime(adapters) {
+  const database = await openDatabase(adapters.database);
+  await initializeSettings(database);
+  const { deviceId } = await getSettings(database);
+  return {
+    ...adapters,
+    database,
+    deviceId,
+    /** Emits after stored data changed, so that screens reload. */
+    dataChanges: createEmitter(),
+    /** Emits the errors of work that no screen awaits. */
+    backgroundErrors: createEmitter(),
+    /** Serializes the conversion and deletion of photo files. */
+    enqueuePhotoTask: createSerialQueue(),
+    /** Camera photos that failed to decode. They are retried at the next launch. */
+    undecodablePhotoIds: new Set(),
+    /** Maps a card or event id to the AbortController of its pending GPS request. */
+    locationRequests: new Map(),
+  };
+}
