@@ -24,11 +24,8 @@ function createChromiumPrinter() {
   }
 
   return {
-    /** Rejects a concurrent call, which would hang in expo-print on Android. */
+    /** Call this again only after the previous call has settled. */
     async printHtml({ html, widthPt, heightPt, marginsPt }) {
-      if (resolveReply) {
-        throw new Error('Concurrent renderPdf calls are not supported');
-      }
       if (!child) {
         startProcess();
       }

@@ -1,4 +1,4 @@
-const MAX_BUTTON_COUNT = 3;
+import { assertButtonCount } from '../shared/assertButtonCount';
 
 /** A dialog stays open until a button press is queued, before or after it is shown. */
 export function createNodeDialogs() {
@@ -14,9 +14,7 @@ export function createNodeDialogs() {
 
   return {
     async showDialog({ title, message, buttons }) {
-      if (buttons.length > MAX_BUTTON_COUNT) {
-        throw new Error(`Android shows at most 3 buttons: buttons.length=${buttons.length}`);
-      }
+      assertButtonCount(buttons);
       shownDialogs.push({ title, message, buttons });
       const label = await waitForLabel();
       if (label === null) {

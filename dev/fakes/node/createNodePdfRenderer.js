@@ -1,16 +1,8 @@
-import { writeCacheFile } from '../shared/writeCacheFile';
+import { createFakePdfRenderer } from '../shared/createFakePdfRenderer';
 import { createChromiumPrinter } from './createChromiumPrinter';
 
+/** The returned adapter also has `dispose()`, which closes Chromium. */
 export function createNodePdfRenderer(fileSystem) {
-  const printer = createChromiumPrinter();
-
-  return {
-    async renderPdf(request) {
-      const bytes = await printer.printHtml(request);
-      return writeCacheFile(fileSystem, { directoryName: 'Print', extension: '.pdf', bytes });
-    },
-
-    // Test controls
-    dispose: printer.dispose,
-  };
+  const { printHtml, dispose } = createChromiumPrinter();
+  return { ...createFakePdfRenderer(fileSystem, printHtml), dispose };
 }

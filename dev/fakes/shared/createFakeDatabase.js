@@ -8,9 +8,10 @@ let sqlitePromise;
 
 /**
  * Returns a database adapter over in-memory SQLite. `wasmBinary` is the content of sqlite3.wasm, and
- * the optional `databaseBytes` is the content of a database file.
+ * the optional `databaseBytes` is the content of a database file. A statement that commits a write
+ * awaits the optional `onCommit(databaseBytes)`.
  */
-export async function createFakeDatabase({ wasmBinary, databaseBytes }) {
+export async function createFakeDatabase({ wasmBinary, databaseBytes, onCommit }) {
   sqlitePromise ??= globalThis.sqlite3InitModule({ wasmBinary });
   const sqlite = await sqlitePromise;
   const handle = new sqlite.oo1.DB(':memory:');
@@ -19,19 +20,31 @@ export async function createFakeDatabase({ wasmBinary, databaseBytes }) {
   }
 
   let transactionOwner = null;
+  let commitCount = 0;
 
-  function isInTransaction() {
-    return sqlite.capi.sqlite3_get_autocommit(handle) === 0;
+  function countCommit() {
+    commitCount += 1;
+    return sqlite.capi.SQLITE_OK;
+  }
+  sqlite.capi.sqlite3_commit_hook(handle, countCommit, 0);
+
+  function exportBytes() {
+    return sqlite.capi.sqlite3_js_db_export(handle);
   }
 
-  function runOnConnection(connectionState, sql, operation) {
+  async function runOnConnection(connectionState, sql, operation) {
     if (connectionState.isTerminated) {
       throw new Error(`openConnection() terminated this connection's transaction: sql=${sql}`);
     }
+    const previousCommitCount = commitCount;
     try {
       return operation();
     } finally {
-      transactionOwner = isInTransaction() ? (transactionOwner ?? connectionState) : null;
+      const isInTransaction = sqlite.capi.sqlite3_get_autocommit(handle) === 0;
+      transactionOwner = isInTransaction ? (transactionOwner ?? connectionState) : null;
+      if (onCommit && commitCount > previousCommitCount) {
+        await onCommit(exportBytes());
+      }
     }
   }
 
@@ -48,10 +61,10 @@ export async function createFakeDatabase({ wasmBinary, databaseBytes }) {
       const connectionState = { isTerminated: false };
       return {
         async executeScript(sql) {
-          runOnConnection(connectionState, sql, () => handle.exec(sql));
+          await runOnConnection(connectionState, sql, () => handle.exec(sql));
         },
         async runStatement(sql, params = []) {
-          runOnConnection(connectionState, sql, () => executeStatement(handle, sql, params));
+          await runOnConnection(connectionState, sql, () => executeStatement(handle, sql, params));
         },
         async getRows(sql, params = []) {
           return runOnConnection(connectionState, sql, () => executeStatement(handle, sql, params));
@@ -60,8 +73,7 @@ export async function createFakeDatabase({ wasmBinary, databaseBytes }) {
     },
 
     // Test controls
-    isInTransaction,
-    exportBytes: () => sqlite.capi.sqlite3_js_db_export(handle),
+    exportBytes,
   };
 }
 

@@ -1,0 +1,26 @@
+import { createImageDecodeError } from '../shared/createImageDecodeError';
+import { encodeJpeg } from './encodeJpeg';
+
+export function createBrowserImageProcessor(fileSystem) {
+  async function decodeImage(sourceUri) {
+    try {
+      // createImageBitmap applies the EXIF orientation.
+      return await createImageBitmap(new Blob([await fileSystem.readBytes(sourceUri)]));
+    } catch (error) {
+      throw createImageDecodeError(sourceUri, error);
+    }
+  }
+
+  return {
+    async writeJpeg({ sourceUri, outputUri, maxEdgePx, quality }) {
+      const image = await decodeImage(sourceUri);
+      const scale = Math.min(1, maxEdgePx / Math.max(image.width, image.height));
+      const width = Math.max(1, Math.round(image.width * scale));
+      const height = Math.max(1, Math.round(image.height * scale));
+      const bytes = await encodeJpeg(image, { width, height, quality });
+      image.close();
+      await fileSystem.writeBytes(outputUri, bytes);
+      return { width, height };
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+import { App } from '../App';
+import { createBrowserAdapters } from './fakes/createBrowserAdapters';
+
+// BottomSheetTextInput calls this function on blur, and react-native-web has only its older name.
+TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
+
+async function startPreview() {
+  const adapters = await createBrowserAdapters();
+
+  const query = new URLSearchParams(window.location.search);
+  adapters.linking.setInitialUrl(query.get('link'));
+  adapters.location.setAccess(query.get('location') !== 'off');
+  adapters.notifications.setPermission({ isGranted: query.get('notifications') !== 'off' });
+  adapters.summarizer.setModelAvailable(query.get('summary') !== 'off');
+
+  // For the browser console and Playwright flows.
+  window.adapters = adapters;
+  window.openLink = adapters.linking.emitUrl;
+
+  registerRootComponent(() => <App adapters={adapters} />);
+}
+
+startPreview();
