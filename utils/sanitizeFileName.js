@@ -1,0 +1,19 @@
+import sanitize from 'sanitize-filename';
+import { replaceForbiddenCharacters } from './escapeXml';
+
+// File systems allow 255 bytes. The remainder is for a date, a volume number and the extension.
+const MAX_BYTE_COUNT = 180;
+
+/** Returns `text` as a file name, without extension, that every platform accepts. May return ''. */
+export function sanitizeFileName(text) {
+  const safeText = sanitize(replaceForbiddenCharacters(text), {
+    // A hyphen keeps "3/4" readable.
+    replacement: (match) => (match === '/' ? '-' : ' '),
+  });
+  const characters = Array.from(safeText.replace(/\s+/g, ' '));
+  while (new TextEncoder().encode(characters.join('')).length > MAX_BYTE_COUNT) {
+    characters.pop();
+  }
+  // A leading dot would hide the file.
+  return characters.join('').replace(/^[. ]+|[. ]+$/g, '');
+}
