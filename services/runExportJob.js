@@ -1,0 +1,42 @@
+import { v4 as createUuid } from 'uuid';
+import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
+import { throwIfAborted } from '../utils/throwIfAborted';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+// expo-print writes here. A batch remains if the app is killed during a PDF export.
+const PRINT_DIRECTORY_NAME = 'Print';
+
+/**
+ * Runs `writeFiles(outputDirectory)` in a new cache directory with the screen kept awake, if
+ * `estimatedByteCount` is available. Returns its `{ uri, name, mimeType }` files, each with its
+ * `byteCount`. After a failure, or if `signal` is aborted, it deletes the directory and rejects.
+ */
+export async function runExportJob(runtime, { estimatedByteCount, signal }, writeFiles) {
+  const { fileSystem, wakeLock } = runtime;
+  const outputDirectory = `${fileSystem.cacheDirectory}${EXPORT_DIRECTORY_NAME}/${createUuid()}/`;
+  throwIfAborted(signal);
+  await wakeLock.acquireWakeLock();
+  try {
+    const files = await runWithSpaceCheck(fileSystem, estimatedByteCount, async () => {
+      await fileSystem.createDirectory(outputDirectory);
+      return writeFiles(outputDirectory);
+    });
+    throwIfAborted(signal);
+    return files.map((file) => ({ ...file, byteCount: fileSystem.getFileSize(file.uri) }));
+  } catch (error) {
+    await fileSystem.deleteEntry(outputDirectory);
+    throw error;
+  } finally {
+    await wakeLock.releaseWakeLock();
+  }
+}
+
+/**
+ * Deletes the files of earlier exports. Call it at launch, not after sharing: on Android the share
+ * sheet can close before the receiving app has read the file.
+ */
+export async function deleteCachedExports({ fileSystem }) {
+  for (const directoryName of [EXPORT_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
+    await fileSystem.deleteEntry(`${fileSystem.cacheDirectory}${directoryName}/`);
+  }
+}
