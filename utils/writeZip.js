@@ -1,10 +1,12 @@
-import JSZip from 'jszip';
 import { createYielder } from './createYielder';
+import { createZip } from './createZip';
+import { getUtf8ByteCount } from './getUtf8ByteCount';
+import { sumBy } from './sumBy';
 import { throwIfAborted } from './throwIfAborted';
 import { UserError } from './UserError';
 
 // jszip writes no ZIP64 records.
-const MAX_BYTE_COUNT = 2_000_000_000;
+export const MAX_ZIP_BYTE_COUNT = 2_000_000_000;
 const MAX_ENTRY_COUNT = 65_000;
 
 // The local header plus the central directory header. Each is followed by the entry's name.
@@ -16,10 +18,10 @@ const ENTRY_DATE = new Date('1980-01-01T00:00:00Z');
 
 /** Returns the bytes that `entries` add to an archive, headers included. Names must be ASCII. */
 export function getZipEntriesByteCount(entries) {
-  return entries.reduce((total, entry) => {
-    const byteCount = entry.byteCount ?? new TextEncoder().encode(entry.text).length;
-    return total + ENTRY_HEADER_BYTE_COUNT + 2 * entry.name.length + byteCount;
-  }, 0);
+  return sumBy(entries, (entry) => {
+    const byteCount = entry.byteCount ?? getUtf8ByteCount(entry.text);
+    return ENTRY_HEADER_BYTE_COUNT + 2 * entry.name.length + byteCount;
+  });
 }
 
 /** Returns the exact size of the file that `writeZip` writes for `entries`. */
@@ -70,7 +72,7 @@ function assertZipLimits(entryCount, byteCount) {
   if (entryCount > MAX_ENTRY_COUNT) {
     throw new UserError('This export would hold more than 65,000 files. Include fewer photos.');
   }
-  if (byteCount > MAX_BYTE_COUNT) {
+  if (byteCount > MAX_ZIP_BYTE_COUNT) {
     throw new UserError('This export would be larger than 2 GB. Include fewer photos.');
   }
 }
@@ -84,7 +86,7 @@ function assertZipLimits(entryCount, byteCount) {
  * it emits all chunks of an entry in one synchronous run. jszip's version is pinned for this.
  */
 function createZipEncoder(names) {
-  const zip = new JSZip();
+  const zip = createZip();
   const contentResolvers = [];
   for (const name of names) {
     const content = new Promise((resolve) => contentResolvers.push(resolve));

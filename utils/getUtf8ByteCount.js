@@ -1,0 +1,3 @@
+export function getUtf8ByteCount(text) {
+  return new TextEncoder().encode(text).length;
+}
