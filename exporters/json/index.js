@@ -1,0 +1,76 @@
+import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
+import { indexById } from '../../utils/indexById';
+import { sumBy } from '../../utils/sumBy';
+import { throwIfAborted } from '../../utils/throwIfAborted';
+import { getZipByteCount } from '../../utils/writeZip';
+import { listDocumentPhotos } from '../buildReportDocument';
+import { describeOutputFile } from '../describeOutputFile';
+import { writeZipVolumes, ZIP_FILE_TYPE } from '../writeZipVolumes';
+import { buildPhotoEntry } from './photoEntries';
+import { serializeData } from './serializeData';
+import { splitDataArchive } from './splitDataArchive';
+
+export const jsonExporter = {
+  format: 'json',
+  label: 'JSON',
+  description: 'Structured data for a team database or analytics tool',
+  estimateByteCount,
+  writeFiles,
+};
+
+function estimateByteCount(document, options) {
+  return options?.includePhotos
+    ? sumBy(buildVolumes(document), getZipByteCount)
+    : getUtf8ByteCount(renderJson(document, { includePhotos: false }));
+}
+
+async function writeFiles({ document, options, adapters, outputDirectory, onProgress, signal }) {
+  const { fileSystem } = adapters;
+  const { fileBaseName } = document;
+  throwIfAborted(signal);
+  if (options?.includePhotos) {
+    return writeZipVolumes({
+      fileSystem,
+      outputDirectory,
+      fileBaseName,
+      fileType: ZIP_FILE_TYPE,
+      volumes: buildVolumes(document),
+      onProgress,
+      signal,
+    });
+  }
+  const file = describeOutputFile(outputDirectory, `${fileBaseName}.json`, 'application/json');
+  const text = renderJson(document, { includePhotos: false });
+  await fileSystem.writeBytes(file.uri, new TextEncoder().encode(text));
+  onProgress?.(1);
+  return [file];
+}
+
+function buildVolumes(document) {
+  const photoEntries = listDocumentPhotos(document).map(getPhotoEntry).filter(Boolean);
+  return splitDataArchive({ text: renderJson(document, { includePhotos: true }) }, photoEntries);
+}
+
+function getPhotoEntry(documentPhoto) {
+  return documentPhoto.files && buildPhotoEntry(documentPhoto.id, documentPhoto.files.full);
+}
+
+function renderJson(document, { includePhotos }) {
+  const { content, labels, includeTimestamps, exportedAt } = document;
+  const photosById = indexById(listDocumentPhotos(document));
+
+  function getPhotoFields({ id }) {
+    const photo = photosById.get(id);
+    const entry = includePhotos ? getPhotoEntry(photo) : null;
+    return { reference: photo.reference, file: entry?.name ?? null };
+  }
+
+  const entities = {
+    cards: content.items.flatMap((item) => item.card ?? []),
+    activities: content.items.flatMap((item) => item.activity ?? []),
+    reportContents: [{ ...content, summary: document.summaryText ? content.summary : null }],
+  };
+  const now = exportedAt ? new Date(exportedAt.utc) : new Date();
+  const data = serializeData(entities, { now, labels, includeTimestamps, getPhotoFields });
+  return `${JSON.stringify(data, null, 2)}\n`;
+}
