@@ -1,0 +1,15 @@
+/** Asks the user, and returns whether they pressed `confirmLabel`. */
+export async function confirmDestructiveAction(
+  { dialogs },
+  { title, message, confirmLabel = 'Delete', cancelLabel = 'Cancel' },
+) {
+  const choice = await dialogs.showDialog({
+    title,
+    message,
+    buttons: [
+      { label: cancelLabel, value: false, style: 'cancel' },
+      { label: confirmLabel, value: true, style: 'destructive' },
+    ],
+  });
+  return choice === true;
+}

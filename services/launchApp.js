@@ -1,0 +1,48 @@
+import { hasUnsavedChanges } from '../models/draft';
+import { getDraft } from '../storage/draft';
+import { convertPendingPhotos } from './convertPendingPhotos';
+import { discardDraft } from './discardDraft';
+import { requestAutomaticFix } from './draftLocation';
+import { recoverDraftPhoto } from './draftPhotos';
+import { openRuntime } from './openRuntime';
+import { deleteOrphanFiles } from './photoCleanup';
+import { deleteCachedExports } from './runExportJob';
+
+const LAUNCH_TASKS = [
+  deleteOrphanFiles,
+  deleteCachedExports,
+  convertPendingPhotos,
+  requestAutomaticFix,
+];
+
+/**
+ * Opens the runtime and resumes what the previous process left unfinished. `onBackgroundError`
+ * receives the errors of that work, and all later background errors.
+ *
+ * Returns `runtime`, the `draftCardId` to reopen or null, and the promise `launchTasks`, which the
+ * first screen does not wait for.
+ */
+export async function launchApp(adapters, onBackgroundError) {
+  const runtime = await openRuntime(adapters);
+  runtime.backgroundErrors.addListener(onBackgroundError);
+
+  // Saved cards must open even if these writes fail, as on a full disk.
+  await restoreDraft(runtime).catch(onBackgroundError);
+  const draft = await getDraft(runtime.database);
+
+  const launchTasks = Promise.all(
+    LAUNCH_TASKS.map((runTask) => runTask(runtime).catch(onBackgroundError)),
+  );
+  return { runtime, draftCardId: draft?.cardId ?? null, launchTasks };
+}
+
+async function restoreDraft(runtime) {
+  const draft = await getDraft(runtime.database);
+  if (!draft) {
+    return;
+  }
+  await recoverDraftPhoto(runtime, draft);
+  if (!hasUnsavedChanges(await getDraft(runtime.database))) {
+    await discardDraft(runtime, draft.cardId);
+  }
+}
