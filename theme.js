@@ -43,6 +43,7 @@ export const sharedStyles = StyleSheet.create({
     borderRadius: sizes.borderRadius,
     borderWidth: 1,
   },
+  field: { minHeight: sizes.touchTarget, padding: spacing.md },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

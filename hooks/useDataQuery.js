@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime } from '../contexts/RuntimeContext';
+
+/**
+ * Reads stored data with `loadData(runtime)`, and again after every change. A screen that is not
+ * focused reloads when it regains focus. `options` are passed to useQuery.
+ */
+export function useDataQuery(queryKey, loadData, options) {
+  const runtime = useRuntime();
+  const subscribed = useIsFocused();
+  return useQuery({ queryKey, queryFn: () => loadData(runtime), subscribed, ...options });
+}
+
+/** Like useDataQuery, for data that initializes form state: it never returns a cached result. */
+export function useFormQuery(queryKey, loadData) {
+  const query = useDataQuery(queryKey, loadData, { subscribed: true });
+  return query.isFetchedAfterMount ? query : { ...query, data: undefined };
+}

@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { confirmDestructiveAction } from '../services/confirmDestructiveAction';
+import { useAction } from './useAction';
+
+/**
+ * While `hasChanges` is true, asks before the back button or the back swipe closes the screen, and
+ * calls the optional `onDiscard` if the user agrees.
+ *
+ * Returns `leaveScreen(navigate)`, which skips the question, for use after a save. `navigate`
+ * defaults to going back.
+ */
+export function useDiscardGuard(hasChanges, onDiscard) {
+  const navigation = useNavigation();
+  const isLeavingRef = useRef(false);
+
+  const [confirmDiscard] = useAction(async (runtime, navigationAction) => {
+    const isConfirmed = await confirmDestructiveAction(runtime, {
+      title: 'Discard your changes?',
+      message: 'They have not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (isConfirmed) {
+      await onDiscard?.();
+      navigation.dispatch(navigationAction);
+    }
+  });
+
+  usePreventRemove(hasChanges, ({ data }) =>
+    isLeavingRef.current ? navigation.dispatch(data.action) : confirmDiscard(data.action),
+  );
+
+  return function leaveScreen(navigate = navigation.goBack) {
+    if (!isLeavingRef.current) {
+      isLeavingRef.current = true;
+      navigate();
+    }
+  };
+}

@@ -1,0 +1,10 @@
+import { listGroups } from '../storage/groups';
+import { useDataQuery } from './useDataQuery';
+
+/** Returns all `groups`, and the `group` and `subgroup` that `groupId` and `subgroupId` identify. */
+export function useGroups({ groupId, subgroupId } = {}) {
+  const groups = useDataQuery(['groups'], ({ database }) => listGroups(database)).data ?? [];
+  const group = groups.find(({ id }) => id === groupId);
+  const subgroup = group?.subgroups.find(({ id }) => id === subgroupId);
+  return { groups, group, subgroup };
+}

@@ -1,0 +1,20 @@
+import { useCallback, useEffect, useState } from 'react';
+import { launchApp } from '../services/launchApp';
+import { classifyWriteError } from '../utils/runWithSpaceCheck';
+import { reportError } from './toasts';
+
+/** Runs launchApp. Returns its result, or `error`, once it has settled, and `retryLaunch`. */
+export function useLaunch(adapters) {
+  const [result, setResult] = useState(null);
+
+  const startLaunch = useCallback(() => {
+    const { fileSystem } = adapters;
+    setResult(null);
+    launchApp(adapters, (error) => reportError(fileSystem, error)).then(setResult, (error) =>
+      setResult({ error: classifyWriteError(fileSystem, error) }),
+    );
+  }, [adapters]);
+  useEffect(startLaunch, [startLaunch]);
+
+  return { ...result, retryLaunch: startLaunch };
+}
