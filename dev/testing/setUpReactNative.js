@@ -3,3 +3,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// With fake timers, a query's timeout counts fake milliseconds, and each poll advances the clock.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 60_000 });

@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorState } from './components/ErrorState';
+import { LoadingState } from './components/LoadingState';
+import { ToastHost } from './components/ToastHost';
+import { RuntimeProvider } from './contexts/RuntimeContext';
+import { useLaunch } from './hooks/useLaunch';
+import { RootNavigator } from './navigation/RootNavigator';
+import { sharedStyles } from './theme';
+
+function renderErrorFallback({ error, resetErrorBoundary }) {
+  return <ErrorState error={error} onRetry={resetErrorBoundary} />;
+}
+
+/** The whole app. `adapters` is its only access to the device; see docs/adapters.md. */
+export function App({ adapters }) {
+  const { runtime, draftCardId, error, retryLaunch } = useLaunch(adapters);
+  return (
+    <GestureHandlerRootView style={sharedStyles.screen}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        {!runtime &&
+          (error ? <ErrorState error={error} onRetry={retryLaunch} /> : <LoadingState />)}
+        {runtime && (
+          <RuntimeProvider runtime={runtime}>
+            <ErrorBoundary fallbackRender={renderErrorFallback}>
+              <RootNavigator draftCardId={draftCardId} />
+            </ErrorBoundary>
+          </RuntimeProvider>
+        )}
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

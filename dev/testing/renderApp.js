@@ -1,0 +1,50 @@
+// Importing this module turns on Jest's fake timers, so that no timer of the app outlives its test.
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { FakeDatePicker } from '../fakes/FakeDatePicker';
+import { waitForPendingCalls } from './trackPendingCalls';
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+
+afterEach(cleanup);
+
+/** Launches the whole app on the fakes of `runtime`, a result of createTestRuntime. */
+export async function renderApp(runtime) {
+  render(<App adapters={{ ...runtime.adapters, DatePicker: FakeDatePicker }} />);
+  await screen.findByLabelText('Timeline tab', { includeHiddenElements: true });
+}
+
+/** Simulates a process kill and the next launch. */
+export async function restartApp(runtime) {
+  await flushUpdates();
+  screen.unmount();
+  await renderApp(runtime);
+}
+
+/** Waits for the enabled control named `name`, and presses it. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await flushUpdates();
+}
+
+export async function openTab(name) {
+  fireEvent.press(await screen.findByLabelText(`${name} tab`));
+  await flushUpdates();
+}
+
+/** Replaces the text of the input labelled `label`. */
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Advances Jest's fake clock, and renders the resulting updates. */
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Lets file work and the queries that follow it finish, and renders the resulting updates. */
+export async function flushUpdates() {
+  await act(waitForPendingCalls);
+  await advanceTime(1);
+}

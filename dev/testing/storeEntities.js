@@ -1,0 +1,48 @@
+import { insertActivity } from '../../storage/activities';
+import { insertCard } from '../../storage/cards';
+import { findOrCreateGroup, findOrCreateSubgroup } from '../../storage/groups';
+import { insertPhoto } from '../../storage/photos';
+import { appendReportItems } from '../../storage/reportItems';
+import { insertReport } from '../../storage/reports';
+import { buildActivity, buildCard, buildReportContent } from './builders';
+import { writePhotoFiles } from './writePhotoFiles';
+
+/** Stores and returns `buildCard(overrides)`, with its photo files and the groups that it names. */
+export async function storeCard(runtime, overrides) {
+  const card = await resolveGroupIds(runtime.database, buildCard(overrides));
+  await insertCard(runtime.database, card);
+  await storePhotos(runtime, card.photos, { cardId: card.id });
+  return card;
+}
+
+/** Like storeCard, for `buildActivity(overrides)`. */
+export async function storeActivity(runtime, overrides) {
+  const activity = await resolveGroupIds(runtime.database, buildActivity(overrides));
+  await insertActivity(runtime.database, activity);
+  for (const event of activity.events) {
+    await storePhotos(runtime, event.photos, { eventId: event.id });
+  }
+  return activity;
+}
+
+/** Stores and returns a report of `entities`, which are stored cards and activities. */
+export async function storeReport({ database }, entities, overrides) {
+  const { report, items } = buildReportContent({ entities, report: overrides });
+  await insertReport(database, report);
+  await appendReportItems(database, report.id, items);
+  return report;
+}
+
+async function resolveGroupIds(database, entity) {
+  const { groupName, subgroupName } = entity;
+  const group = groupName && (await findOrCreateGroup(database, groupName));
+  const subgroup = subgroupName && (await findOrCreateSubgroup(database, group.id, subgroupName));
+  return { ...entity, groupId: group?.id ?? null, subgroupId: subgroup?.id ?? null };
+}
+
+async function storePhotos({ database, fileSystem }, photos, owner) {
+  for (const photo of photos) {
+    await writePhotoFiles(fileSystem, photo);
+    await insertPhoto(database, { ...photo, ...owner });
+  }
+}

@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CardEditorScreen } from '../screens/CardEditorScreen';
+import { colors } from '../theme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+  },
+};
+
+const STACK_OPTIONS = {
+  headerTintColor: colors.accent,
+  headerTitleStyle: { color: colors.text, fontWeight: '700' },
+  headerBackButtonDisplayMode: 'minimal',
+  // The iOS back menu pops several screens at once, which usePreventRemove cannot stop.
+  headerBackButtonMenuEnabled: false,
+};
+
+/** The stack above the tabs. With `draftCardId`, it starts in that draft's editor. */
+export function RootNavigator({ draftCardId }) {
+  const initialState = draftCardId
+    ? { routes: [{ name: 'Tabs' }, { name: 'CardEditor', params: { cardId: draftCardId } }] }
+    : undefined;
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+        <Stack.Screen name="CardEditor" component={CardEditorScreen} options={{ title: 'Card' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

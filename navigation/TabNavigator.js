@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Icon } from '../components/Icon';
+import { TimelineScreen } from '../screens/TimelineScreen';
+import { colors } from '../theme';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [{ name: 'Timeline', icon: 'albums', component: TimelineScreen }];
+
+const TAB_OPTIONS = {
+  headerTitleStyle: { fontWeight: '700' },
+  tabBarInactiveTintColor: colors.textSecondary,
+};
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={TAB_OPTIONS}>
+      {TABS.map(({ name, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: `${name} tab`,
+            tabBarIcon: ({ focused, color, size }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} color={color} size={size} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

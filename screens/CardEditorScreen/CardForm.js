@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/FormScreen';
+import { GroupFields } from '../../components/GroupFields';
+import { PhotoStrip } from '../../components/PhotoStrip';
+import { PhotoViewer } from '../../components/PhotoViewer';
+import { TagInput } from '../../components/TagInput';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { insertPhotoReference } from '../../models/photoReferences';
+import { CardTextField } from './CardTextField';
+import { LocationRow } from './LocationRow';
+import { SITE_CONFIRMED, SitePrompt } from './SitePrompt';
+
+export function CardForm({ draft: storedDraft }) {
+  const navigation = useNavigation();
+  const { draft, changeFields, addPhotos, isAddingPhotos, removePhoto, saveDraft, deleteCard } =
+    useDraftForm(storedDraft);
+  const [openPhotoId, setOpenPhotoId] = useState(null);
+  const cursorOffsetRef = useRef(draft.text.length);
+
+  const title = draft.isNew ? 'New card' : 'Edit card';
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const viewedPhoto = draft.photos.find((photo) => photo.id === openPhotoId);
+  const openPhoto = (photo) => setOpenPhotoId(photo.id);
+  const closePhoto = () => setOpenPhotoId(null);
+
+  function insertReference() {
+    const text = insertPhotoReference(draft.text, cursorOffsetRef.current, viewedPhoto.shortId);
+    cursorOffsetRef.current += text.length - draft.text.length;
+    changeFields({ text });
+    closePhoto();
+  }
+
+  return (
+    <FormScreen footer={<Button title="Done" disabled={isAddingPhotos} onPress={saveDraft} />}>
+      <GroupFields
+        groupId={draft.groupId}
+        subgroupId={draft.subgroupId}
+        onChange={(groupIds) => changeFields({ ...groupIds, ...SITE_CONFIRMED })}
+      />
+      <SitePrompt draft={draft} onChange={changeFields} />
+      <CardTextField
+        text={draft.text}
+        photos={draft.photos}
+        autoFocus={draft.isNew}
+        onChangeText={(text) => changeFields({ text })}
+        onMoveCursor={(offset) => {
+          cursorOffsetRef.current = offset;
+        }}
+        onOpenPhoto={openPhoto}
+      />
+      <PhotoStrip photos={draft.photos} onAdd={addPhotos} onOpen={openPhoto} />
+      <TagInput tags={draft.tags} tagInput={draft.tagInput} onChange={changeFields} />
+      <LocationRow draft={draft} />
+      {!draft.isNew && (
+        <Button title="Delete card" icon="trash-outline" variant="danger" onPress={deleteCard} />
+      )}
+      {viewedPhoto && (
+        <PhotoViewer
+          photo={viewedPhoto}
+          text={draft.text}
+          onInsertReference={insertReference}
+          onRemove={() => removePhoto(viewedPhoto.id)}
+          onClose={closePhoto}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useGroups } from '../../hooks/useGroups';
+import { useSettingsQuery } from '../../hooks/useSettingsQuery';
+import { hasLeftPreviousSite } from '../../models/draft';
+
+/** The draft changes that end the comparison with the previous card's position. */
+export const SITE_CONFIRMED = { previousLat: null, previousLon: null };
+
+/** Asks whether the default group still applies when the fix is far from the previous card. */
+export function SitePrompt({ draft, onChange }) {
+  const settings = useSettingsQuery().data;
+  const { group, subgroup } = useGroups(draft);
+  if (!settings || !group || !hasLeftPreviousSite(draft, settings.inheritRadiusM)) {
+    return null;
+  }
+  const clearedIds = subgroup ? { subgroupId: null } : { groupId: null };
+  return (
+    <Notice message={`Still at ${(subgroup ?? group).name}?`}>
+      <Button
+        title="No"
+        variant="text"
+        onPress={() => onChange({ ...clearedIds, ...SITE_CONFIRMED })}
+      />
+      <Button title="Yes" variant="text" onPress={() => onChange(SITE_CONFIRMED)} />
+    </Notice>
+  );
+}
