@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { FilterChip } from './FilterChip';
+import { OptionPicker } from './OptionPicker';
+
+/** A filter on one of `options`, each `{ id, name }`. `onChange` receives its id, or null. */
+export function OptionFilter({ title, value, icon, options, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectOption(id) {
+    setIsOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <>
+      <FilterChip
+        title={title}
+        value={value}
+        icon={icon}
+        onOpen={() => setIsOpen(true)}
+        onClear={() => onChange(null)}
+      />
+      {isOpen && (
+        <OptionPicker
+          title={title}
+          options={options}
+          selectedId={null}
+          emptyOptionName="Any"
+          onSelect={selectOption}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
