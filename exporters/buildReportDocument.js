@@ -41,6 +41,10 @@ export function listDocumentPhotos(document) {
   return document.items.flatMap((item) => item.photos);
 }
 
+export function listMissingPhotoReferences(document) {
+  return listDocumentPhotos(document).flatMap((photo) => (photo.files ? [] : photo.reference));
+}
+
 function buildFileBaseName(report, now) {
   const name = sanitizeFileName(report.title) || 'Report';
   return report.includeTimestamps ? `${name} ${getLocalDate(now)}` : name;

@@ -1,7 +1,8 @@
+import { docxExporter } from './docx';
+import { pdfExporter } from './pdf';
+
 /** Every report format, in the order of the Export screen. */
-export const EXPORTERS = [
-  // One line for each format.
-];
+export const EXPORTERS = [pdfExporter, docxExporter];
 
 export function getExporter(format) {
   const exporter = EXPORTERS.find((candidate) => candidate.format === format);
@@ -9,4 +10,17 @@ export function getExporter(format) {
     throw new Error(`Unknown export format: format=${format}`);
   }
   return exporter;
+}
+
+// The formats that a report's mapping toggles add to an export, by the name of the toggle.
+const MAPPING_FORMATS = { kmz: 'kmz', gisBundle: 'gis' };
+
+/** Returns the exporters that also run when `report` is exported in `format`. */
+export function listMappingExporters(format, report) {
+  if (Object.values(MAPPING_FORMATS).includes(format)) {
+    return [];
+  }
+  return Object.keys(MAPPING_FORMATS)
+    .filter((toggleName) => report[toggleName])
+    .map((toggleName) => getExporter(MAPPING_FORMATS[toggleName]));
 }

@@ -1,0 +1,74 @@
+import { splitByCitations } from '../../models/summaryCitations';
+import { sumBy } from '../../utils/sumBy';
+import { createParagraph, createRow, getMentionAnchor, getPhotoAnchor } from './blocks';
+import { getCaptionText } from './getCaptionText';
+import { CELL_GAP_PT } from './styles';
+
+// The tallest photo as a fraction of the content height, by photos per row. Two rows always fit.
+const MAX_HEIGHT_FRACTIONS = { 1: 0.41, 2: 0.34, 3: 0.28 };
+
+// A cell is sized as if its photo were in this range, so that a panorama or a narrow screenshot
+// leaves room for every caption in the row.
+const MIN_CELL_ASPECT_RATIO = 0.7;
+const MAX_CELL_ASPECT_RATIO = 1.8;
+
+const PLACEHOLDER_ASPECT_RATIO = 4 / 3;
+
+/** Lays out `photos` of the card or activity `item` in rows, each photo above its caption. */
+export function buildPhotoRows(photos, item, { page, photosPerRow }) {
+  const rows = [];
+  for (let start = 0; start < photos.length; start += photosPerRow) {
+    const rowPhotos = photos.slice(start, start + photosPerRow);
+    const sizes = getRowSizes(rowPhotos.map(getAspectRatio), page, photosPerRow);
+    const cells = rowPhotos.map((photo, index) => buildCell(photo, item, sizes[index]));
+    rows.push(createRow('PlainRows', cells));
+  }
+  return rows;
+}
+
+function getAspectRatio(photo) {
+  return photo.files ? photo.width / photo.height : PLACEHOLDER_ASPECT_RATIO;
+}
+
+/** Divides a row in proportion to `aspectRatios`, so that its photos have the same height. */
+function getRowSizes(aspectRatios, page, photosPerRow) {
+  const columnWidthPt = (page.contentWidthPt - CELL_GAP_PT * (photosPerRow - 1)) / photosPerRow;
+  const weights = aspectRatios.map((aspectRatio) =>
+    Math.min(MAX_CELL_ASPECT_RATIO, Math.max(MIN_CELL_ASPECT_RATIO, aspectRatio)),
+  );
+  const fullHeightPt = (columnWidthPt * weights.length) / sumBy(weights, (weight) => weight);
+  const maxHeightPt = page.contentHeightPt * MAX_HEIGHT_FRACTIONS[photosPerRow];
+  const rowHeightPt = Math.min(fullHeightPt, maxHeightPt);
+  return aspectRatios.map((aspectRatio, index) => {
+    const cellWidthPt = weights.length === 1 ? columnWidthPt : weights[index] * rowHeightPt;
+    const heightPt = Math.min(rowHeightPt, cellWidthPt / aspectRatio);
+    return { cellWidthPt, widthPt: heightPt * aspectRatio, heightPt };
+  });
+}
+
+function buildCell(photo, item, { cellWidthPt, widthPt, heightPt }) {
+  const { reference } = photo;
+  const captionText = getCaptionText(photo, item);
+  const frame = { anchor: getPhotoAnchor(reference), widthPt, heightPt };
+  const picture = photo.files
+    ? {
+        type: 'photo',
+        ...frame,
+        reference,
+        file: photo.files.report,
+        altText: captionText ? `Photo ${reference}: ${captionText}` : `Photo ${reference}`,
+      }
+    : { type: 'placeholder', ...frame, label: 'Photo file missing' };
+  return { widthPt: cellWidthPt, blocks: [picture, buildCaption(reference, captionText)] };
+}
+
+function buildCaption(reference, captionText) {
+  const idRun = { text: reference, reference, style: 'PhotoId' };
+  if (!captionText) {
+    return createParagraph('Caption', [idRun]);
+  }
+  return createParagraph('Caption', [
+    { ...idRun, target: getMentionAnchor(reference) },
+    ...splitByCitations(`\n${captionText}`),
+  ]);
+}

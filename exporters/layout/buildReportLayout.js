@@ -1,0 +1,98 @@
+import { formatCaptureTime } from '../../models/captureTime';
+import { splitByCitations } from '../../models/summaryCitations';
+import { createYielder } from '../../utils/createYielder';
+import { listDocumentPhotos } from '../buildReportDocument';
+import { createHeading, createParagraph, createPhotoLink, createRow } from './blocks';
+import { buildItemSections } from './buildItemSections';
+import { buildOverviewSections } from './buildOverviewSections';
+import { buildTextParagraphs } from './buildTextParagraphs';
+import { DATE_PATTERN, formatContentCounts } from './formatFields';
+import { getPageGeometry } from './getPageGeometry';
+import { CELL_GAP_PT } from './styles';
+
+const BULLET_PATTERN = /^\s*[-*•] +/;
+const UNASSIGNED_NAME = 'Not assigned';
+const STACKED_HEADING_SPACE_PT = 7;
+
+/**
+ * Returns everything that PDF and DOCX print for `document`, as `{ page, header, sections }`.
+ * A section is an array of blocks (see blocks.js) with at most 12 photos. A PDF batch may end after
+ * any section.
+ */
+export async function buildReportLayout(document, signal) {
+  const page = getPageGeometry(document.paperSize);
+  const photoLayout = { page, photosPerRow: document.photosPerRow };
+  const sections = [
+    buildTitleBlocks(document, page),
+    ...(document.includeOverview ? buildOverviewSections(document, page) : []),
+    ...(document.summaryText ? [buildSummaryBlocks(document)] : []),
+  ];
+  const yieldIfDue = createYielder(signal);
+  for (const [index, item] of document.items.entries()) {
+    const [firstSection, ...otherSections] = buildItemSections(item, photoLayout);
+    sections.push(
+      prependHeadings(buildGroupHeadings(document, index), firstSection),
+      ...otherSections,
+    );
+    await yieldIfDue();
+  }
+  return { page, header: createParagraph('Header', document.title), sections };
+}
+
+function buildTitleBlocks(document, page) {
+  const { exportedAt } = document;
+  const date = exportedAt
+    ? formatCaptureTime(exportedAt.utc, exportedAt.utcOffsetMinutes, DATE_PATTERN)
+    : 'Timestamps omitted';
+  const fields = [
+    { label: 'Prepared for', value: document.preparedFor },
+    { label: 'Prepared by', value: document.preparedBy },
+    { label: 'Report date', value: date },
+    { label: 'Contents', value: document.includeOverview ? '' : formatContentCounts(document) },
+  ].filter((field) => field.value);
+  const widthPt = (page.contentWidthPt + CELL_GAP_PT) / Math.max(3, fields.length) - CELL_GAP_PT;
+  const cells = fields.map(({ label, value }) => ({
+    widthPt,
+    blocks: [createParagraph('FieldLabel', label), createParagraph('FieldValue', value)],
+  }));
+  return [createParagraph('Title', document.title), createRow('PlainRows', cells)];
+}
+
+function buildSummaryBlocks(document) {
+  const references = new Set(listDocumentPhotos(document).map((photo) => photo.reference));
+  const paragraphs = buildTextParagraphs(document.summaryText, (line) => {
+    const runs = splitByCitations(line.replace(BULLET_PATTERN, '')).map(({ text, reference }) =>
+      references.has(reference) ? createPhotoLink(reference) : { text },
+    );
+    return createParagraph(BULLET_PATTERN.test(line) ? 'ListBullet' : 'BodyText', runs);
+  });
+  return [createHeading('Heading1', 'Summary'), ...paragraphs];
+}
+
+/** Returns a heading for each of the group and subgroup that change at the item `index`. */
+function buildGroupHeadings(document, index) {
+  const { items, labels } = document;
+  const { groupName, subgroupName } = items[index];
+  const previousItem = items[index - 1];
+  const isNewGroup = groupName !== previousItem?.groupName;
+  const previousSubgroupName = isNewGroup ? null : previousItem.subgroupName;
+  const headings = [];
+  if (isNewGroup) {
+    const hasGroups = groupName !== null || items.some((item) => item.groupName);
+    const text = hasGroups ? `${labels.group}: ${groupName ?? UNASSIGNED_NAME}` : 'Field notes';
+    headings.push(createHeading('Heading1', text));
+  }
+  if (subgroupName !== previousSubgroupName) {
+    headings.push(
+      createHeading('Heading2', `${labels.subgroup}: ${subgroupName ?? UNASSIGNED_NAME}`),
+    );
+  }
+  return headings;
+}
+
+/** Joins `headings` and `blocks`, with less space above each block that directly follows one. */
+function prependHeadings(headings, blocks) {
+  return [...headings, ...blocks].map((block, index) =>
+    headings[index - 1] ? { ...block, spaceBeforePt: STACKED_HEADING_SPACE_PT } : block,
+  );
+}

@@ -1,0 +1,17 @@
+import { buildReportDocument } from '../exporters/buildReportDocument';
+import { getLabels } from '../storage/labelStore';
+import { getReportContent } from '../storage/reportContent';
+import { rejectOnAbort } from '../utils/rejectOnAbort';
+import { UserError } from '../utils/UserError';
+import { convertPendingPhotos } from './convertPendingPhotos';
+
+/** Returns the ReportDocument of `reportId`, after every pending photo has been converted. */
+export async function loadReportDocument(runtime, reportId, signal) {
+  const { database, fileSystem, keyValueStore } = runtime;
+  await rejectOnAbort(convertPendingPhotos(runtime), signal);
+  const content = await getReportContent(database, reportId);
+  if (!content) {
+    throw new UserError('This report was deleted');
+  }
+  return buildReportDocument({ content, labels: await getLabels(keyValueStore), fileSystem });
+}
