@@ -1,5 +1,5 @@
 import { getEventsByActivityId, insertEvent } from './activityEvents';
-import { insertRow } from './rows';
+import { insertRow, updateRows } from './rows';
 import { getRowsWithGroupNames } from './rowsWithGroupNames';
 import { indexText } from './searchIndex';
 
@@ -8,6 +8,57 @@ export async function getActivities(database, ids) {
   const rows = await getRowsWithGroupNames(database, 'activities', ids);
   const eventsByActivityId = await getEventsByActivityId(database, ids);
   return rows.map((row) => ({ ...row, events: eventsByActivityId.get(row.id) ?? [] }));
+}
+
+/** Returns the activity `id` with its events, or null. */
+export async function getActivity(database, id) {
+  const [activity] = await database.runTransaction((transaction) =>
+    getActivities(transaction, [id]),
+  );
+  return activity ?? null;
+}
+
+/** Returns the ids of all activities, newest first. */
+export async function listActivityIds(database) {
+  const rows = await database.getRows(
+    'SELECT id FROM activities ORDER BY createdAt DESC, rowid DESC',
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Returns all unfinished activities and the newest `finishedLimit` finished ones, newest first. */
+export async function listRecentActivities(database, finishedLimit) {
+  const rows = await database.getRows(
+    `SELECT id FROM activities
+     WHERE state IN ('idle', 'running', 'paused') OR id IN (
+       SELECT id FROM activities WHERE state IN ('stopped', 'expired')
+       ORDER BY createdAt DESC, rowid DESC LIMIT ?
+     )
+     ORDER BY createdAt DESC, rowid DESC`,
+    [finishedLimit],
+  );
+  const ids = rows.map((row) => row.id);
+  return getActivities(database, ids);
+}
+
+/** Returns the running countdowns, without their events. */
+export function listRunningCountdowns(database) {
+  return database.getRows(
+    `SELECT * FROM activities WHERE state = 'running' AND kind = 'countdown'`,
+  );
+}
+
+/** Returns the ids of the countdowns that have an event at most `durationSec` before `now`. */
+export async function listRecentCountdownIds(database, now) {
+  const rows = await database.getRows(
+    `SELECT id FROM activities
+     WHERE kind = 'countdown' AND EXISTS (
+       SELECT 1 FROM activity_events
+       WHERE activityId = activities.id AND unixepoch(at) + durationSec >= unixepoch(?)
+     )`,
+    [now.toISOString()],
+  );
+  return rows.map((row) => row.id);
 }
 
 /** Inserts `activity` with its events. Their photos are inserted separately, with insertPhoto. */
@@ -30,5 +81,25 @@ export function insertActivity(database, activity) {
     for (const [eventIndex, event] of activity.events.entries()) {
       await insertEvent(transaction, { ...event, activityId: activity.id, eventIndex });
     }
+  });
+}
+
+export function updateActivityTimer(database, id, { state, accumulatedSec, lastStartedAt }) {
+  return updateRows(database, 'activities', { id }, { state, accumulatedSec, lastStartedAt });
+}
+
+/** Deletes the activities `ids` and all rows that depend on them. Returns the ids of their photos. */
+export function deleteActivityRows(database, ids) {
+  return database.runTransaction(async (transaction) => {
+    const photos = await transaction.getRows(
+      `SELECT photos.id FROM activity_events JOIN photos ON photos.eventId = activity_events.id
+       WHERE activityId IN (SELECT value FROM json_each(?))`,
+      [ids],
+    );
+    await transaction.runStatement(
+      'DELETE FROM activities WHERE id IN (SELECT value FROM json_each(?))',
+      [ids],
+    );
+    return photos.map((photo) => photo.id);
   });
 }

@@ -1,6 +1,6 @@
 import { groupByKey } from '../utils/groupByKey';
-import { getPhotosByOwnerId } from './photos';
-import { insertRow } from './rows';
+import { getPhotosByOwnerId, insertPhoto } from './photos';
+import { insertRow, updateRows } from './rows';
 import { indexText } from './searchIndex';
 
 /** Returns a Map from activity id to its events with their photos, in the order they happened. */
@@ -17,11 +17,56 @@ export async function getEventsByActivityId(database, activityIds) {
   return groupByKey(events, (event) => event.activityId);
 }
 
+/** Returns the event `id` with its photos, or null. */
+export async function getEvent(database, id) {
+  const row = await database.getRow('SELECT * FROM activity_events WHERE id = ?', [id]);
+  const photosByEventId = await getPhotosByOwnerId(database, 'eventId', [id]);
+  return row && { ...row, photos: photosByEventId.get(id) };
+}
+
+/** Returns `{ id, cameraLaunchedAt }` for each event whose camera has not returned, latest first. */
+export function listEventsWithOpenCamera(database) {
+  return database.getRows(
+    `SELECT id, cameraLaunchedAt FROM activity_events
+     WHERE cameraLaunchedAt IS NOT NULL ORDER BY cameraLaunchedAt DESC`,
+  );
+}
+
 export function insertEvent(database, event) {
   const { id, activityId, eventIndex, type, at, utcOffsetMinutes, note, lat, lon } = event;
   return database.runTransaction(async (transaction) => {
     const row = { id, activityId, eventIndex, type, at, utcOffsetMinutes, note, lat, lon };
     await insertRow(transaction, 'activity_events', row);
     await indexText(transaction, 'eventId', id, note ?? '');
+  });
+}
+
+/** Applies `changes` to columns other than `note`, which updateEventNote also indexes. */
+export function updateEvent(database, id, changes) {
+  return updateRows(database, 'activity_events', { id }, changes);
+}
+
+export function updateEventNote(database, id, note) {
+  return database.runTransaction(async (transaction) => {
+    await updateRows(transaction, 'activity_events', { id }, { note });
+    await indexText(transaction, 'eventId', id, note ?? '');
+  });
+}
+
+/** Inserts `photo` into `event` under the next photo number of the event's activity. */
+export function insertEventPhoto(database, event, photo) {
+  const { id: eventId, activityId } = event;
+  return database.runTransaction(async (transaction) => {
+    const { nextShortId } = await transaction.getRow(
+      'SELECT nextShortId FROM activities WHERE id = ?',
+      [activityId],
+    );
+    await insertPhoto(transaction, { ...photo, eventId, shortId: nextShortId });
+    await updateRows(
+      transaction,
+      'activities',
+      { id: activityId },
+      { nextShortId: nextShortId + 1 },
+    );
   });
 }

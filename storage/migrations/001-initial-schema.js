@@ -109,10 +109,13 @@ CREATE TABLE activity_events (
   localDate TEXT NOT NULL AS (date(at, utcOffsetMinutes || ' minutes')) STORED,
   lat REAL,
   lon REAL,
+  cameraLaunchedAt TEXT,
   note TEXT,
   UNIQUE (activityId, eventIndex)
 );
 CREATE INDEX activity_events_by_time ON activity_events (localDate, at, id);
+CREATE INDEX activity_events_with_open_camera ON activity_events (cameraLaunchedAt)
+  WHERE cameraLaunchedAt IS NOT NULL;
 
 CREATE TABLE photos (
   id TEXT PRIMARY KEY NOT NULL,

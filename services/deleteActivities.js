@@ -1,0 +1,23 @@
+import { deleteActivityRows, getActivities } from '../storage/activities';
+import { syncCountdownNotification } from './countdownNotifications';
+import { cancelLocationRequest } from './locationRequests';
+import { deletePhotoFiles } from './photoCleanup';
+
+/** Deletes the activities `activityIds` with their notifications, GPS requests and photos. */
+export async function deleteActivities(runtime, activityIds) {
+  const activities = await getActivities(runtime.database, activityIds);
+  const countdowns = activities.filter((activity) => activity.kind === 'countdown');
+  try {
+    // Cancelling comes first: after a kill, no launch could find the notification of a deleted row.
+    for (const countdown of countdowns) {
+      await runtime.notifications.cancelNotification(countdown.id);
+    }
+    deletePhotoFiles(runtime, await deleteActivityRows(runtime.database, activityIds));
+  } finally {
+    // Schedules the notifications again if the deletion failed.
+    countdowns.forEach((countdown) => syncCountdownNotification(runtime, countdown));
+  }
+  for (const event of activities.flatMap((activity) => activity.events)) {
+    cancelLocationRequest(runtime, event.id);
+  }
+}
