@@ -2,7 +2,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 import { App } from '../App';
+import { openRuntime } from '../services/openRuntime';
 import { createBrowserAdapters } from './fakes/createBrowserAdapters';
+import { createBrowserSamplePhoto } from './sampleData/createBrowserSamplePhoto';
+import { loadSampleData } from './sampleData/loadSampleData';
 
 // BottomSheetTextInput calls this function on blur, and react-native-web has only its older name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
@@ -15,6 +18,9 @@ async function startPreview() {
   adapters.location.setAccess(query.get('location') !== 'off');
   adapters.notifications.setPermission({ isGranted: query.get('notifications') !== 'off' });
   adapters.summarizer.setModelAvailable(query.get('summary') !== 'off');
+  if (query.get('sample') === '1') {
+    await loadSampleData(await openRuntime(adapters), createBrowserSamplePhoto);
+  }
 
   // For the browser console and Playwright flows.
   window.adapters = adapters;

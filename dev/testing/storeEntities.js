@@ -1,9 +1,9 @@
 import { insertActivity } from '../../storage/activities';
 import { insertCard } from '../../storage/cards';
-import { findOrCreateGroup, findOrCreateSubgroup } from '../../storage/groups';
 import { insertPhoto } from '../../storage/photos';
 import { appendReportItems } from '../../storage/reportItems';
 import { insertReport } from '../../storage/reports';
+import { resolveGroupIds } from '../sampleData/resolveGroupIds';
 import { buildActivity, buildCard, buildReportContent } from './builders';
 import { writePhotoFiles } from './writePhotoFiles';
 
@@ -31,13 +31,6 @@ export async function storeReport({ database }, entities, overrides) {
   await insertReport(database, report);
   await appendReportItems(database, report.id, items);
   return report;
-}
-
-async function resolveGroupIds(database, entity) {
-  const { groupName, subgroupName } = entity;
-  const group = groupName && (await findOrCreateGroup(database, groupName));
-  const subgroup = subgroupName && (await findOrCreateSubgroup(database, group.id, subgroupName));
-  return { ...entity, groupId: group?.id ?? null, subgroupId: subgroup?.id ?? null };
 }
 
 async function storePhotos({ database, fileSystem }, photos, owner) {

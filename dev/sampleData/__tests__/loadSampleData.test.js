@@ -1,0 +1,38 @@
+import { getReferencedShortIds } from '../../../models/photoReferences';
+import { getTimelinePage } from '../../../storage/timeline';
+import { createTestRuntime } from '../../testing/createTestRuntime';
+import { storeCard } from '../../testing/storeEntities';
+import { createSamplePhoto } from '../createSamplePhoto';
+import { loadSampleData } from '../loadSampleData';
+
+async function loadTimelineEntries(runtime) {
+  await loadSampleData(runtime, createSamplePhoto);
+  return (await getTimelinePage(runtime.database)).entries;
+}
+
+describe('loadSampleData', () => {
+  it('stores cards of every gpsSource', async () => {
+    const entries = await loadTimelineEntries(await createTestRuntime());
+
+    const gpsSources = entries.filter(({ card }) => card).map(({ card }) => card.gpsSource);
+    expect(new Set(gpsSources)).toEqual(new Set(['device', 'inherited', 'none']));
+  });
+
+  it('stores a converted photo for each reference in a card text or event note', async () => {
+    const entries = await loadTimelineEntries(await createTestRuntime());
+
+    const owners = entries.map(({ card, event }) => card ?? event);
+    expect(owners.map(({ photos }) => photos)).toMatchObject(
+      owners.map(({ text, note }) =>
+        getReferencedShortIds(text ?? note ?? '').map((shortId) => ({ shortId, status: 'ready' })),
+      ),
+    );
+  });
+
+  it('adds nothing to a database that holds a card', async () => {
+    const runtime = await createTestRuntime();
+    await storeCard(runtime);
+
+    expect(await loadTimelineEntries(runtime)).toHaveLength(1);
+  });
+});
