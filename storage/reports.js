@@ -1,4 +1,5 @@
 import { decodeBooleans, insertRow, updateRows } from './rows';
+import { decodeThumbnailPhotos, THUMBNAIL_PHOTOS_JSON } from './thumbnailPhotos';
 
 const BOOLEAN_COLUMNS = ['includeTimestamps', 'includeSummary', 'aiOverview', 'kmz', 'gisBundle'];
 
@@ -6,6 +7,31 @@ const BOOLEAN_COLUMNS = ['includeTimestamps', 'includeSummary', 'aiOverview', 'k
 export async function listReports(database) {
   const rows = await database.getRows('SELECT * FROM reports ORDER BY createdAt DESC, rowid DESC');
   return rows.map((row) => decodeBooleans(row, BOOLEAN_COLUMNS));
+}
+
+/**
+ * Returns `{ id, title, createdAt, cardCount, activityCount, thumbnailPhotos }` for every report,
+ * newest first. It reads no card.
+ */
+export async function listReportRows(database) {
+  const rows = await database.getRows(
+    `SELECT id, title, createdAt, count(cardId) AS cardCount, count(activityId) AS activityCount,
+       (
+         SELECT ${THUMBNAIL_PHOTOS_JSON} FROM report_items AS item JOIN photos USING (cardId)
+         WHERE item.reportId = reports.id ORDER BY item.sortKey, shortId LIMIT 1
+       ) AS thumbnailPhotos
+     FROM reports LEFT JOIN report_items ON reportId = reports.id
+     GROUP BY reports.id ORDER BY createdAt DESC, reports.rowid DESC`,
+  );
+  return rows.map(decodeThumbnailPhotos);
+}
+
+/** Returns the author, paper size and layout of the newest report, or null if there is none. */
+export function getReportDefaults(database) {
+  return database.getRow(
+    `SELECT preparedBy, paperSize, photosPerRow FROM reports
+     ORDER BY createdAt DESC, rowid DESC LIMIT 1`,
+  );
 }
 
 /** Returns the report `id`, or null. */
@@ -21,4 +47,9 @@ export function insertReport(database, report) {
 
 export function updateReport(database, id, changes) {
   return updateRows(database, 'reports', { id }, changes);
+}
+
+/** Deletes the report `id` with its order and summary. Its cards and activities remain. */
+export async function deleteReport(database, id) {
+  await database.runStatement('DELETE FROM reports WHERE id = ?', [id]);
 }

@@ -1,0 +1,46 @@
+import { v4 as createUuid } from 'uuid';
+import { getLocalDate } from '../models/captureTime';
+import { sortItemsByTime } from '../models/reportItems';
+import { proposeItems, proposeTitle } from '../models/reportProposal';
+import {
+  countOtherDayCards,
+  getItemSummaries,
+  listDayItemSummaries,
+} from '../storage/itemSummaries';
+import { appendReportItems } from '../storage/reportItems';
+import { getReportDefaults, insertReport } from '../storage/reports';
+
+/**
+ * Creates a report of `items`, each `{ itemType, itemId }`, oldest first, and returns its id. It
+ * takes its author, paper size and layout from the newest report.
+ */
+export function createReport({ database }, items, now = new Date()) {
+  return database.runTransaction(async (transaction) => {
+    const id = createUuid();
+    const summaries = await getItemSummaries(transaction, items);
+    await insertReport(transaction, {
+      ...(await getReportDefaults(transaction)),
+      id,
+      title: proposeTitle(summaries),
+      createdAt: now.toISOString(),
+    });
+    await appendReportItems(transaction, id, sortItemsByTime(summaries));
+    return id;
+  });
+}
+
+/**
+ * Creates a report of today's items in the last used group. Returns its `reportId`, and its
+ * `omissions`: `{ todayItems, otherDayCardCount }`.
+ */
+export async function createProposedReport(runtime, now = new Date()) {
+  const { database, deviceId } = runtime;
+  const today = getLocalDate(now);
+  const todayItems = await listDayItemSummaries(database, today);
+  const { proposedItems, omittedItems } = proposeItems(todayItems, deviceId);
+  const omissions = {
+    todayItems: omittedItems.map(({ itemType, itemId }) => ({ itemType, itemId })),
+    otherDayCardCount: await countOtherDayCards(database, today),
+  };
+  return { reportId: await createReport(runtime, proposedItems, now), omissions };
+}
