@@ -1,4 +1,4 @@
-import { sumBy } from '../utils/sumBy';
+import { splitProgress } from '../utils/splitProgress';
 import { getZipByteCount, writeZip } from '../utils/writeZip';
 import { describeOutputFile } from './describeOutputFile';
 
@@ -19,9 +19,7 @@ export async function writeZipVolumes({
   onProgress,
   signal,
 }) {
-  const byteCounts = volumes.map(getZipByteCount);
-  const totalByteCount = sumBy(byteCounts, (byteCount) => byteCount);
-  let writtenByteCount = 0;
+  const progressHandlers = splitProgress(onProgress, volumes.map(getZipByteCount));
   const files = [];
   for (const [index, entries] of volumes.entries()) {
     const name = `${formatVolumeName(fileBaseName, index, volumes.length)}.${extension}`;
@@ -30,11 +28,9 @@ export async function writeZipVolumes({
       fileSystem,
       outputUri: file.uri,
       entries,
+      onProgress: progressHandlers[index],
       signal,
-      onProgress: (fraction) =>
-        onProgress?.((writtenByteCount + fraction * byteCounts[index]) / totalByteCount),
     });
-    writtenByteCount += byteCounts[index];
     files.push(file);
   }
   return files;
