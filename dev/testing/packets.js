@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import JSZip from 'jszip';
+import { serializeData } from '../../exporters/json/serializeData';
+import { exportPacket } from '../../services/exportPacket';
+import { openPacket } from '../../services/openPacket';
+import { DEFAULT_LABELS } from '../../storage/labelStore';
+import { createSamplePhoto } from '../sampleData/createSamplePhoto';
+
+/** Returns the content of packet.json for `entities`, which are cards and activities. */
+export function buildPacketJson(entities) {
+  return serializeData(
+    { ...partitionEntities(entities), reportContents: [] },
+    {
+      now: new Date('2027-03-01T18:00:00Z'),
+      labels: DEFAULT_LABELS,
+      includeTimestamps: true,
+      getPhotoFields: (photo) => ({ file: `photos/${photo.id}.jpg` }),
+    },
+  );
+}
+
+/** Returns an object that maps each path of the packet for `json` to its content. */
+export async function createPacketFiles(json) {
+  const files = { 'packet.json': JSON.stringify(json) };
+  const owners = [...json.cards, ...json.activities.flatMap((activity) => activity.events)];
+  for (const { file, width, height } of owners.flatMap((owner) => owner.photos)) {
+    files[file] = await createSamplePhoto({ width, height });
+  }
+  return files;
+}
+
+/** Returns the bytes of a zip of `files`. `options` go to jszip's generateAsync. */
+export function zipFiles(files, options) {
+  const zip = new JSZip();
+  for (const [path, content] of Object.entries(files)) {
+    zip.file(path, content, { date: new Date('2027-03-01T18:00:00Z'), createFolders: false });
+  }
+  return zip.generateAsync({ type: 'nodebuffer', ...options });
+}
+
+/** Writes `bytes` to a new packet file in the cache directory, and returns its URI. */
+export async function writePacketFile({ fileSystem }, bytes) {
+  const uri = `${fileSystem.cacheDirectory}${randomUUID()}.ctxpkt`;
+  await fileSystem.writeBytes(uri, bytes);
+  return uri;
+}
+
+export async function openPacketBytes(runtime, bytes) {
+  return openPacket(runtime, await writePacketFile(runtime, bytes));
+}
+
+/** Opens a packet of `entities` that no database has stored. */
+export async function openEntityPacket(runtime, entities) {
+  return openPacketBytes(
+    runtime,
+    await zipFiles(await createPacketFiles(buildPacketJson(entities))),
+  );
+}
+
+/** Exports the stored `entities` of the runtime `sender`, and opens the file on `receiver`. */
+export async function sendPacket(sender, receiver, entities) {
+  const { cards, activities } = partitionEntities(entities);
+  const { files } = await exportPacket(sender, {
+    cardIds: cards.map((card) => card.id),
+    activityIds: activities.map((activity) => activity.id),
+  });
+  return openPacket(receiver, files[0].uri);
+}
+
+function partitionEntities(entities) {
+  return {
+    cards: entities.filter((entity) => !entity.events),
+    activities: entities.filter((entity) => entity.events),
+  };
+}

@@ -1,0 +1,68 @@
+/* global require */
+import { NO_LOCATION } from '../../models/location';
+import { createActivityItem, createCardItem, listItemPhotos } from '../../models/packetItem';
+import { sumBy } from '../../utils/sumBy';
+import { assertPacketSize, createDamageError, openPacketArchive } from './openPacketArchive';
+import { PACKET_JSON_NAME } from './packetFormat';
+
+/**
+ * Returns `{ exportedAt, labels, items }` of the packet file `bytes`, or throws a UserError. Cards
+ * come first. Each photo has an `entry`: `{ byteCount, readBytes() }`.
+ */
+export async function readPacket(bytes, signal) {
+  // The inline require keeps zod and its schemas out of the app's launch.
+  const { parsePacketJson } = require('../../models/parsePacketJson');
+
+  const archive = await openPacketArchive(bytes, signal);
+  const data = parsePacketJson(await archive.get(PACKET_JSON_NAME).readBytes());
+  const cards = data.cards.map((card, index) => readCard(archive, card, `cards[${index}]`));
+  const activities = data.activities.map((activity, index) =>
+    readActivity(archive, activity, `activities[${index}]`),
+  );
+  const items = [...cards.map(createCardItem), ...activities.map(createActivityItem)];
+  // Several photos can name the same file, and each gets its own copy.
+  assertPacketSize(sumBy(items.flatMap(listItemPhotos), (photo) => photo.entry.byteCount));
+  return { exportedAt: data.exportedAt, labels: data.labels, items };
+}
+
+function readCard(archive, { group, subgroup, ...card }, fieldPath) {
+  const { lat, lon, gpsSource } = card;
+  return {
+    ...card,
+    // Only a device fix has an accuracy and an altitude.
+    ...(gpsSource !== 'device' && { ...NO_LOCATION, lat, lon, gpsSource }),
+    groupName: group,
+    subgroupName: subgroup,
+    nextShortId: getNextShortId(card, card.photos),
+    photos: readPhotos(archive, card.photos, fieldPath),
+  };
+}
+
+function readActivity(archive, { group, subgroup, ...activity }, fieldPath) {
+  const events = activity.events.map((event, index) => ({
+    ...event,
+    photos: readPhotos(archive, event.photos, `${fieldPath}.events[${index}]`),
+  }));
+  const photos = events.flatMap((event) => event.photos);
+  const nextShortId = getNextShortId(activity, photos);
+  return { ...activity, groupName: group, subgroupName: subgroup, nextShortId, events };
+}
+
+// A declared value that is too low would give the next photo a number that is in use.
+function getNextShortId({ nextShortId }, photos) {
+  return photos.reduce((result, photo) => Math.max(result, photo.shortId + 1), nextShortId);
+}
+
+function readPhotos(archive, photos, ownerPath) {
+  return photos.map((photo, index) => {
+    const fieldPath = `${ownerPath}.photos[${index}].file`;
+    const entry = archive.get(photo.file);
+    if (!entry) {
+      throw createDamageError(`the photo at ${fieldPath} is missing`);
+    }
+    if (!entry.isJpeg) {
+      throw createDamageError(`the photo at ${fieldPath} is not a JPEG`);
+    }
+    return { ...photo, entry, fieldPath };
+  });
+}

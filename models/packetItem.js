@@ -1,0 +1,77 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import { getNameKey } from './names';
+
+// An item is `{ itemType, itemId }` with its `card` or its `activity`, as in a report.
+
+// imported_items stores content hashes, so neither this value nor the hashed fields may change.
+const HASH_NAMESPACE = '3f6c1d0e-7a52-4b89-9c34-e1b8a5d27f60';
+
+export function createCardItem(card) {
+  return { itemType: 'card', itemId: card.id, card };
+}
+
+export function createActivityItem(activity) {
+  return { itemType: 'activity', itemId: activity.id, activity };
+}
+
+export function listItemPhotos({ card, activity }) {
+  return card ? card.photos : activity.events.flatMap((event) => event.photos);
+}
+
+/** Returns a copy of `item` with `mapPhotos(photos)` as the photos of its card or of each event. */
+export function mapItemPhotos(item, mapPhotos) {
+  const mapOwner = (owner) => ({ ...owner, photos: mapPhotos(owner.photos) });
+  return item.card
+    ? { ...item, card: mapOwner(item.card) }
+    : { ...item, activity: { ...item.activity, events: item.activity.events.map(mapOwner) } };
+}
+
+/**
+ * Returns a hash that is equal for two items with the same content. Content excludes ids,
+ * `deviceId`, `updatedAt`, file paths, inherited coordinates and the letter case of group names.
+ * A photo's `entry.byteCount` represents its bytes, because hashing those is too slow on a phone.
+ */
+export function getContentHash({ card, activity }) {
+  const content = card ? getCardContent(card) : getActivityContent(activity);
+  // A version 5 UUID is a SHA-1 digest, and Hermes has no crypto API.
+  return createNameBasedUuid(JSON.stringify(content), HASH_NAMESPACE);
+}
+
+function getCardContent(card) {
+  const { lat, lon, accuracyM, altitudeM, altitudeDatum } = card;
+  return [
+    card.text,
+    getGroupKeys(card),
+    card.tags,
+    card.gpsSource === 'device' ? [lat, lon, accuracyM, altitudeM, altitudeDatum] : null,
+    card.createdAt,
+    card.utcOffsetMinutes,
+    card.photos.map(getPhotoContent),
+  ];
+}
+
+function getActivityContent(activity) {
+  return [
+    activity.title,
+    getGroupKeys(activity),
+    activity.kind,
+    activity.durationSec,
+    activity.state,
+    activity.accumulatedSec,
+    activity.lastStartedAt,
+    activity.createdAt,
+    activity.events.map(getEventContent),
+  ];
+}
+
+function getEventContent({ type, at, utcOffsetMinutes, note, lat, lon, photos }) {
+  return [type, at, utcOffsetMinutes, note, lat, lon, photos.map(getPhotoContent)];
+}
+
+function getPhotoContent({ shortId, entry, width, height, takenAt, lat, lon }) {
+  return [shortId, entry.byteCount, width, height, takenAt, lat, lon];
+}
+
+function getGroupKeys({ groupName, subgroupName }) {
+  return [groupName, subgroupName].map((name) => name && getNameKey(name));
+}

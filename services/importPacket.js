@@ -1,0 +1,107 @@
+import { v4 as createUuid } from 'uuid';
+import { listItemPhotos, mapItemPhotos } from '../models/packetItem';
+import { getPhotoDirectoryUri } from '../models/photo';
+import { findUsedIds, insertImportedItems } from '../storage/importedItems';
+import { createYielder } from '../utils/createYielder';
+import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
+import { splitProgress } from '../utils/splitProgress';
+import { sumBy } from '../utils/sumBy';
+import { classifyPacketItems } from './classifyPacketItems';
+import { importPhotoFiles } from './importPhotoFiles';
+
+// The time to convert one photo, relative to the time to insert one item.
+const PHOTO_PROGRESS_WEIGHT = 50;
+
+/**
+ * Imports the items `itemIds` of `packet`, the result of openPacket, or all items by default. It
+ * skips duplicates, and stores either everything or nothing. Returns the local ids of the new
+ * items with two counts: `{ cardIds, activityIds, conflictCount, duplicateCount }`.
+ */
+export async function importPacket(runtime, packet, { itemIds, onProgress, signal } = {}) {
+  const selectedIds = new Set(itemIds ?? packet.items.map((item) => item.itemId));
+  const selectedItems = packet.items.filter((item) => selectedIds.has(item.itemId));
+  // The queue orders this import after other imports and after pending deletions of photo files.
+  const result = await runtime.enqueuePhotoTask(() =>
+    importItems(runtime, selectedItems, { onProgress, signal }),
+  );
+  runtime.dataChanges.emit();
+  return result;
+}
+
+async function importItems(runtime, selectedItems, { onProgress, signal }) {
+  // Stored data can have changed since the packet was opened.
+  const classifiedItems = await classifyPacketItems(runtime, selectedItems, signal);
+  const items = await assignLocalIds(
+    runtime,
+    classifiedItems.filter((item) => item.status !== 'duplicate'),
+  );
+  await storeItems(runtime, items, { onProgress, signal });
+  return {
+    cardIds: items.flatMap((item) => item.card?.id ?? []),
+    activityIds: items.flatMap((item) => item.activity?.id ?? []),
+    conflictCount: items.filter((item) => item.status === 'conflict').length,
+    duplicateCount: selectedItems.length - items.length,
+  };
+}
+
+/** Gives a new id to each card, activity, event and photo whose id is in use on this phone. */
+async function assignLocalIds({ database, deviceId }, items) {
+  const entities = items.flatMap((item) => [
+    item.card ?? item.activity,
+    ...(item.activity?.events ?? []),
+    ...listItemPhotos(item),
+  ]);
+  const incomingIds = entities.map((entity) => entity.id);
+  const usedIds = await findUsedIds(database, incomingIds);
+  const assignId = (entity) => (usedIds.has(entity.id) ? { ...entity, id: createUuid() } : entity);
+
+  return items.map((item) => {
+    const { card, activity } = mapItemPhotos(item, (photos) => photos.map(assignId));
+    return {
+      sourceId: item.itemId,
+      contentHash: item.contentHash,
+      status: item.status,
+      card: card && { ...assignId(card), deviceId },
+      activity: activity && { ...assignId(activity), events: activity.events.map(assignId) },
+    };
+  });
+}
+
+async function storeItems(runtime, items, options) {
+  const { fileSystem } = runtime;
+  const photos = items.flatMap(listItemPhotos);
+  const requiredBytes = sumBy(photos, (photo) => photo.entry.byteCount);
+  try {
+    await runWithSpaceCheck(fileSystem, requiredBytes, () => writeItems(runtime, items, options));
+  } catch (error) {
+    for (const photo of photos) {
+      // deleteOrphanFiles removes what a failed deletion leaves.
+      await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, photo.id)).catch(() => {});
+    }
+    throw error;
+  }
+}
+
+/** Writes the files before the rows, so that a killed process leaves only orphan files. */
+async function writeItems(runtime, items, { onProgress, signal }) {
+  const photos = items.flatMap(listItemPhotos);
+  const weights = [photos.length * PHOTO_PROGRESS_WEIGHT, items.length];
+  const [onPhotoProgress, onRowProgress] = splitProgress(onProgress, weights);
+  const yieldIfDue = createYielder(signal);
+
+  const sizesById = new Map();
+  for (const photo of photos) {
+    sizesById.set(photo.id, await importPhotoFiles(runtime, photo));
+    onPhotoProgress(sizesById.size / photos.length);
+    await yieldIfDue();
+  }
+
+  const applySize = (photo) => ({ ...photo, ...sizesById.get(photo.id) });
+  const sizedItems = items.map((item) =>
+    mapItemPhotos(item, (ownerPhotos) => ownerPhotos.map(applySize)),
+  );
+  await insertImportedItems(runtime.database, sizedItems, async (fraction) => {
+    onRowProgress(fraction);
+    await yieldIfDue();
+  });
+}
