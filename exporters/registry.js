@@ -1,8 +1,11 @@
 import { docxExporter } from './docx';
+import { gisExporter } from './gis';
+import { jsonExporter } from './json';
+import { kmzExporter } from './kmz';
 import { pdfExporter } from './pdf';
 
 /** Every report format, in the order of the Export screen. */
-export const EXPORTERS = [pdfExporter, docxExporter];
+export const EXPORTERS = [pdfExporter, docxExporter, jsonExporter, kmzExporter, gisExporter];
 
 export function getExporter(format) {
   const exporter = EXPORTERS.find((candidate) => candidate.format === format);
