@@ -1,0 +1,111 @@
+// Imports packets into an empty database and exports them as one report. See docs/packets.md.
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+import { EXPORTERS } from '../../exporters/registry';
+import { parseTitle } from '../../models/names';
+import { exportPacket } from '../../services/exportPacket';
+import { exportReport } from '../../services/exportReport';
+import { importPacket } from '../../services/importPacket';
+import { openPacket } from '../../services/openPacket';
+import { openRuntime } from '../../services/openRuntime';
+import { setLabel } from '../../storage/labelStore';
+import { appendReportItems } from '../../storage/reportItems';
+import { insertReport } from '../../storage/reports';
+import { UserError } from '../../utils/UserError';
+import { createNodeAdapters } from '../fakes/createNodeAdapters';
+
+const FORMATS = [...EXPORTERS.map((exporter) => exporter.format), 'packet'];
+
+const USAGE = `Usage: npm run export:packet -- PACKET... --format ${FORMATS.join('|')} --output-directory DIR
+       [--title TEXT] [--group-label TEXT] [--omit-timestamps] [--ai-overview]`;
+
+const OPTIONS = {
+  format: { type: 'string' },
+  'output-directory': { type: 'string' },
+  title: { type: 'string', default: 'Field notes' },
+  'group-label': { type: 'string', default: '' },
+  'omit-timestamps': { type: 'boolean', default: false },
+  'ai-overview': { type: 'boolean', default: false },
+};
+
+function parseCommandLine() {
+  try {
+    const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+    if (positionals.length === 0 || !values['output-directory']) {
+      throw new Error('PACKET and --output-directory are required');
+    }
+    if (!FORMATS.includes(values.format)) {
+      throw new Error(`Invalid --format: format=${values.format}`);
+    }
+    return { options: values, packetPaths: positionals };
+  } catch (error) {
+    throw new UserError(`${error.message}\n${USAGE}`, { cause: error });
+  }
+}
+
+// npm runs a script in the project root, and passes the caller's directory in INIT_CWD.
+function resolvePath(...segments) {
+  return path.resolve(process.env.INIT_CWD ?? '', ...segments);
+}
+
+async function importPackets(runtime, packetPaths) {
+  const results = [];
+  for (const packetPath of packetPaths) {
+    const packet = await openPacket(runtime, pathToFileURL(resolvePath(packetPath)).href);
+    results.push(await importPacket(runtime, packet));
+  }
+  return {
+    cardIds: results.flatMap((result) => result.cardIds),
+    activityIds: results.flatMap((result) => result.activityIds),
+  };
+}
+
+async function exportAsReport(runtime, { cardIds, activityIds }, options) {
+  const reportId = randomUUID();
+  await insertReport(runtime.database, {
+    id: reportId,
+    title: parseTitle(options.title),
+    createdAt: new Date().toISOString(),
+    includeTimestamps: !options['omit-timestamps'],
+    aiOverview: options['ai-overview'],
+  });
+  await appendReportItems(runtime.database, reportId, [
+    ...cardIds.map((itemId) => ({ itemType: 'card', itemId })),
+    ...activityIds.map((itemId) => ({ itemType: 'activity', itemId })),
+  ]);
+  return exportReport(runtime, { reportId, format: options.format });
+}
+
+function copyOutputFiles(files, outputDirectory) {
+  fs.mkdirSync(resolvePath(outputDirectory), { recursive: true });
+  for (const { uri, name } of files) {
+    const outputPath = resolvePath(outputDirectory, name);
+    fs.copyFileSync(fileURLToPath(uri), outputPath);
+    console.log(outputPath);
+  }
+}
+
+async function runScript() {
+  const { options, packetPaths } = parseCommandLine();
+  const adapters = await createNodeAdapters();
+  try {
+    const runtime = await openRuntime(adapters);
+    await setLabel(runtime.keyValueStore, 'group', options['group-label']);
+    const ids = await importPackets(runtime, packetPaths);
+    const { files } =
+      options.format === 'packet'
+        ? await exportPacket(runtime, ids)
+        : await exportAsReport(runtime, ids, options);
+    copyOutputFiles(files, options['output-directory']);
+  } finally {
+    await adapters.dispose();
+  }
+}
+
+runScript().catch((error) => {
+  console.error(error instanceof UserError ? error.message : error);
+  process.exitCode = 1;
+});
