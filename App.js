@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CountdownMonitor } from './components/CountdownMonitor';
 import { ErrorState } from './components/ErrorState';
 import { LoadingState } from './components/LoadingState';
 import { ToastHost } from './components/ToastHost';
@@ -25,6 +26,7 @@ export function App({ adapters }) {
           (error ? <ErrorState error={error} onRetry={retryLaunch} /> : <LoadingState />)}
         {runtime && (
           <RuntimeProvider runtime={runtime}>
+            <CountdownMonitor />
             <ErrorBoundary fallbackRender={renderErrorFallback}>
               <RootNavigator draftCardId={draftCardId} />
             </ErrorBoundary>

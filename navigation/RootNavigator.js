@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ActivityScreen } from '../screens/ActivityScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
+import { NewActivityScreen } from '../screens/NewActivityScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -36,6 +38,12 @@ export function RootNavigator({ draftCardId }) {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen name="CardEditor" component={CardEditorScreen} options={{ title: 'Card' }} />
+        <Stack.Screen
+          name="NewActivity"
+          component={NewActivityScreen}
+          options={{ title: 'New activity' }}
+        />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

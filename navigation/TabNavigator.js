@@ -1,11 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon } from '../components/Icon';
+import { ActivitiesScreen } from '../screens/ActivitiesScreen';
 import { TimelineScreen } from '../screens/TimelineScreen';
 import { colors } from '../theme';
 
 const Tab = createBottomTabNavigator();
 
-const TABS = [{ name: 'Timeline', icon: 'albums', component: TimelineScreen }];
+const TABS = [
+  { name: 'Timeline', icon: 'albums', component: TimelineScreen },
+  { name: 'Activities', icon: 'stopwatch', component: ActivitiesScreen },
+];
 
 const TAB_OPTIONS = {
   headerTitleStyle: { fontWeight: '700' },

@@ -1,9 +1,11 @@
 import { hasUnsavedChanges } from '../models/draft';
 import { getDraft } from '../storage/draft';
 import { convertPendingPhotos } from './convertPendingPhotos';
+import { restoreCountdownNotifications } from './countdownNotifications';
 import { discardDraft } from './discardDraft';
 import { requestAutomaticFix } from './draftLocation';
 import { recoverDraftPhoto } from './draftPhotos';
+import { recoverEventPhotos } from './eventPhotos';
 import { openRuntime } from './openRuntime';
 import { deleteOrphanFiles } from './photoCleanup';
 import { deleteCachedExports } from './runExportJob';
@@ -13,6 +15,7 @@ const LAUNCH_TASKS = [
   deleteCachedExports,
   convertPendingPhotos,
   requestAutomaticFix,
+  restoreCountdownNotifications,
 ];
 
 /**
@@ -28,6 +31,7 @@ export async function launchApp(adapters, onBackgroundError) {
 
   // Saved cards must open even if these writes fail, as on a full disk.
   await restoreDraft(runtime).catch(onBackgroundError);
+  await recoverEventPhotos(runtime).catch(onBackgroundError);
   const draft = await getDraft(runtime.database);
 
   const launchTasks = Promise.all(

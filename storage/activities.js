@@ -27,8 +27,9 @@ export async function listActivityIds(database) {
 }
 
 /** Returns all unfinished activities and the newest `finishedLimit` finished ones, newest first. */
-export async function listRecentActivities(database, finishedLimit) {
-  const rows = await database.getRows(
+export function listRecentActivities(database, finishedLimit) {
+  return selectActivities(
+    database,
     `SELECT id FROM activities
      WHERE state IN ('idle', 'running', 'paused') OR id IN (
        SELECT id FROM activities WHERE state IN ('stopped', 'expired')
@@ -37,14 +38,12 @@ export async function listRecentActivities(database, finishedLimit) {
      ORDER BY createdAt DESC, rowid DESC`,
     [finishedLimit],
   );
-  const ids = rows.map((row) => row.id);
-  return getActivities(database, ids);
 }
 
-/** Returns the running countdowns, without their events. */
 export function listRunningCountdowns(database) {
-  return database.getRows(
-    `SELECT * FROM activities WHERE state = 'running' AND kind = 'countdown'`,
+  return selectActivities(
+    database,
+    `SELECT id FROM activities WHERE state = 'running' AND kind = 'countdown'`,
   );
 }
 
@@ -101,5 +100,13 @@ export function deleteActivityRows(database, ids) {
       [ids],
     );
     return photos.map((photo) => photo.id);
+  });
+}
+
+/** Returns one consistent snapshot of the activities whose ids the query `idSql` selects. */
+function selectActivities(database, idSql, params) {
+  return database.runTransaction(async (transaction) => {
+    const ids = (await transaction.getRows(idSql, params)).map((row) => row.id);
+    return ids.length > 0 ? getActivities(transaction, ids) : [];
   });
 }

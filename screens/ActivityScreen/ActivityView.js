@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { CountdownAlertNotice } from '../../components/CountdownAlertNotice';
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { isRunningCountdown } from '../../models/activityState';
+import { recordEvent } from '../../services/activityTransitions';
+import { sharedStyles, spacing, typography } from '../../theme';
+import { ActivityFooter } from './ActivityFooter';
+import { EventLogRow } from './EventLogRow';
+import { EventSheet } from './EventSheet';
+import { TimerPanel } from './TimerPanel';
+
+export function ActivityView({ activity, initialEventId }) {
+  const [openEventId, setOpenEventId] = useState(initialEventId);
+  const editedEvent = activity.events.find((event) => event.id === openEventId);
+
+  const [changeState] = useAction(async (runtime, eventType) => {
+    const event = await recordEvent(runtime, activity.id, eventType);
+    if (event) {
+      setOpenEventId(event.id);
+    }
+  });
+
+  const header = (
+    <View style={styles.header}>
+      <TimerPanel activity={activity} onChangeState={changeState} />
+      {isRunningCountdown(activity) && <CountdownAlertNotice />}
+      {activity.events.length > 0 && (
+        <Text role="heading" style={typography.label}>
+          Events
+        </Text>
+      )}
+    </View>
+  );
+
+  // The render that replaces Pause with Resume also disables touches, so a double tap acts once.
+  return (
+    <View style={sharedStyles.fill}>
+      <View
+        aria-hidden={Boolean(editedEvent)}
+        style={[sharedStyles.fill, editedEvent && styles.inert]}
+      >
+        <Screen footer={<ActivityFooter activityId={activity.id} />}>
+          <FlatList
+            data={[...activity.events].reverse()}
+            renderItem={({ item }) => (
+              <EventLogRow event={item} onPress={() => setOpenEventId(item.id)} />
+            )}
+            ListHeaderComponent={header}
+            contentContainerStyle={sharedStyles.listContent}
+          />
+        </Screen>
+      </View>
+      {editedEvent && (
+        <EventSheet key={editedEvent.id} event={editedEvent} onClose={() => setOpenEventId(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg },
+  inert: { pointerEvents: 'none' },
+});

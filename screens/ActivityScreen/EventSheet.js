@@ -1,0 +1,92 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PhotoStrip } from '../../components/PhotoStrip';
+import { PhotoViewer } from '../../components/PhotoViewer';
+import { Section } from '../../components/Section';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useAction } from '../../hooks/useAction';
+import { useEventNote } from '../../hooks/useEventNote';
+import { EVENT_LABELS } from '../../models/activity';
+import { formatCaptureTime } from '../../models/captureTime';
+import { formatCoordinates } from '../../models/location';
+import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
+import { addEventPhotos, deleteEventPhoto } from '../../services/eventPhotos';
+import { colors, sharedStyles, typography } from '../../theme';
+import { Sheet } from './Sheet';
+
+const DISCARD_NOTE_DIALOG = {
+  title: 'Your latest changes to this note are not saved',
+  message: 'If you close now, they are lost.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+const REMOVE_PHOTO_DIALOG = {
+  title: 'Remove this photo?',
+  message: 'It is removed from this activity and from your reports.',
+  confirmLabel: 'Remove',
+};
+
+function formatSubtitle(event) {
+  const time = formatCaptureTime(event.at, event.utcOffsetMinutes, 'HH:mm:ss');
+  return event.lat === null ? time : `${time} · ${formatCoordinates(event)}`;
+}
+
+/** Edits the note and photos of the stored `event`. Each change is saved at once. */
+export function EventSheet({ event, onClose }) {
+  const runtime = useRuntime();
+  const { note, errorMessage, changeNote, flushNote } = useEventNote(event);
+  const [openPhotoId, setOpenPhotoId] = useState(null);
+  const viewedPhoto = event.photos.find((photo) => photo.id === openPhotoId);
+
+  const [addPhotos] = useAction((_, source) => addEventPhotos(runtime, event.id, source));
+  const [removePhoto] = useAction(async () => {
+    if (await confirmDestructiveAction(runtime, REMOVE_PHOTO_DIALOG)) {
+      await deleteEventPhoto(runtime, viewedPhoto.id);
+    }
+  });
+
+  async function confirmClose() {
+    return (await flushNote()) || confirmDestructiveAction(runtime, DISCARD_NOTE_DIALOG);
+  }
+
+  return (
+    <>
+      <Sheet
+        title={EVENT_LABELS[event.type]}
+        subtitle={formatSubtitle(event)}
+        confirmClose={confirmClose}
+        onClose={onClose}
+      >
+        <Section title="Note" detail="Optional" error={errorMessage}>
+          <BottomSheetTextInput
+            aria-label="Event note"
+            multiline
+            placeholder="Readings, conditions, reason…"
+            placeholderTextColor={colors.textSecondary}
+            textAlignVertical="top"
+            value={note}
+            onChangeText={changeNote}
+            style={[sharedStyles.panel, sharedStyles.field, typography.body, styles.note]}
+          />
+        </Section>
+        <PhotoStrip
+          photos={event.photos}
+          onAdd={addPhotos}
+          onOpen={(photo) => setOpenPhotoId(photo.id)}
+        />
+      </Sheet>
+      {viewedPhoto && (
+        <PhotoViewer
+          photo={viewedPhoto}
+          text={note}
+          onRemove={removePhoto}
+          onClose={() => setOpenPhotoId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { minHeight: 88, maxHeight: 140 } });

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/FormScreen';
+import { GroupFields } from '../../components/GroupFields';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TextField } from '../../components/TextField';
+import { useActivityForm } from '../../hooks/useActivityForm';
+import { KIND_LABELS } from '../../models/activity';
+import { sharedStyles } from '../../theme';
+import { DurationFields } from './DurationFields';
+
+const KIND_OPTIONS = Object.entries(KIND_LABELS).map(([value, label]) => ({ value, label }));
+
+export function NewActivityScreen() {
+  const { form, errors, changeFields, submitForm } = useActivityForm();
+  const footer = (
+    <View style={sharedStyles.row}>
+      <Button
+        title="Start later"
+        variant="secondary"
+        onPress={() => submitForm({ shouldStart: false })}
+      />
+      <Button
+        title="Start"
+        icon="play"
+        style={sharedStyles.fill}
+        onPress={() => submitForm({ shouldStart: true })}
+      />
+    </View>
+  );
+  return (
+    <FormScreen footer={footer}>
+      <TextField
+        title="Title"
+        label="Activity title"
+        placeholder="What are you timing?"
+        value={form.title}
+        error={errors.title}
+        onChangeText={(title) => changeFields({ title })}
+        autoFocus
+        returnKeyType="done"
+      />
+      <SegmentedControl
+        title="Type"
+        options={KIND_OPTIONS}
+        value={form.kind}
+        onChange={(kind) => changeFields({ kind })}
+      />
+      {form.kind === 'countdown' && (
+        <DurationFields
+          duration={form.duration}
+          error={errors.duration}
+          onChange={(duration) => changeFields({ duration })}
+        />
+      )}
+      <GroupFields groupId={form.groupId} subgroupId={form.subgroupId} onChange={changeFields} />
+    </FormScreen>
+  );
+}
