@@ -13,3 +13,7 @@ export async function upsertSummary(database, reportId, { style, text, generated
     [reportId, style, text, generatedAt],
   );
 }
+
+export async function deleteSummary(database, reportId) {
+  await database.runStatement('DELETE FROM summaries WHERE reportId = ?', [reportId]);
+}

@@ -1,0 +1,62 @@
+import { getTextLengthError } from './card';
+import { indexByReference, listCitedReferences, retainCitations } from './summaryCitations';
+
+const BULLET_PATTERN = /^\s*[-*•] +/;
+
+const MARKDOWN_PREFIX_PATTERN = /^(?:[-*+•–]|\d{1,2}[.)]|#{1,6})(?:\s+|$)/;
+const MARKDOWN_EMPHASIS_PATTERN = /\*\*|`/g;
+const MAX_NAMED_REFERENCE_COUNT = 5;
+
+/** Returns each line of `text` that is not blank as `{ text, isBullet }`, without its bullet marker. */
+export function splitIntoParagraphs(text) {
+  return text
+    .split('\n')
+    .filter((line) => line.trim() !== '')
+    .map((line) => ({
+      text: line.replace(BULLET_PATTERN, ''),
+      isBullet: BULLET_PATTERN.test(line),
+    }));
+}
+
+/** Returns 'bullets' if a line of `text` is a bullet, otherwise 'narrative'. */
+export function detectSummaryStyle(text) {
+  return splitIntoParagraphs(text).some(({ isBullet }) => isBullet) ? 'bullets' : 'narrative';
+}
+
+/** Returns the message for a summary `text` that a report with `photos` cannot save, otherwise null. */
+export function getSummaryError(text, photos) {
+  const photosByReference = indexByReference(photos);
+  const unknownReferences = listCitedReferences(text).filter(
+    (reference) => !photosByReference.has(reference),
+  );
+  if (unknownReferences.length === 0) {
+    return getTextLengthError(text);
+  }
+  // Stored as plain text, such an ID would cite an unrelated photo after a reorder.
+  const names = unknownReferences.slice(0, MAX_NAMED_REFERENCE_COUNT).join(', ');
+  const pronoun = unknownReferences.length === 1 ? 'it' : 'them';
+  return `This report has no photo ${names}. Correct or remove ${pronoun}, then save.`;
+}
+
+/**
+ * Converts the model's `output` to plain text in `style`, which cites only the Set `references`.
+ * The model writes Markdown even when instructed not to.
+ */
+export function normalizeModelOutput(output, style, references) {
+  const plainText = output
+    .replace(MARKDOWN_EMPHASIS_PATTERN, '')
+    .split('\n')
+    .map((line) => line.trim().replace(MARKDOWN_PREFIX_PATTERN, ''))
+    .join('\n');
+  const lines = retainCitations(plainText, references).split('\n').filter(Boolean);
+  return style === 'bullets'
+    ? lines.map((line) => (line.endsWith(':') ? line : `- ${line}`)).join('\n')
+    : lines.join('\n\n');
+}
+
+/** Returns `text` with `reference` at `offset`, separated from adjacent words and photo IDs. */
+export function insertCitation(text, offset, reference) {
+  const prefix = text.slice(0, offset).replace(/[^\s([]$/, '$& ');
+  const suffix = text.slice(offset).replace(/^[^\s.,;:!?)\]]/, ' $&');
+  return `${prefix}${reference}${suffix}`;
+}
