@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
 import { NewActivityScreen } from '../screens/NewActivityScreen';
+import { SummaryScreen } from '../screens/SummaryScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
 
@@ -44,6 +45,7 @@ export function RootNavigator({ draftCardId }) {
           options={{ title: 'New activity' }}
         />
         <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: 'Summary' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

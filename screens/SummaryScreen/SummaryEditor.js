@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { insertCitation } from '../../models/summary';
+import { sharedStyles, spacing } from '../../theme';
+import { CitationPicker } from './CitationPicker';
+import { SummaryFooter } from './SummaryFooter';
+
+/** The text field fills the space above the keyboard and scrolls itself, so the cursor stays visible. */
+export function SummaryEditor({ form, items }) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const cursorOffsetRef = useRef(form.text.length);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
+  function citePhoto(photo) {
+    const text = insertCitation(form.text, cursorOffsetRef.current, photo.reference);
+    cursorOffsetRef.current += text.length - form.text.length;
+    form.setText(text);
+    setIsPickerOpen(false);
+  }
+
+  const footer = (
+    <SummaryFooter form={form}>
+      {form.photos.length > 0 && (
+        <Button
+          title="Cite photo"
+          icon="image-outline"
+          variant="secondary"
+          style={sharedStyles.fill}
+          onPress={openPicker}
+        />
+      )}
+    </SummaryFooter>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <TextField
+        label="Summary text"
+        placeholder="What should the reader know first? Start a line with - for a bullet."
+        multiline
+        autoFocus
+        value={form.text}
+        onChangeText={form.setText}
+        onSelectionChange={({ nativeEvent }) => {
+          cursorOffsetRef.current = nativeEvent.selection.end;
+        }}
+        style={styles.field}
+        inputStyle={sharedStyles.fill}
+      />
+      {isPickerOpen && (
+        <CitationPicker items={items} onSelect={citePhoto} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, marginHorizontal: spacing.lg, marginVertical: spacing.md },
+});

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ExportProgress } from '../../components/ExportProgress';
+import { Section } from '../../components/Section';
+import { sharedStyles } from '../../theme';
+
+/** The progress of a generation, otherwise `children` beside the Save button, below its error. */
+export function SummaryFooter({ form, children }) {
+  const { isRunning, percent, cancelAction } = form.generation;
+  if (isRunning) {
+    return <ExportProgress title="Generating…" percent={percent} onCancel={cancelAction} />;
+  }
+  return (
+    <>
+      {form.errorMessage !== null && <Section error={form.errorMessage} />}
+      <View style={sharedStyles.row}>
+        {children}
+        <Button
+          title="Save"
+          disabled={!form.hasChanges}
+          style={sharedStyles.fill}
+          onPress={form.saveText}
+        />
+      </View>
+    </>
+  );
+}
