@@ -1,11 +1,11 @@
 import { RowThumbnail } from './RowThumbnail';
 
 const EVENT_ICONS = {
-  start: 'play-outline',
-  pause: 'pause-outline',
-  resume: 'play-outline',
-  stop: 'stop-outline',
-  expire: 'alarm-outline',
+  start: 'play',
+  pause: 'pause',
+  resume: 'play',
+  stop: 'stop',
+  expire: 'alarm',
 };
 
 /** The first photo of `event`, otherwise the icon of its type. */

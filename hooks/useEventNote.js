@@ -4,8 +4,8 @@ import { saveEventNote } from '../services/saveEventNote';
 import { UserError } from '../utils/UserError';
 
 /**
- * Holds the typed `note` of `event`, and persists it on every change. `flushNote()` resolves to
- * whether the typed note is stored, after it has retried a failed write.
+ * Holds the typed `note` of `event`, and persists it on every change. `flushNote()` retries a
+ * failed write, reloads the queries, and resolves to whether the typed note is stored.
  */
 export function useEventNote(event) {
   const runtime = useRuntime();
@@ -30,7 +30,9 @@ export function useEventNote(event) {
   }
 
   async function flushNote() {
-    return (await lastWriteRef.current) || writeNote(note);
+    const isStored = (await lastWriteRef.current) || (await writeNote(note));
+    runtime.dataChanges.emit();
+    return isStored;
   }
 
   return { note, errorMessage, changeNote, flushNote };

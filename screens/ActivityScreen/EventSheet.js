@@ -30,7 +30,8 @@ const REMOVE_PHOTO_DIALOG = {
 
 function formatSubtitle(event) {
   const time = formatCaptureTime(event.at, event.utcOffsetMinutes, 'HH:mm:ss');
-  return event.lat === null ? time : `${time} · ${formatCoordinates(event)}`;
+  // The no-break space keeps both coordinates on one line.
+  return event.lat === null ? time : `${time} · ${formatCoordinates(event).replace(' ', '\u00a0')}`;
 }
 
 /** Edits the note and photos of the stored `event`. Each change is saved at once. */
