@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
+import { GroupNamesScreen } from '../screens/GroupNamesScreen';
 import { NewActivityScreen } from '../screens/NewActivityScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { colors } from '../theme';
@@ -39,6 +40,11 @@ export function RootNavigator({ draftCardId }) {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen name="CardEditor" component={CardEditorScreen} options={{ title: 'Card' }} />
+        <Stack.Screen
+          name="GroupNames"
+          component={GroupNamesScreen}
+          options={{ title: 'Edit names' }}
+        />
         <Stack.Screen
           name="NewActivity"
           component={NewActivityScreen}

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { getNameKey, parseName } from '../models/names';
 import { groupByKey } from '../utils/groupByKey';
+import { UserError } from '../utils/UserError';
 
 /** Returns every group as `{ id, name, subgroups: [{ id, groupId, name }] }`, sorted by name. */
 export async function listGroups(database) {
@@ -35,4 +36,26 @@ export async function findOrCreateSubgroup(database, groupId, nameInput) {
     groupId,
     nameKey,
   ]);
+}
+
+/** Renames the group `id`. Throws a UserError if another group has that name, ignoring case. */
+export function renameGroup(database, id, nameInput) {
+  return renameRow(database, 'groups', id, nameInput);
+}
+
+/** Like renameGroup, among the subgroups of one group. */
+export function renameSubgroup(database, id, nameInput) {
+  return renameRow(database, 'subgroups', id, nameInput);
+}
+
+async function renameRow(database, table, id, nameInput) {
+  const name = parseName(nameInput);
+  // OR IGNORE skips the row if its new nameKey violates the table's UNIQUE constraint.
+  const renamedRow = await database.getRow(
+    `UPDATE OR IGNORE ${table} SET name = ?, nameKey = ? WHERE id = ? RETURNING id`,
+    [name, getNameKey(name), id],
+  );
+  if (!renamedRow) {
+    throw new UserError(`“${name}” already exists. Choose another name.`);
+  }
 }

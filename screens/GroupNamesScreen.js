@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { EmptyState } from '../components/EmptyState';
+import { Icon } from '../components/Icon';
+import { ListRow } from '../components/ListRow';
+import { QueryView } from '../components/QueryView';
+import { Screen } from '../components/Screen';
+import { TextEditModal } from '../components/TextEditModal';
+import { useGroupsQuery } from '../hooks/useGroups';
+import { useLabels } from '../hooks/useLabels';
+import { renameGroup, renameSubgroup } from '../storage/groups';
+import { sharedStyles, spacing } from '../theme';
+
+const RENAME_FUNCTIONS = { group: renameGroup, subgroup: renameSubgroup };
+
+function flattenGroups(groups) {
+  return groups.flatMap((group) => [
+    { ...group, level: 'group' },
+    ...group.subgroups.map((subgroup) => ({ ...subgroup, level: 'subgroup' })),
+  ]);
+}
+
+export function GroupNamesScreen() {
+  const query = useGroupsQuery();
+  const labels = useLabels();
+  const [editedItem, setEditedItem] = useState(null);
+
+  function renderItem({ item }) {
+    return (
+      <View style={item.level === 'subgroup' && styles.subgroup}>
+        <ListRow
+          label={`Rename ${labels[item.level]} ${item.name}`}
+          leading={<Icon name="create-outline" />}
+          title={item.name}
+          titleLineCount={2}
+          subtitle={labels[item.level]}
+          onPress={() => setEditedItem(item)}
+        />
+      </View>
+    );
+  }
+
+  function saveName({ database }, name) {
+    return RENAME_FUNCTIONS[editedItem.level](database, editedItem.id, name);
+  }
+
+  return (
+    <Screen>
+      <QueryView query={query}>
+        {(groups) => (
+          <FlatList
+            data={flattenGroups(groups)}
+            renderItem={renderItem}
+            contentContainerStyle={sharedStyles.listContent}
+            ListEmptyComponent={
+              <EmptyState
+                icon="folder-open-outline"
+                title="Nothing to rename yet"
+                message={`The ${labels.group} and ${labels.subgroup} names that you give your cards appear here.`}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      {editedItem && (
+        <TextEditModal
+          title={`Rename ${editedItem.name}`}
+          fieldTitle={`${labels[editedItem.level]} name`}
+          hint="The new name shows on every card, activity and report that uses it."
+          initialText={editedItem.name}
+          onSave={saveName}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ subgroup: { paddingLeft: spacing.xl } });

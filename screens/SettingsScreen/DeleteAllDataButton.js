@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { showSuccessToast } from '../../hooks/toasts';
+import { useAction } from '../../hooks/useAction';
+import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
+import { deleteAllData } from '../../services/deleteAllData';
+
+const CONFIRMATION = {
+  title: 'Delete all data?',
+  message:
+    'Every card, photo, activity, report and setting is removed from this phone. This cannot be undone, so export what you need first.',
+  confirmLabel: 'Delete everything',
+};
+
+export function DeleteAllDataButton({ disabled }) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  const [confirmDeletion, isRunning] = useAction(async (runtime) => {
+    setIsConfirmed(false);
+    if (!(await confirmDestructiveAction(runtime, CONFIRMATION))) {
+      return;
+    }
+    setIsConfirmed(true);
+    await deleteAllData(runtime);
+    // Cached queries and the state of the tabs, such as the search text, also hold user data.
+    queryClient.clear();
+    navigation.reset({ routes: [{ name: 'Timeline' }] });
+    showSuccessToast('All data deleted');
+  });
+
+  return (
+    <Button
+      title={isRunning && isConfirmed ? 'Deleting…' : 'Delete all data'}
+      icon="trash-outline"
+      variant="danger"
+      disabled={disabled || isRunning}
+      onPress={confirmDeletion}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TextEditModal } from '../../components/TextEditModal';
+import { useAction } from '../../hooks/useAction';
+import { parseInheritRadius } from '../../models/inheritRadius';
+import { updateSettings } from '../../storage/settings';
+import { formatCount } from '../../utils/formatCount';
+import { SettingsSection } from './SettingsSection';
+
+const RADIUS_EXPLANATION =
+  'A card inherits no GPS if the cards before and after it are farther apart than this.';
+
+function saveRadius({ database }, input) {
+  return updateSettings(database, { inheritRadiusM: parseInheritRadius(input) });
+}
+
+export function GpsSection({ settings }) {
+  const [isEditingRadius, setIsEditingRadius] = useState(false);
+  // A native Switch snaps back unless its value changes in the same render as the gesture.
+  const [autoAttachGps, setAutoAttachGps] = useState(settings.autoAttachGps);
+
+  const [changeAutoAttachGps] = useAction(async ({ database }, isEnabled) => {
+    setAutoAttachGps(isEnabled);
+    try {
+      await updateSettings(database, { autoAttachGps: isEnabled });
+    } catch (error) {
+      setAutoAttachGps(!isEnabled);
+      throw error;
+    }
+  });
+
+  return (
+    <SettingsSection title="GPS">
+      <SwitchRow
+        title="Auto-Attach GPS"
+        subtitle="Records where you are with each new card."
+        value={autoAttachGps}
+        onValueChange={changeAutoAttachGps}
+      />
+      <ListRow
+        leading={<Icon name="locate-outline" />}
+        title={`Inherit radius: ${formatCount(settings.inheritRadiusM, 'm', 'm')}`}
+        titleLineCount={2}
+        subtitle={RADIUS_EXPLANATION}
+        onPress={() => setIsEditingRadius(true)}
+      />
+      {isEditingRadius && (
+        <TextEditModal
+          title="Inherit radius"
+          fieldTitle="Radius in meters"
+          hint={RADIUS_EXPLANATION}
+          initialText={String(settings.inheritRadiusM)}
+          inputMode="numeric"
+          selectTextOnFocus
+          onSave={saveRadius}
+          onClose={() => setIsEditingRadius(false)}
+        />
+      )}
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { TextField } from '../../components/TextField';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useLabels } from '../../hooks/useLabels';
+import { MAX_NAME_LENGTH } from '../../models/names';
+import { DEFAULT_LABELS, setLabel } from '../../storage/labelStore';
+import { sharedStyles } from '../../theme';
+
+/** Edits the label of `level`, 'group' or 'subgroup', and stores it on every keystroke. */
+export function LabelField({ level }) {
+  const { keyValueStore, dataChanges, backgroundErrors } = useRuntime();
+  const storedLabel = useLabels()[level];
+  const defaultLabel = DEFAULT_LABELS[level];
+  const [typedLabel, setTypedLabel] = useState(null);
+
+  function changeLabel(label) {
+    setTypedLabel(label);
+    setLabel(keyValueStore, level, label).then(dataChanges.emit, backgroundErrors.emit);
+  }
+
+  return (
+    <TextField
+      title={`${defaultLabel} label`}
+      placeholder={defaultLabel}
+      value={typedLabel ?? (storedLabel === defaultLabel ? '' : storedLabel)}
+      onChangeText={changeLabel}
+      maxLength={MAX_NAME_LENGTH}
+      returnKeyType="done"
+      style={sharedStyles.fill}
+    />
+  );
+}
