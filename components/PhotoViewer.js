@@ -1,5 +1,7 @@
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useAction } from '../hooks/useAction';
 import { getReferencingSpans } from '../models/photoReferences';
+import { confirmDestructiveAction } from '../services/confirmDestructiveAction';
 import { colors, sharedStyles, spacing, typography } from '../theme';
 import { Button } from './Button';
 import { ModalScreen } from './ModalScreen';
@@ -7,7 +9,7 @@ import { PhotoImage } from './PhotoImage';
 
 /**
  * Shows `photo` full screen. With `text`, it lists the spans that reference the photo.
- * `onInsertReference` and `onRemove` each add their button.
+ * `onInsertReference` and `onRemove` each add their button; Remove asks first.
  */
 export function PhotoViewer({
   photo,
@@ -18,6 +20,13 @@ export function PhotoViewer({
   onClose,
 }) {
   const spans = getReferencingSpans(text ?? '', photo.shortId);
+  const [confirmRemove] = useAction(async (runtime) => {
+    const dialog = { title: `Remove photo P${photo.shortId}?`, confirmLabel: 'Remove' };
+    if (await confirmDestructiveAction(runtime, dialog)) {
+      await onRemove();
+    }
+  });
+
   return (
     <ModalScreen title={title} onClose={onClose}>
       <PhotoImage photo={photo} rendition="full" contentFit="contain" style={styles.photo} />
@@ -35,7 +44,7 @@ export function PhotoViewer({
       )}
       {(onInsertReference || onRemove) && (
         <View style={styles.actions}>
-          {onRemove && <Button title="Remove" variant="danger" onPress={onRemove} />}
+          {onRemove && <Button title="Remove" variant="danger" onPress={confirmRemove} />}
           {onInsertReference && (
             <Button
               title="Insert reference"

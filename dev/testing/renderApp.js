@@ -48,3 +48,10 @@ export async function flushUpdates() {
   await act(waitForPendingCalls);
   await advanceTime(1);
 }
+
+/** Presses the native header's back button of the top screen. */
+export async function pressBack() {
+  const nativeScreens = screen.UNSAFE_root.findAll((node) => node.props.onHeaderBackButtonClicked);
+  await act(async () => nativeScreens.at(-1).props.onHeaderBackButtonClicked());
+  await flushUpdates();
+}
