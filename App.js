@@ -17,7 +17,8 @@ function renderErrorFallback({ error, resetErrorBoundary }) {
 
 /** The whole app. `adapters` is its only access to the device; see docs/adapters.md. */
 export function App({ adapters }) {
-  const { runtime, draftCardId, error, retryLaunch } = useLaunch(adapters);
+  const { runtime, draftCardId, initialUrl, error, retryLaunch, clearLaunchRoute } =
+    useLaunch(adapters);
   return (
     <GestureHandlerRootView style={sharedStyles.screen}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -27,8 +28,8 @@ export function App({ adapters }) {
         {runtime && (
           <RuntimeProvider runtime={runtime}>
             <CountdownMonitor />
-            <ErrorBoundary fallbackRender={renderErrorFallback}>
-              <RootNavigator draftCardId={draftCardId} />
+            <ErrorBoundary fallbackRender={renderErrorFallback} onReset={clearLaunchRoute}>
+              <RootNavigator draftCardId={draftCardId} initialUrl={initialUrl} />
             </ErrorBoundary>
           </RuntimeProvider>
         )}

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sharedStyles, spacing, typography } from '../theme';
@@ -7,6 +9,10 @@ import { ToastHost } from './ToastHost';
 /** A full-screen modal with a `title` and a Close button. It is open while it is mounted. */
 export function ModalScreen({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  // A native modal would cover the screen that a deep link opens.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
       animationType="fade"

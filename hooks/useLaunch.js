@@ -16,5 +16,8 @@ export function useLaunch(adapters) {
   }, [adapters]);
   useEffect(startLaunch, [startLaunch]);
 
-  return { ...result, retryLaunch: startLaunch };
+  /** Makes a remounted navigator start at the Timeline. */
+  const clearLaunchRoute = () => setResult({ runtime: result.runtime });
+
+  return { ...result, retryLaunch: startLaunch, clearLaunchRoute };
 }

@@ -1,5 +1,10 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
 import { GroupNamesScreen } from '../screens/GroupNamesScreen';
@@ -7,6 +12,7 @@ import { NewActivityScreen } from '../screens/NewActivityScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
+import { useLinks } from './useLinks';
 
 const Stack = createNativeStackNavigator();
 
@@ -31,12 +37,21 @@ const STACK_OPTIONS = {
 };
 
 /** The stack above the tabs. With `draftCardId`, it starts in that draft's editor. */
-export function RootNavigator({ draftCardId }) {
+export function RootNavigator({ draftCardId, initialUrl }) {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useLinks(navigationRef, { isReady, initialUrl });
+
   const initialState = draftCardId
     ? { routes: [{ name: 'Tabs' }, { name: 'CardEditor', params: { cardId: draftCardId } }] }
     : undefined;
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      initialState={initialState}
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
         <Stack.Screen name="CardEditor" component={CardEditorScreen} options={{ title: 'Card' }} />

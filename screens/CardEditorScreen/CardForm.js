@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { GroupFields } from '../../components/GroupFields';
@@ -12,15 +12,29 @@ import { CardTextField } from './CardTextField';
 import { LocationRow } from './LocationRow';
 import { SITE_CONFIRMED, SitePrompt } from './SitePrompt';
 
-export function CardForm({ draft: storedDraft }) {
+export function CardForm({ draft: storedDraft, mode }) {
   const navigation = useNavigation();
   const { draft, changeFields, addPhotos, isAddingPhotos, removePhoto, saveDraft, deleteCard } =
     useDraftForm(storedDraft);
   const [openPhotoId, setOpenPhotoId] = useState(null);
+  const inputRef = useRef(null);
   const cursorOffsetRef = useRef(draft.text.length);
 
   const title = draft.isNew ? 'New card' : 'Edit card';
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  useEffect(() => {
+    if (!mode || !draft.isNew) {
+      return;
+    }
+    // Clearing the parameter lets the same link act again.
+    navigation.setParams({ mode: undefined });
+    if (mode === 'camera') {
+      addPhotos('camera');
+    } else {
+      inputRef.current.focus();
+    }
+  }, [navigation, mode, draft.isNew, addPhotos]);
 
   const viewedPhoto = draft.photos.find((photo) => photo.id === openPhotoId);
   const openPhoto = (photo) => setOpenPhotoId(photo.id);
@@ -44,7 +58,8 @@ export function CardForm({ draft: storedDraft }) {
       <CardTextField
         text={draft.text}
         photos={draft.photos}
-        autoFocus={draft.isNew}
+        inputRef={inputRef}
+        autoFocus={draft.isNew && mode !== 'camera'}
         onChangeText={(text) => changeFields({ text })}
         onMoveCursor={(offset) => {
           cursorOffsetRef.current = offset;

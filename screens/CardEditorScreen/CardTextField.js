@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
@@ -14,12 +14,12 @@ const MAX_FOCUSED_HEIGHT = 200;
 export function CardTextField({
   text,
   photos,
+  inputRef,
   autoFocus,
   onChangeText,
   onMoveCursor,
   onOpenPhoto,
 }) {
-  const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
   const photosByShortId = new Map(photos.map((photo) => [photo.shortId, photo]));

@@ -2,14 +2,14 @@ import { QueryView } from '../../components/QueryView';
 import { useDraftQuery } from '../../hooks/useDraftQuery';
 import { CardForm } from './CardForm';
 
-/** Edits the draft of `route.params.cardId`, which openDraft has created. */
+/** Edits the draft of `cardId`, which openDraft has created. A capture link also sets `mode`. */
 export function CardEditorScreen({ route }) {
-  const { cardId } = route.params;
+  const { cardId, mode } = route.params;
   const query = useDraftQuery(cardId);
   // The draft is deleted, or replaced, just before the screen closes or gets its next cardId.
   return (
     <QueryView query={query}>
-      {(draft) => draft?.cardId === cardId && <CardForm key={cardId} draft={draft} />}
+      {(draft) => draft?.cardId === cardId && <CardForm key={cardId} draft={draft} mode={mode} />}
     </QueryView>
   );
 }

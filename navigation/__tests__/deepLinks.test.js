@@ -1,0 +1,113 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import {
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../dev/testing/renderApp';
+import { storeCard } from '../../dev/testing/storeEntities';
+import { getCards } from '../../storage/cards';
+
+let runtime;
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+});
+
+async function emitUrl(url) {
+  await act(async () => runtime.linking.emitUrl(url));
+  await flushUpdates();
+}
+
+async function openAtColdStart(url) {
+  runtime.linking.setInitialUrl(url);
+  await renderApp(runtime);
+}
+
+async function openAtWarmStart(url) {
+  await renderApp(runtime);
+  await emitUrl(url);
+}
+
+async function startDraft(text) {
+  await renderApp(runtime);
+  await pressControl('New card');
+  await enterText('Card text', text);
+}
+
+describe.each([
+  ['cold', openAtColdStart],
+  ['warm', openAtWarmStart],
+])('a link at a %s start', (_, openUrl) => {
+  it('opens the camera for mode=camera', async () => {
+    await openUrl('app://capture?mode=camera');
+
+    expect(await screen.findByLabelText('Open photo P1')).toBeVisible();
+    expect(runtime.imagePicker.getLaunchCount()).toBe(1);
+  });
+
+  it('opens the keyboard for mode=compose', async () => {
+    await openUrl('app://capture?mode=compose');
+
+    expect(await screen.findByLabelText('Card text')).toHaveProp('autoFocus', true);
+  });
+
+  it('opens the Timeline for an unknown path', async () => {
+    await openUrl('app://unknown');
+
+    expect(await screen.findByText('No cards yet — tap + to capture.')).toBeVisible();
+  });
+});
+
+describe('a link while a draft is open', () => {
+  it("adds the photo to a new card's draft", async () => {
+    await startDraft('Half-written');
+
+    await emitUrl('app://capture?mode=camera');
+
+    expect(await screen.findByLabelText('Open photo P1')).toBeVisible();
+    expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Half-written');
+  });
+
+  it('reuses the draft that is restored at a cold start', async () => {
+    await startDraft('Half-written');
+    runtime.linking.setInitialUrl('app://capture?mode=compose');
+
+    await restartApp(runtime);
+
+    expect(await screen.findByLabelText('Card text')).toHaveDisplayValue('Half-written');
+  });
+
+  it('stays in the editor for an unknown path', async () => {
+    await startDraft('Half-written');
+
+    await emitUrl('app://unknown');
+
+    expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Half-written');
+    expect(runtime.dialogs.getShownDialogs()).toEqual([]);
+  });
+
+  it.each([
+    { answer: 'Save', expectedCardText: 'Edited', expectedEditorText: '' },
+    { answer: 'Discard', expectedCardText: 'Original', expectedEditorText: '' },
+    { answer: 'Keep editing', expectedCardText: 'Original', expectedEditorText: 'Edited' },
+  ])(
+    'applies $answer to an edited card',
+    async ({ answer, expectedCardText, expectedEditorText }) => {
+      const card = await storeCard(runtime, { text: 'Original' });
+      await renderApp(runtime);
+      await pressControl('Original');
+      await enterText('Card text', 'Edited');
+      runtime.dialogs.queueButtonPress(answer);
+
+      await emitUrl('app://capture?mode=compose');
+
+      expect(await screen.findByLabelText('Card text')).toHaveDisplayValue(expectedEditorText);
+      expect(await getCards(runtime.database, [card.id])).toMatchObject([
+        { text: expectedCardText },
+      ]);
+    },
+  );
+});
