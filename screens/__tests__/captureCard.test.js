@@ -98,6 +98,19 @@ describe('capturing a card', () => {
     expect(screen.getByLabelText('Remove tag pump')).toBeVisible();
   });
 
+  it('shows "Not enough space" and keeps the text when the disk is full', async () => {
+    const text = 'Long note. '.repeat(4000);
+    await openNewCard();
+    runtime.fileSystem.setAvailableBytes(0);
+    await runtime.database.executeScript('PRAGMA max_page_count = 1');
+    await enterText('Card text', text);
+
+    await pressControl('Done');
+
+    expect(await screen.findByText('Not enough space')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Card text')).toHaveProp('value', text);
+  });
+
   it('creates a group and a subgroup inline', async () => {
     await openNewCard();
     await enterText('Card text', 'Valve');

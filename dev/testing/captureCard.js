@@ -1,0 +1,22 @@
+import { addDraftPhotos } from '../../services/draftPhotos';
+import { openDraft } from '../../services/openDraft';
+import { saveCard } from '../../services/saveCard';
+import { getCards } from '../../storage/cards';
+import { waitForPendingCalls } from './trackPendingCalls';
+
+/** Captures a card through the editor's services, with `photoCount` camera photos. Returns its id. */
+export async function captureCard(runtime, { photoCount = 0, ...fields } = {}) {
+  const cardId = await openDraft(runtime, null);
+  for (let index = 0; index < photoCount; index += 1) {
+    await addDraftPhotos(runtime, 'camera');
+  }
+  await saveCard(runtime, { text: 'Seal leaks', ...fields });
+  return cardId;
+}
+
+/** Returns the card `cardId` once the background work that is in progress has been stored. */
+export async function readCard(runtime, cardId) {
+  await waitForPendingCalls();
+  const [card] = await getCards(runtime.database, [cardId]);
+  return card;
+}
