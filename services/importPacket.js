@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { isRunningCountdown } from '../models/activityState';
 import { listItemPhotos, mapItemPhotos } from '../models/packetItem';
 import { getPhotoDirectoryUri } from '../models/photo';
 import { findUsedIds, insertImportedItems } from '../storage/importedItems';
@@ -7,6 +8,7 @@ import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
 import { splitProgress } from '../utils/splitProgress';
 import { sumBy } from '../utils/sumBy';
 import { classifyPacketItems } from './classifyPacketItems';
+import { syncCountdownNotification } from './countdownNotifications';
 import { importPhotoFiles } from './importPhotoFiles';
 
 // The time to convert one photo, relative to the time to insert one item.
@@ -36,12 +38,22 @@ async function importItems(runtime, selectedItems, { onProgress, signal }) {
     classifiedItems.filter((item) => item.status !== 'duplicate'),
   );
   await storeItems(runtime, items, { onProgress, signal });
+
+  const activities = items.flatMap((item) => item.activity ?? []);
+  // Not awaited, because it can open a permission prompt.
+  scheduleNotifications(runtime, activities);
   return {
     cardIds: items.flatMap((item) => item.card?.id ?? []),
-    activityIds: items.flatMap((item) => item.activity?.id ?? []),
+    activityIds: activities.map((activity) => activity.id),
     conflictCount: items.filter((item) => item.status === 'conflict').length,
     duplicateCount: selectedItems.length - items.length,
   };
+}
+
+async function scheduleNotifications(runtime, activities) {
+  for (const countdown of activities.filter(isRunningCountdown)) {
+    await syncCountdownNotification(runtime, countdown);
+  }
 }
 
 /** Gives a new id to each card, activity, event and photo whose id is in use on this phone. */

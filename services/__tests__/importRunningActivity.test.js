@@ -37,4 +37,17 @@ describe('importPacket with a running activity', () => {
     expect(activity.state).toBe('running');
     expect(getElapsedSeconds(activity, new Date(startMs + 600_000))).toBe(660);
   });
+
+  it('schedules the notification of a countdown on the receiver', async () => {
+    const notification = new Promise((resolve) => {
+      jest.spyOn(receiver.notifications, 'scheduleNotification').mockImplementation(resolve);
+    });
+
+    const activity = await transferRunningActivity({ kind: 'countdown', durationSec: 3660 });
+
+    expect(await notification).toMatchObject({
+      id: activity.id,
+      date: new Date(startMs + 3_600_000),
+    });
+  });
 });
