@@ -30,19 +30,21 @@ const groupFields = {
 /** Accepts any ISO 8601 offset, and outputs UTC, which is what the database sorts by. */
 const timestamp = z
   .string()
-  .overwrite(expandUtcOffset)
+  .overwrite(normalizeTimestamp)
   .check(z.iso.datetime({ offset: true, abort: true }))
   .overwrite((value) => new Date(value).toISOString())
   // SQLite derives the local date, and supports only four-digit years.
   .refine((value) => value >= '0001' && value < '9999', 'Must be in the years 1 to 9998')
   .meta({ id: 'timestamp' });
 
-/** Rewrites the offsets `+01` and `+0100` as `+01:00`, the only form that zod accepts. */
-function expandUtcOffset(value) {
-  return value.replace(
-    /(T[\d:.]+[+-]\d{2})(\d{2})?$/,
-    (match, prefix, minutes = '00') => `${prefix}:${minutes}`,
-  );
+/** Rewrites a space before the time as `T`, and `+01` or `+0100` as `+01:00`, which zod requires. */
+function normalizeTimestamp(value) {
+  return value
+    .replace(' ', 'T')
+    .replace(
+      /(T[\d:.]+[+-]\d{2})(\d{2})?$/,
+      (match, prefix, minutes = '00') => `${prefix}:${minutes}`,
+    );
 }
 
 function createLineSchema(maxLength) {
