@@ -6,6 +6,11 @@ export function getItemKey({ itemType, itemId }) {
   return `${itemType}:${itemId}`;
 }
 
+/** Returns the first line of the item's text, or "Photos only" for a card without text. */
+export function getItemTitle({ excerpt }) {
+  return excerpt.split(/[\r\n]/)[0].trim() || 'Photos only';
+}
+
 /** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
 export function moveItem(items, fromIndex, toIndex) {
   const otherItems = items.filter((_, index) => index !== fromIndex);

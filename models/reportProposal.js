@@ -23,13 +23,13 @@ export function proposeItems(todayItems, deviceId) {
   };
 }
 
-/** Returns the sentence that says what a new report left out, or null if it left out nothing. */
+/** Returns the sentence that says what a new report left out. */
 export function describeOmissions({ todayItems, otherDayCardCount }) {
   const parts = [
     todayItems.length > 0 && `${describeItems(todayItems)} from today`,
     otherDayCardCount > 0 && `${formatCount(otherDayCardCount, 'card')} from other days`,
   ].filter(Boolean);
-  return parts.length > 0 ? `Left out: ${parts.join(', and ')}.` : null;
+  return `Left out: ${parts.join(', and ')}.`;
 }
 
 function findLastGroupName(items, deviceId) {

@@ -10,6 +10,11 @@ import { CardEditorScreen } from '../screens/CardEditorScreen';
 import { GroupNamesScreen } from '../screens/GroupNamesScreen';
 import { NewActivityScreen } from '../screens/NewActivityScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
+import { AddReportItemsScreen } from '../screens/AddReportItemsScreen';
+import { CardEditorScreen } from '../screens/CardEditorScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { ReportScreen } from '../screens/ReportScreen';
+import { ReportSettingsScreen } from '../screens/ReportSettingsScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
 import { useLinks } from './useLinks';
@@ -67,6 +72,18 @@ export function RootNavigator({ draftCardId, initialUrl }) {
         />
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: 'Summary' }} />
+        <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Report' }} />
+        <Stack.Screen
+          name="AddReportItems"
+          component={AddReportItemsScreen}
+          options={{ title: 'Add to report' }}
+        />
+        <Stack.Screen
+          name="ReportSettings"
+          component={ReportSettingsScreen}
+          options={{ title: 'Report Settings' }}
+        />
+        <Stack.Screen name="Export" component={ExportScreen} options={{ title: 'Export' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

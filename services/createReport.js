@@ -31,16 +31,17 @@ export function createReport({ database }, items, now = new Date()) {
 
 /**
  * Creates a report of today's items in the last used group. Returns its `reportId`, and its
- * `omissions`: `{ todayItems, otherDayCardCount }`.
+ * `omissions`: `{ todayItems, otherDayCardCount }`, or null if nothing was omitted.
  */
 export async function createProposedReport(runtime, now = new Date()) {
   const { database, deviceId } = runtime;
   const today = getLocalDate(now);
   const todayItems = await listDayItemSummaries(database, today);
   const { proposedItems, omittedItems } = proposeItems(todayItems, deviceId);
-  const omissions = {
-    todayItems: omittedItems.map(({ itemType, itemId }) => ({ itemType, itemId })),
-    otherDayCardCount: await countOtherDayCards(database, today),
+  const otherDayCardCount = await countOtherDayCards(database, today);
+  const hasOmissions = omittedItems.length + otherDayCardCount > 0;
+  return {
+    reportId: await createReport(runtime, proposedItems, now),
+    omissions: hasOmissions ? { todayItems: omittedItems, otherDayCardCount } : null,
   };
-  return { reportId: await createReport(runtime, proposedItems, now), omissions };
 }

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useRuntime } from '../contexts/RuntimeContext';
+import { getReport, updateReport } from '../storage/reports';
+import { useFormQuery } from './useDataQuery';
+
+/**
+ * Returns the `query` for `reportId`, the `report` with this screen's edits, and
+ * `changeReport(changes)`, which shows and saves an edit at once. `report` is null if it was deleted.
+ */
+export function useReportForm(reportId) {
+  const { database, backgroundErrors, dataChanges } = useRuntime();
+  const query = useFormQuery(['report', reportId], () => getReport(database, reportId));
+  const [editedFields, setEditedFields] = useState({});
+
+  // Other screens reload when they regain focus, so a keystroke need not reload any query.
+  async function changeReport(changes) {
+    setEditedFields((previousFields) => ({ ...previousFields, ...changes }));
+    try {
+      await updateReport(database, reportId, changes);
+    } catch (error) {
+      backgroundErrors.emit(error);
+      setEditedFields({});
+      dataChanges.emit();
+    }
+  }
+
+  return { query, report: query.data && { ...query.data, ...editedFields }, changeReport };
+}

@@ -1,0 +1,23 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { describeItems } from '../../models/reportItems';
+import { sharedStyles, spacing, typography } from '../../theme';
+
+/** The count of `items`, loaded or not, and the button that selects or deselects them all. */
+export function SelectAllRow({ items, selection }) {
+  const isAllSelected = items.every(selection.isItemSelected);
+  return (
+    <View style={styles.row}>
+      <Text style={[typography.label, sharedStyles.fill]}>
+        {describeItems(items)} not in this report
+      </Text>
+      <Button
+        title={isAllSelected ? 'Deselect all' : 'Select all'}
+        variant="text"
+        onPress={() => selection.setItemsSelected(items, !isAllSelected)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { ...sharedStyles.row, paddingTop: spacing.sm } });

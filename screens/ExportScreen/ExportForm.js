@@ -1,0 +1,74 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { ExportFooter } from '../../components/ExportFooter';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { TimestampsNotice } from '../../components/TimestampsNotice';
+import { EXPORTERS } from '../../exporters/registry';
+import { useExportEstimateQuery } from '../../hooks/useExportEstimateQuery';
+import { useReportExport } from '../../hooks/useReportExport';
+import { describeMissingPhotos } from '../../models/exportNotices';
+import { sharedStyles } from '../../theme';
+import { ExportOutcome } from './ExportOutcome';
+import { FormatOptions } from './FormatOptions';
+import { FormatRow } from './FormatRow';
+import { ReportHeading } from './ReportHeading';
+
+export function ExportForm({ report, changeReport }) {
+  const [selectedExporter, setSelectedExporter] = useState(EXPORTERS[0]);
+  const [options, setOptions] = useState({ includePhotos: false });
+  const { format, label } = selectedExporter;
+  const { data: estimate, isError: hasEstimateFailed } = useExportEstimateQuery(report, options);
+  const exportJob = useReportExport({ reportId: report.id, format, options });
+  const { result, isRunning } = exportJob;
+  const { missingPhotoReferences = [] } = result ?? estimate ?? {};
+
+  const scrollViewRef = useRef(null);
+  useEffect(() => {
+    if (result) {
+      scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    }
+  }, [result]);
+
+  return (
+    <Screen
+      footer={
+        <ExportFooter
+          exportJob={exportJob}
+          title={`Export ${label}`}
+          variant={result?.files[0].format === format ? 'secondary' : 'primary'}
+        />
+      }
+    >
+      <ScrollView ref={scrollViewRef} contentContainerStyle={sharedStyles.content}>
+        {result ? <ExportOutcome result={result} /> : <ReportHeading report={report} />}
+        {missingPhotoReferences.length > 0 && (
+          <Notice tone="error" message={describeMissingPhotos(missingPhotoReferences)} />
+        )}
+        <TimestampsNotice report={report} />
+        <Section title="Format" error={hasEstimateFailed && 'The sizes could not be estimated.'}>
+          {EXPORTERS.map((exporter) => (
+            <FormatRow
+              key={exporter.format}
+              exporter={exporter}
+              byteCount={estimate?.itemCount > 0 ? estimate.formats[exporter.format].byteCount : 0}
+              isSelected={exporter === selectedExporter}
+              disabled={isRunning}
+              onSelect={() => setSelectedExporter(exporter)}
+            >
+              <FormatOptions
+                exporter={exporter}
+                estimate={estimate?.formats[exporter.format]}
+                report={report}
+                changeReport={changeReport}
+                options={options}
+                onChangeOptions={setOptions}
+              />
+            </FormatRow>
+          ))}
+        </Section>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { getItemKey } from '../../models/reportItems';
+import { spacing } from '../../theme';
+import { ItemRow } from './ItemRow';
+
+// Each mounted row has animation worklets, so fewer than FlatList's default of 21 screens are kept.
+const WINDOW_SIZE = 7;
+const CELL_ANIMATIONS = { opacity: 1 };
+
+/** The gesture ignores horizontal movement, which belongs to the iOS back swipe. */
+function createDragGesture() {
+  return Gesture.Pan().activeOffsetY([-4, 4]);
+}
+
+/** The numbered, draggable `items` under `header`. */
+export function ItemList({ items, header, onAdd, onOpenItem, onMoveItem }) {
+  const [dragGesture] = useState(createDragGesture);
+  const renderItem = useCallback(
+    ({ item, index }) => <ItemRow item={item} position={index + 1} onOpen={onOpenItem} />,
+    [onOpenItem],
+  );
+
+  return (
+    <ReorderableList
+      aria-label="Report order"
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      onReorder={({ from, to }) => onMoveItem(from, to)}
+      panGesture={dragGesture}
+      cellAnimations={CELL_ANIMATIONS}
+      shouldUpdateActiveItem
+      windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState icon="albums-outline" title="No cards in this report yet">
+          <Button title="Add cards or activities" icon="add" variant="secondary" onPress={onAdd} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: spacing.lg } });

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Section';
+import { TextField } from '../../components/TextField';
+import { parsePosition } from '../../models/reportItems';
+import { sharedStyles, spacing } from '../../theme';
+
+/** Asks for a position from 1 to `itemCount`, and passes a valid one to `onSubmit`. */
+export function PositionField({ itemCount, onSubmit }) {
+  const [input, setInput] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const position = parsePosition(input, itemCount);
+
+  function submitPosition() {
+    setIsSubmitted(true);
+    if (position !== null) {
+      onSubmit(position);
+    }
+  }
+
+  return (
+    <Section
+      title="Move to position"
+      error={isSubmitted && position === null && `Enter a number from 1 to ${itemCount}`}
+    >
+      <View style={sharedStyles.row}>
+        <TextField
+          label="Move to position"
+          placeholder={`1 to ${itemCount}`}
+          inputMode="numeric"
+          value={input}
+          style={sharedStyles.fill}
+          onChangeText={setInput}
+          onSubmitEditing={submitPosition}
+        />
+        <Button title="Move" style={styles.button} onPress={submitPosition} />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.xl } });

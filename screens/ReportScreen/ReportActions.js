@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { sharedStyles } from '../../theme';
+import { ActionButton } from './ActionButton';
+
+/** The builder's footer: Undo for `undoableChange`, then Summary, Settings and Export. */
+export function ReportActions({ reportId, undoableChange }) {
+  const navigation = useNavigation();
+  const openScreen = (routeName) => navigation.navigate(routeName, { reportId });
+  return (
+    <>
+      {undoableChange && (
+        <Notice message={undoableChange.message}>
+          <Button title="Undo" variant="text" onPress={undoableChange.undoChange} />
+        </Notice>
+      )}
+      <View style={sharedStyles.row}>
+        <ActionButton
+          title="Summary"
+          icon="sparkles-outline"
+          onPress={() => openScreen('Summary')}
+        />
+        <ActionButton
+          title="Settings"
+          label="Report settings"
+          icon="options-outline"
+          onPress={() => openScreen('ReportSettings')}
+        />
+        <Button
+          title="Export"
+          icon="share-outline"
+          style={sharedStyles.fill}
+          onPress={() => openScreen('Export')}
+        />
+      </View>
+    </>
+  );
+}

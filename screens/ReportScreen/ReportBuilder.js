@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QueryView } from '../../components/QueryView';
+import { ReportTextField } from '../../components/ReportTextField';
+import { Screen } from '../../components/Screen';
+import { useReportItems } from '../../hooks/useReportItems';
+import { describeItems, getItemKey, moveItem } from '../../models/reportItems';
+import { spacing, typography } from '../../theme';
+import { DeleteReportButton } from './DeleteReportButton';
+import { ItemList } from './ItemList';
+import { ItemSheet } from './ItemSheet';
+import { ItemToolbar } from './ItemToolbar';
+import { OmissionsNotice } from './OmissionsNotice';
+import { ReportActions } from './ReportActions';
+
+export function ReportBuilder({ report, changeReport, omissions }) {
+  const navigation = useNavigation();
+  const reportId = report.id;
+  const { query, items = [], changeItems, undoableChange } = useReportItems(reportId);
+  const [openItemKey, setOpenItemKey] = useState(null);
+  const openIndex = items.findIndex((item) => getItemKey(item) === openItemKey);
+
+  useLayoutEffect(
+    () => navigation.setOptions({ headerRight: () => <DeleteReportButton reportId={reportId} /> }),
+    [navigation, reportId],
+  );
+
+  const openItemPicker = () => navigation.navigate('AddReportItems', { reportId });
+
+  function addOmittedItems(omittedItems) {
+    changeItems([...items, ...omittedItems], `Added ${describeItems(omittedItems)}`);
+  }
+
+  function moveOpenItem(position) {
+    changeItems(moveItem(items, openIndex, position - 1), `Moved to position ${position}`);
+  }
+
+  function removeOpenItem() {
+    const remainingItems = items.filter((_, index) => index !== openIndex);
+    changeItems(remainingItems, 'Removed from this report');
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <ReportTextField
+        title="Title"
+        label="Report title"
+        value={report.title}
+        isRequired
+        inputStyle={typography.title}
+        onSave={(title) => changeReport({ title })}
+      />
+      {omissions && (
+        <OmissionsNotice
+          omissions={omissions}
+          onAdd={addOmittedItems}
+          onChoose={openItemPicker}
+          onClose={() => navigation.setParams({ omissions: null })}
+        />
+      )}
+      {items.length > 0 && (
+        <ItemToolbar items={items} onAdd={openItemPicker} onSort={changeItems} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen footer={<ReportActions reportId={reportId} undoableChange={undoableChange} />}>
+      <QueryView query={query}>
+        {() => (
+          <ItemList
+            // The list caches the offsets of its rows, which the notice's height is part of.
+            key={Boolean(omissions)}
+            items={items}
+            header={header}
+            onAdd={openItemPicker}
+            onOpenItem={setOpenItemKey}
+            onMoveItem={(fromIndex, toIndex) => changeItems(moveItem(items, fromIndex, toIndex))}
+          />
+        )}
+      </QueryView>
+      {openIndex >= 0 && (
+        <ItemSheet
+          item={items[openIndex]}
+          position={openIndex + 1}
+          itemCount={items.length}
+          onMove={moveOpenItem}
+          onRemove={removeOpenItem}
+          onClose={() => setOpenItemKey(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.lg, paddingBottom: spacing.md } });

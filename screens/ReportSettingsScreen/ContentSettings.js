@@ -1,0 +1,29 @@
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TimestampsNotice } from '../../components/TimestampsNotice';
+
+export function ContentSettings({ report, changeReport }) {
+  return (
+    <Section title="Content">
+      <SwitchRow
+        title="Include timestamps"
+        subtitle="Dates and times, in every format"
+        value={report.includeTimestamps}
+        onValueChange={(includeTimestamps) => changeReport({ includeTimestamps })}
+      />
+      <TimestampsNotice report={report} />
+      <SwitchRow
+        title="Include summary"
+        subtitle="Before the cards, once you save one"
+        value={report.includeSummary}
+        onValueChange={(includeSummary) => changeReport({ includeSummary })}
+      />
+      <SwitchRow
+        title="AI-ready overview"
+        subtitle="Opens with the report’s structure and an index of photo IDs, for AI tools"
+        value={report.aiOverview}
+        onValueChange={(aiOverview) => changeReport({ aiOverview })}
+      />
+    </Section>
+  );
+}

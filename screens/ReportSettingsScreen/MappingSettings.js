@@ -1,0 +1,27 @@
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useGpsCoverageQuery } from '../../hooks/useGpsCoverageQuery';
+
+export function MappingSettings({ report, changeReport }) {
+  const coverageQuery = useGpsCoverageQuery(report);
+  return (
+    <Section
+      title="Mapping"
+      hint={coverageQuery.isPending ? 'Counting cards with GPS…' : coverageQuery.data}
+      error={coverageQuery.isError && 'The cards with GPS could not be counted.'}
+    >
+      <SwitchRow
+        title="KMZ"
+        subtitle="Each export adds a file for globe viewers"
+        value={report.kmz}
+        onValueChange={(kmz) => changeReport({ kmz })}
+      />
+      <SwitchRow
+        title="GIS bundle"
+        subtitle="Each export adds GeoJSON and tables"
+        value={report.gisBundle}
+        onValueChange={(gisBundle) => changeReport({ gisBundle })}
+      />
+    </Section>
+  );
+}

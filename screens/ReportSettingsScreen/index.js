@@ -1,0 +1,22 @@
+import { FormScreen } from '../../components/FormScreen';
+import { ReportFormView } from '../../components/ReportFormView';
+import { ContentSettings } from './ContentSettings';
+import { LayoutSettings } from './LayoutSettings';
+import { MappingSettings } from './MappingSettings';
+import { NameSettings } from './NameSettings';
+
+/** Edits the settings of `route.params.reportId`. Each change is saved at once. */
+export function ReportSettingsScreen({ route }) {
+  return (
+    <ReportFormView reportId={route.params.reportId}>
+      {(form) => (
+        <FormScreen>
+          <NameSettings {...form} />
+          <ContentSettings {...form} />
+          <LayoutSettings {...form} />
+          <MappingSettings {...form} />
+        </FormScreen>
+      )}
+    </ReportFormView>
+  );
+}

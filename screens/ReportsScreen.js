@@ -1,0 +1,23 @@
+import { Button } from '../components/Button';
+import { ReportList } from '../components/ReportList';
+import { Screen } from '../components/Screen';
+import { useAction } from '../hooks/useAction';
+import { createProposedReport } from '../services/createReport';
+
+export function ReportsScreen({ navigation }) {
+  const [openNewReport] = useAction(async (runtime) => {
+    // The second tap of a double tap can arrive while the new report's screen slides in.
+    if (navigation.isFocused()) {
+      navigation.navigate('Report', await createProposedReport(runtime));
+    }
+  });
+
+  return (
+    <Screen footer={<Button title="New report" icon="add" onPress={openNewReport} />}>
+      <ReportList
+        emptyMessage="A new report starts with today’s cards. Share it as a PDF, a Word file or a map."
+        onSelect={(report) => navigation.navigate('Report', { reportId: report.id })}
+      />
+    </Screen>
+  );
+}
