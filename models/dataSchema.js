@@ -7,13 +7,19 @@ import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from './tags';
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_SHORT_ID = 999_999;
+const MAX_DEVICE_ID_LENGTH = 100;
 const MAX_JPEG_EDGE_PX = 65_535;
 
 const id = z.guid().toLowerCase().meta({ id: 'id' });
-const text = z.string().max(MAX_TEXT_LENGTH);
+const text = z.string().overwrite(replaceNulCharacters).max(MAX_TEXT_LENGTH);
+const deviceId = createLineSchema(MAX_DEVICE_ID_LENGTH);
 const title = createLineSchema(MAX_TITLE_LENGTH);
 const tag = createLineSchema(MAX_TAG_LENGTH).regex(/^[^|]*$/, 'Must not contain "|"');
 const shortId = z.int().min(1).max(MAX_SHORT_ID);
+const nextShortId = z
+  .int()
+  .min(1)
+  .max(MAX_SHORT_ID + 1);
 const edgePx = z.int().min(1).max(MAX_JPEG_EDGE_PX);
 const utcOffsetMinutes = z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
 
@@ -47,8 +53,18 @@ function normalizeTimestamp(value) {
     );
 }
 
+// SQLite's text functions end a string at U+0000, which would lose the rest.
+function replaceNulCharacters(value) {
+  return value.replaceAll('\0', ' ');
+}
+
 function createLineSchema(maxLength) {
-  return z.string().overwrite(normalizeSpaces).min(1).max(maxLength);
+  return z
+    .string()
+    .overwrite(replaceNulCharacters)
+    .overwrite(normalizeSpaces)
+    .min(1)
+    .max(maxLength);
 }
 
 function createDataSchema({ isPacket }) {
@@ -79,9 +95,9 @@ function createDataSchema({ isPacket }) {
     createdAt: requireInPacket(timestamp),
     updatedAt: requireInPacket(timestamp),
     utcOffsetMinutes: requireInPacket(utcOffsetMinutes),
-    deviceId: z.string().min(1),
-    originDeviceId: z.string().min(1),
-    nextShortId: shortId,
+    deviceId,
+    originDeviceId: deviceId,
+    nextShortId,
     photos,
   });
 
@@ -105,7 +121,7 @@ function createDataSchema({ isPacket }) {
     lastStartedAt: timestamp.nullable(),
     ...groupFields,
     createdAt: requireInPacket(timestamp),
-    nextShortId: shortId,
+    nextShortId,
     events: z.array(event),
   });
 

@@ -54,6 +54,8 @@ describe('parsePacketJson', () => {
     ['cards[0].createdAt', '2027-03-01T16:05:00.123456Z', '2027-03-01T16:05:00.123Z'],
     ['cards[0].createdAt', '2027-03-01 16:05:00+00', '2027-03-01T16:05:00.000Z'],
     ['cards[0].id', CARD_ID.toUpperCase(), CARD_ID],
+    ['cards[0].text', 'seal\0leaks', 'seal leaks'],
+    ['cards[0].tags[0]', 'pump\0', 'pump'],
     ['cards[0].tags[0]', ' pump ', 'pump'],
     ['cards[1].group', ' Northside  Water ', 'Northside Water'],
     ['cards[0].unknownKey', 1, undefined],
