@@ -2,6 +2,8 @@ import { formatCaptureTime } from '../../models/captureTime';
 import { formatCoordinates, formatLocationDetails } from '../../models/location';
 import { escapeXml } from '../../utils/escapeXml';
 
+const HEADING_STYLE = 'text-align:left;vertical-align:top;padding-right:12px';
+
 export function getImagePath(photo) {
   return `images/${photo.reference}.jpg`;
 }
@@ -14,7 +16,7 @@ export function getThumbnailPath(photo) {
 export function renderBalloon(card, labels) {
   const rows = listDetails(card, labels).map(
     ([heading, value]) =>
-      `<tr><th align="left">${renderText(heading)}</th><td>${renderText(value)}</td></tr>`,
+      `<tr><th style="${HEADING_STYLE}">${renderText(heading)}</th><td>${renderText(value)}</td></tr>`,
   );
   return [
     '<div style="max-width:400px;font-family:sans-serif;word-wrap:break-word">',
@@ -27,14 +29,14 @@ export function renderBalloon(card, labels) {
 }
 
 function listDetails({ groupName, subgroupName, tags, createdAt, updatedAt, location }, labels) {
-  const locationParts = [formatCoordinates(location), formatLocationDetails(location)];
   return [
     [labels.group, groupName],
     [labels.subgroup, subgroupName],
     ['Tags', tags.join(', ')],
     ['Created', createdAt && formatTime(createdAt)],
     ['Updated', updatedAt && formatTime(updatedAt)],
-    ['GPS', locationParts.filter(Boolean).join(' · ')],
+    ['Position', formatCoordinates(location)],
+    ['GPS', formatLocationDetails(location)],
   ].filter(([, value]) => value);
 }
 

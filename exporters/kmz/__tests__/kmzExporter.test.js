@@ -86,7 +86,8 @@ describe('kmzExporter', () => {
       'Tags: pump, leak',
       'Created: 1 Mar 2027, 10:05',
       'Updated: 1 Mar 2027, 10:05',
-      'GPS: 43.073500, -89.383800 · ±5 m · altitude 271 m',
+      'Position: 43.073500, -89.383800',
+      'GPS: ±5 m · altitude 271 m',
     ]);
   });
 
