@@ -1,0 +1,48 @@
+import { Directory, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+
+// With quality=1 the picker copies the file without re-encoding it.
+const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
+
+/** `result.assets` is null after a cancellation, and absent from an error result. */
+function getPickedPhotos(result) {
+  return (result.assets ?? []).map(({ uri, exif }) => ({ uri, exif: exif ?? null }));
+}
+
+async function requestCameraPermission() {
+  const permission = await ImagePicker.requestCameraPermissionsAsync();
+  return permission.granted;
+}
+
+async function takePhoto() {
+  return getPickedPhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+}
+
+async function pickPhotos(selectionLimit) {
+  const result = await ImagePicker.launchImageLibraryAsync({
+    ...PICKER_OPTIONS,
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit,
+  });
+  return getPickedPhotos(result);
+}
+
+/** Returns the photo that the camera saved after Android destroyed the activity or the process. */
+async function recoverCameraPhoto(cameraLaunchedAt) {
+  const pendingResult = await ImagePicker.getPendingResultAsync();
+  if (pendingResult) {
+    return getPickedPhotos(pendingResult);
+  }
+  const outputFile = findCameraOutputFile(new Date(cameraLaunchedAt).getTime());
+  return outputFile ? [{ uri: outputFile.uri, exif: null }] : [];
+}
+
+// The picker creates an empty file for the camera to fill, and deletes it once it has the result.
+function findCameraOutputFile(launchedAtMs) {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  const files = directory.exists ? directory.list() : [];
+  return files.find((file) => file.size > 0 && file.lastModified >= launchedAtMs);
+}
+
+export const imagePicker = { requestCameraPermission, takePhoto, pickPhotos, recoverCameraPhoto };

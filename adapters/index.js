@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { database } from './database';
+import { dialogs } from './dialogs';
+import { documentPicker } from './documentPicker';
+import { fileSystem } from './fileSystem';
+import { imagePicker } from './imagePicker';
+import { imageProcessor } from './imageProcessor';
+import { IosDatePicker } from './IosDatePicker';
+import { keyValueStore } from './keyValueStore';
+import { linking } from './linking';
+import { location } from './location';
+import { notifications } from './notifications';
+import { pdfRenderer } from './pdfRenderer';
+import { sharing } from './sharing';
+import { summarizer } from './summarizer';
+import { wakeLock } from './wakeLock';
+
+/** The phone's implementation of the contracts in docs/adapters.md. */
+export const deviceAdapters = {
+  database,
+  dialogs,
+  documentPicker,
+  fileSystem,
+  imagePicker,
+  imageProcessor,
+  keyValueStore,
+  linking,
+  location,
+  notifications,
+  pdfRenderer,
+  sharing,
+  summarizer,
+  wakeLock,
+  DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+};
