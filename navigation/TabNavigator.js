@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon } from '../components/Icon';
 import { ActivitiesScreen } from '../screens/ActivitiesScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TimelineScreen } from '../screens/TimelineScreen';
 import { colors } from '../theme';
@@ -10,6 +11,7 @@ const Tab = createBottomTabNavigator();
 
 const TABS = [
   { name: 'Timeline', icon: 'albums', component: TimelineScreen },
+  { name: 'Search', icon: 'search', component: SearchScreen },
   { name: 'Activities', icon: 'stopwatch', component: ActivitiesScreen },
   { name: 'Reports', icon: 'reader', component: ReportsScreen },
   { name: 'Settings', icon: 'settings', component: SettingsScreen },

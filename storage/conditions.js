@@ -1,11 +1,11 @@
 // A condition is `{ sql, params }`: a boolean SQL expression and the values of its `?` placeholders.
 
-/** Returns the condition that holds if all `conditions` do. It skips `false` entries. */
+/** Returns the condition that holds if all `conditions` do. It skips falsy entries. */
 export function joinWithAnd(conditions) {
   return joinConditions(conditions, ' AND ', 'TRUE');
 }
 
-/** Returns the condition that holds if any of `conditions` does. It skips `false` entries. */
+/** Returns the condition that holds if any of `conditions` does. It skips falsy entries. */
 export function joinWithOr(conditions) {
   return joinConditions(conditions, ' OR ', 'FALSE');
 }

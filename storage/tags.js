@@ -37,3 +37,17 @@ export function replaceTags(database, cards) {
     );
   });
 }
+
+/** Returns the distinct keys of the tags in use. It seeks the index once per key, and never scans it. */
+export async function listTagKeys(database) {
+  const rows = await database.getRows(
+    `WITH RECURSIVE tag_keys (tagKey) AS (
+       SELECT min(tagKey) FROM card_tags
+       UNION ALL
+       SELECT (SELECT min(tagKey) FROM card_tags WHERE tagKey > tag_keys.tagKey)
+       FROM tag_keys WHERE tagKey IS NOT NULL
+     )
+     SELECT tagKey FROM tag_keys WHERE tagKey IS NOT NULL`,
+  );
+  return rows.map((row) => row.tagKey);
+}

@@ -1,25 +1,65 @@
+import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { useScrollReset } from '../../hooks/useScrollReset';
+import { getLocalDate } from '../../models/captureTime';
 import { spacing } from '../../theme';
+import { groupByKey } from '../../utils/groupByKey';
 import { DayHeader } from './DayHeader';
 import { NEW_CARD_BUTTON_SIZE } from './NewCardButton';
 import { TimelineEntryRow } from './TimelineEntryRow';
 
-export function TimelineList({ entries, onOpenCard, onEndReached }) {
-  function renderEntry({ item: entry, index }) {
-    const isFirstOfDay = entry.localDate !== entries[index - 1]?.localDate;
+// In screen heights. It keeps the mounted rows within getContentWindow.
+const RENDER_WINDOW_SIZE = 9;
+
+export function TimelineList({ rows, entriesById, selection, onChangeVisibleIndex, onEndReached }) {
+  const { selectedIds, setCardsSelected, setDaySelected } = selection;
+  const openEntry = useOpenEntry();
+  const cardRows = useMemo(() => rows.filter((row) => row.type === 'card'), [rows]);
+  const cardRowsByDate = useMemo(() => groupByKey(cardRows, (row) => row.localDate), [cardRows]);
+  // A new card scrolls into view.
+  const listRef = useScrollReset(cardRows[0]?.id);
+  const currentDate = getLocalDate(new Date());
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems: [firstItem] }) => firstItem && onChangeVisibleIndex(firstItem.index),
+    [onChangeVisibleIndex],
+  );
+
+  function renderDayHeader(localDate) {
+    const selectableRows = selectedIds && cardRowsByDate.get(localDate);
+    return (
+      <DayHeader
+        localDate={localDate}
+        currentDate={currentDate}
+        isSelected={selectableRows?.every((row) => selectedIds.has(row.id))}
+        onSetSelected={setDaySelected}
+      />
+    );
+  }
+
+  function renderRow({ item: row, index }) {
     return (
       <View style={styles.entry}>
-        {isFirstOfDay && <DayHeader localDate={entry.localDate} />}
-        <TimelineEntryRow entry={entry} onOpenCard={onOpenCard} />
+        {row.localDate !== rows[index - 1]?.localDate && renderDayHeader(row.localDate)}
+        <TimelineEntryRow
+          loadedEntry={entriesById[row.id]}
+          isSelected={selectedIds?.has(row.id)}
+          onOpen={openEntry}
+          onSetSelected={setCardsSelected}
+        />
       </View>
     );
   }
 
   return (
     <FlatList
-      data={entries}
-      renderItem={renderEntry}
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      windowSize={RENDER_WINDOW_SIZE}
+      onViewableItemsChanged={handleViewableItemsChanged}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
       ListEmptyComponent={
@@ -33,7 +73,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingBottom: NEW_CARD_BUTTON_SIZE + 2 * spacing.lg,
+    paddingBottom: NEW_CARD_BUTTON_SIZE + spacing.xl,
   },
-  entry: { gap: spacing.sm, paddingTop: spacing.sm },
+  entry: { paddingBottom: spacing.sm },
 });

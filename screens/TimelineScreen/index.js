@@ -1,28 +1,37 @@
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { useCardSelection } from '../../hooks/useCardSelection';
 import { useOpenCardEditor } from '../../hooks/useOpenCardEditor';
-import { useTimelineQuery } from '../../hooks/useTimelineQuery';
+import { useTimeline } from '../../hooks/useTimeline';
 import { NewCardButton } from './NewCardButton';
+import { SelectionActions } from './SelectionActions';
 import { TimelineList } from './TimelineList';
+import { useSelectionHeader } from './useSelectionHeader';
 
 export function TimelineScreen() {
-  const query = useTimelineQuery();
+  const { rowsQuery, entriesQuery, loadNextPage, setVisibleIndex } = useTimeline();
   const openCardEditor = useOpenCardEditor();
-
-  function loadNextPage() {
-    if (query.hasNextPage) {
-      query.fetchNextPage({ cancelRefetch: false });
-    }
-  }
+  const selection = useCardSelection();
+  useSelectionHeader(selection, rowsQuery.data?.length > 0);
 
   return (
     <Screen>
-      <QueryView query={query}>
-        {(entries) => (
-          <TimelineList entries={entries} onOpenCard={openCardEditor} onEndReached={loadNextPage} />
+      <QueryView query={rowsQuery.data ? entriesQuery : rowsQuery}>
+        {(entriesById) => (
+          <TimelineList
+            rows={rowsQuery.data}
+            entriesById={entriesById}
+            selection={selection}
+            onChangeVisibleIndex={setVisibleIndex}
+            onEndReached={loadNextPage}
+          />
         )}
       </QueryView>
-      <NewCardButton onPress={() => openCardEditor(null)} />
+      {selection.isSelecting ? (
+        <SelectionActions cardIds={[...selection.selectedIds]} onDone={selection.endSelection} />
+      ) : (
+        <NewCardButton onPress={() => openCardEditor(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { getReferencedShortIds } from '../../../models/photoReferences';
+import { loadEntries } from '../../../storage/entries';
 import { getTimelinePage } from '../../../storage/timeline';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { storeCard } from '../../testing/storeEntities';
@@ -7,7 +8,8 @@ import { loadSampleData } from '../loadSampleData';
 
 async function loadTimelineEntries(runtime) {
   await loadSampleData(runtime, createSamplePhoto);
-  return (await getTimelinePage(runtime.database)).entries;
+  const { rows } = await getTimelinePage(runtime.database, null);
+  return loadEntries(runtime.database, rows);
 }
 
 describe('loadSampleData', () => {

@@ -1,0 +1,41 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { getBlockIndex, getContentWindow } from '../models/contentWindow';
+import { loadEntries } from '../storage/entries';
+import { getTimelinePage } from '../storage/timeline';
+import { useDataQuery } from './useDataQuery';
+import { usePagedQuery } from './usePagedQuery';
+
+const selectRows = (data) => data.pages.flatMap((page) => page.rows);
+
+// In a plain object, unlike a Map, TanStack Query keeps the identity of each unchanged entry.
+const selectEntriesById = (entries) =>
+  Object.fromEntries(entries.map((entry) => [entry.id, entry]));
+
+/**
+ * Returns `rowsQuery`, with the rows of all pages so far, and `entriesQuery`, with the content of only
+ * the rows near the index last passed to `setVisibleIndex`. A change therefore reloads the same amount
+ * of content however far the user has scrolled.
+ */
+export function useTimeline() {
+  const [rowsQuery, loadNextPage] = usePagedQuery(
+    ['timelineRows'],
+    ({ database }, cursor) => getTimelinePage(database, cursor),
+    { select: selectRows },
+  );
+
+  const [blockIndex, setBlockIndex] = useState(0);
+  const setVisibleIndex = useCallback((rowIndex) => setBlockIndex(getBlockIndex(rowIndex)), []);
+  const windowRows = getContentWindow(rowsQuery.data ?? [], blockIndex);
+  const entriesQuery = useDataQuery(
+    ['timelineEntries', windowRows.map((row) => row.id)],
+    ({ database }) => loadEntries(database, windowRows),
+    {
+      enabled: rowsQuery.data !== undefined,
+      select: selectEntriesById,
+      placeholderData: keepPreviousData,
+    },
+  );
+
+  return { rowsQuery, entriesQuery, loadNextPage, setVisibleIndex };
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { FilterBar } from '../../components/FilterBar';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { useScrollReset } from '../../hooks/useScrollReset';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { EMPTY_FILTER } from '../../models/cardFilter';
+import { sharedStyles, spacing } from '../../theme';
+import { SearchField } from './SearchField';
+import { SearchResultRow } from './SearchResultRow';
+
+const DEBOUNCE_DELAY_MS = 120;
+
+function renderEmptyState({ hasCriteria }) {
+  return hasCriteria ? (
+    <EmptyState icon="search-outline" title="No matches." message="Try fewer words or filters." />
+  ) : (
+    <EmptyState
+      icon="search-outline"
+      title="Find any card or activity"
+      message="Type words from a text, tag, name or note, or choose a filter."
+    />
+  );
+}
+
+export function SearchScreen() {
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const debouncedText = useDebouncedValue(searchText, DEBOUNCE_DELAY_MS);
+  const [query, loadNextPage] = useSearchQuery(debouncedText, filter);
+  const listRef = useScrollReset(debouncedText);
+  const openEntry = useOpenEntry();
+
+  // The filters scroll with the results, which need the height while the keyboard is open.
+  return (
+    <Screen>
+      <SearchField text={searchText} onChangeText={setSearchText} />
+      <FlatList
+        ref={listRef}
+        data={query.data?.entries}
+        renderItem={({ item }) => (
+          <SearchResultRow entry={item} terms={query.data.terms} onOpen={openEntry} />
+        )}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={<FilterBar filter={filter} onChange={setFilter} />}
+        ListHeaderComponentStyle={styles.filters}
+        ListEmptyComponent={<QueryView query={query}>{renderEmptyState}</QueryView>}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[sharedStyles.listContent, styles.content]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs },
+  filters: { paddingBottom: spacing.xs },
+});

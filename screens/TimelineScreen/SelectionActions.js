@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ReportPicker } from '../../components/ReportPicker';
+import { showSuccessToast } from '../../hooks/toasts';
+import { useAction } from '../../hooks/useAction';
+import { useLabels } from '../../hooks/useLabels';
+import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
+import { deleteCards } from '../../services/deleteCards';
+import { sortCardIds } from '../../storage/bulkCardActions';
+import { DEFAULT_LABELS } from '../../storage/labelStore';
+import { colors } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
+import { ActionBar } from './ActionBar';
+import { AddTagsModal } from './AddTagsModal';
+import { SetGroupModal } from './SetGroupModal';
+
+/** The actions on the selected `cardIds`. `onDone` is called after one has changed stored data. */
+export function SelectionActions({ cardIds, onDone }) {
+  const navigation = useNavigation();
+  const labels = useLabels();
+  const [modal, setModal] = useState(null);
+  const modalProps = { cardIds: modal?.cardIds, onClose: () => setModal(null) };
+  // The user's own label keeps its letter case.
+  const groupActionTitle = `Set ${labels.group === DEFAULT_LABELS.group ? 'group' : labels.group}`;
+
+  const [openModal] = useAction(async ({ database }, name) => {
+    setModal({ name, cardIds: await sortCardIds(database, cardIds) });
+  });
+
+  const [sharePacket] = useAction(async ({ database }) => {
+    const sortedIds = await sortCardIds(database, cardIds);
+    navigation.navigate('SharePacket', { cardIds: sortedIds, activityIds: [] });
+  });
+
+  const [confirmDeletion, isDeleting] = useAction(async (runtime) => {
+    const countText = formatCount(cardIds.length, 'card');
+    const isConfirmed = await confirmDestructiveAction(runtime, {
+      title: `Delete ${countText}?`,
+      message: 'The text and photos are removed from this phone and from your reports.',
+    });
+    if (isConfirmed) {
+      await deleteCards(runtime, cardIds);
+      showSuccessToast(`Deleted ${countText}`);
+      onDone();
+    }
+  });
+
+  const actions = [
+    { title: 'Share packet', icon: 'share-outline', onPress: sharePacket },
+    { title: groupActionTitle, icon: 'folder-outline', onPress: () => openModal('group') },
+    { title: 'Tag', icon: 'pricetag-outline', onPress: () => openModal('tags') },
+    { title: 'Delete', icon: 'trash-outline', color: colors.danger, onPress: confirmDeletion },
+    { title: 'Add to report', icon: 'document-text-outline', onPress: () => openModal('report') },
+  ];
+
+  return (
+    <>
+      <ActionBar actions={actions} disabled={cardIds.length === 0 || isDeleting} />
+      {modal?.name === 'group' && (
+        <SetGroupModal title={groupActionTitle} onDone={onDone} {...modalProps} />
+      )}
+      {modal?.name === 'tags' && <AddTagsModal onDone={onDone} {...modalProps} />}
+      {modal?.name === 'report' && <ReportPicker onAdded={onDone} {...modalProps} />}
+    </>
+  );
+}

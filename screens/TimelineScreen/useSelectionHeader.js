@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { HeaderButton } from '../../components/HeaderButton';
+import { IconButton } from '../../components/IconButton';
+import { formatCount } from '../../utils/formatCount';
+
+/** Shows the controls of `selection` in the header, and hides the tab bar during multi-select. */
+export function useSelectionHeader(selection, canSelect) {
+  const navigation = useNavigation();
+  const { selectedIds, isAllSelected, selectAll, selectNone, endSelection } = selection;
+
+  useLayoutEffect(() => {
+    if (selectedIds === null) {
+      navigation.setOptions({
+        headerTitle: undefined,
+        headerLeft: undefined,
+        headerRight: () => canSelect && <HeaderButton title="Select" onPress={selectNone} />,
+        tabBarStyle: undefined,
+      });
+      return;
+    }
+    navigation.setOptions({
+      headerTitle: formatCount(selectedIds.size, 'selected', 'selected'),
+      headerLeft: () => <IconButton icon="close" label="Cancel selection" onPress={endSelection} />,
+      headerRight: () =>
+        isAllSelected ? (
+          <HeaderButton title="None" label="Select none" onPress={selectNone} />
+        ) : (
+          <HeaderButton title="Select all" onPress={selectAll} />
+        ),
+      tabBarStyle: { display: 'none' },
+    });
+  }, [navigation, canSelect, selectedIds, isAllSelected, selectAll, selectNone, endSelection]);
+}
