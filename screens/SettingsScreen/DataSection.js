@@ -1,12 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { ExportFooter } from '../../components/ExportFooter';
+import { ExportResults } from '../../components/ExportResults';
 import { Notice } from '../../components/Notice';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useAction } from '../../hooks/useAction';
+import { useExportJob } from '../../hooks/useExportJob';
+import { exportAllData } from '../../services/exportAllData';
+import { formatCount } from '../../utils/formatCount';
 import { DeleteAllDataButton } from './DeleteAllDataButton';
 import { SettingsSection } from './SettingsSection';
 
 export function DataSection() {
   const navigation = useNavigation();
+  const [includePhotos, setIncludePhotos] = useState(false);
+  const exportJob = useExportJob((runtime, options) =>
+    exportAllData(runtime, { ...options, includePhotos }),
+  );
+  const { result, isRunning: isExporting } = exportJob;
 
   const [pickPacket, isPicking] = useAction(async ({ documentPicker }) => {
     const uri = await documentPicker.pickFile();
@@ -18,6 +30,20 @@ export function DataSection() {
   return (
     <SettingsSection title="Your data">
       <Notice message="Your data exists only on this phone. Export it to keep a copy." />
+      <SwitchRow
+        title="Include photos"
+        subtitle="The export becomes a zip with the JSON file and full-size photos."
+        value={includePhotos}
+        onValueChange={setIncludePhotos}
+      />
+      <ExportFooter exportJob={exportJob} title="Export all data as JSON" />
+      {result?.missingPhotoCount > 0 && (
+        <Notice
+          tone="error"
+          message={`The export lacks ${formatCount(result.missingPhotoCount, 'photo')} that could not be read.`}
+        />
+      )}
+      {result && <ExportResults files={result.files} />}
       <Button
         title="Import packet"
         icon="download-outline"
@@ -25,7 +51,7 @@ export function DataSection() {
         disabled={isPicking}
         onPress={pickPacket}
       />
-      <DeleteAllDataButton />
+      <DeleteAllDataButton disabled={isExporting} />
     </SettingsSection>
   );
 }
