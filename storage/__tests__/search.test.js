@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+import { buildEvent } from '../../dev/testing/builders';
+import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import { storeCardSeries } from '../../dev/testing/storeCardSeries';
+import { storeActivity, storeCard } from '../../dev/testing/storeEntities';
+import { EMPTY_FILTER } from '../../models/cardFilter';
+import { parseSearchTerms } from '../../models/searchText';
+import { addTagsToCards } from '../bulkCardActions';
+import { deleteCardRows, updateCardContent } from '../cards';
+import { renameGroup } from '../groups';
+import { getSearchPage } from '../search';
+
+let runtime;
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+});
+
+function getPage(query, filter, cursor = null) {
+  const criteria = { terms: parseSearchTerms(query), filter: { ...EMPTY_FILTER, ...filter } };
+  return getSearchPage(runtime.database, criteria, cursor);
+}
+
+async function searchIds(query, filter) {
+  const { entries } = await getPage(query, filter);
+  return entries.map((entry) => entry.id);
+}
+
+describe('searching card text', () => {
+  it.each([
+    ['P-101', 'Pump P-101 leaks', 'Pump P 101 leaks'],
+    ['3/4"', 'A 3/4" pipe', 'A 3/4 turn'],
+    ["owner's", "The owner's key", 'The owners key'],
+    ['NOT', 'Not sealed', 'Sealed'],
+    ['50%', 'Tank at 50%', 'Tank at 500'],
+    ['%', 'Tank at 50%', 'Tank at 500'],
+    ['_', 'tank_a', 'tank a'],
+    ['pump*', 'See pump*', 'See pumps'],
+    ['a OR b', 'a or b', 'a b'],
+    ['漏水', '配管から漏水あり', '配管の水漏れ'],
+    ['から漏水', '配管から漏水あり', '配管の漏水'],
+    ['🔧🔧', 'Fix 🔧🔧', 'Fix 🔧'],
+    ['cafe', 'Café', 'Cave'],
+    ['PUM', 'pump', 'sump'],
+    ['łó', 'LODZ', 'Lublin'],
+    ['owner’s', "The owner's key", 'The owners key'],
+    ['3/4"', 'A 3/4” pipe', 'A 3/4 turn'],
+    ['P—101', 'Pump P-101', 'Pump P101'],
+    ['P-101', 'Pump P–101', 'Pump P101'],
+    ['leak pump', 'Pump seal leaks', 'Pump seal holds'],
+  ])('finds %s in "%s" and not in "%s"', async (query, matchingText, otherText) => {
+    const card = await storeCard(runtime, { text: matchingText });
+    await storeCard(runtime, { text: otherText });
+
+    expect(await searchIds(query)).toEqual([card.id]);
+  });
+
+  it('finds a card by any part of its text', async () => {
+    const card = await storeCard(runtime);
+    const anyCharacter = fc.string({ unit: 'binary', minLength: 1, maxLength: 1 });
+    const text = fc.string({
+      unit: fc.oneof(fc.constantFrom(...'ab "\'*^:()-%_\\\0ß'), anyCharacter),
+    });
+    const property = fc.asyncProperty(text, text, text, async (prefix, query, suffix) => {
+      await updateCardContent(runtime.database, { ...card, text: prefix + query + suffix });
+
+      expect(await searchIds(query)).toEqual([card.id]);
+    });
+    await fc.assert(property, { seed: 1 });
+  });
+
+  it('accepts the 100 terms that fit in the query box', async () => {
+    const text = Array.from({ length: 100 }, (_, index) =>
+      String.fromCodePoint(0x4e00 + index),
+    ).join(' ');
+    const card = await storeCard(runtime, { text });
+
+    expect(await searchIds(text)).toEqual([card.id]);
+  });
+});
+
+describe('searching tags and names', () => {
+  let card;
+
+  beforeEach(async () => {
+    const names = { groupName: 'Øresund Water', subgroupName: 'Basement', tags: ['Dégât'] };
+    card = await storeCard(runtime, { text: 'Valve', ...names });
+    await storeCard(runtime, { text: 'Valve', groupName: 'Harbor', tags: ['roof'] });
+  });
+
+  it.each(['oresund', 'BASE', 'degat', 'valve water basement dé'])(
+    'finds the card by %s',
+    async (query) => {
+      expect(await searchIds(query)).toEqual([card.id]);
+    },
+  );
+
+  it('does not combine the fields of two cards', async () => {
+    expect(await searchIds('basement roof')).toEqual([]);
+  });
+
+  it('follows a rename', async () => {
+    await renameGroup(runtime.database, card.groupId, 'Eastside');
+
+    expect(await searchIds('eastside')).toEqual([card.id]);
+    expect(await searchIds('oresund')).toEqual([]);
+  });
+
+  it('follows bulk tagging', async () => {
+    await addTagsToCards(runtime.database, [card.id], ['urgent'], runtime.deviceId);
+
+    expect(await searchIds('urgent')).toEqual([card.id]);
+  });
+
+  it('does not match the text of a deleted card on the next stored card', async () => {
+    const deletedCard = await storeCard(runtime, { text: 'Turbine' });
+    await deleteCardRows(runtime.database, [deletedCard.id]);
+    await storeCard(runtime, { text: 'Gauge' });
+
+    expect(await searchIds('turbine')).toEqual([]);
+  });
+});
+
+describe('searching activities', () => {
+  let activity;
+  let notedEvent;
+
+  beforeEach(async () => {
+    notedEvent = buildEvent({ type: 'stop', at: '2027-03-02T16:00:00.000Z', note: 'Cavitation' });
+    const events = [buildEvent({ note: 'Valve open' }), notedEvent];
+    activity = await storeActivity(runtime, { title: 'Pump test', groupName: 'Harbor', events });
+  });
+
+  it.each(['pump', 'harbor'])(
+    'lists the activity once, without its events, for %s',
+    async (query) => {
+      expect(await searchIds(query)).toEqual([activity.id]);
+    },
+  );
+
+  it.each(['cavitation', 'pump cavitation harbor'])(
+    'lists only the event for %s',
+    async (query) => {
+      expect(await searchIds(query)).toEqual([notedEvent.id]);
+    },
+  );
+
+  it('finds an activity that has no event yet', async () => {
+    const idleActivity = await storeActivity(runtime, { title: 'Cure', state: 'idle', events: [] });
+
+    expect(await searchIds('cure')).toEqual([idleActivity.id]);
+  });
+
+  it('filters an event by the group of its activity', async () => {
+    await storeActivity(runtime, { events: [buildEvent({ note: 'Cavitation' })] });
+
+    expect(await searchIds('cavitation', { groupId: activity.groupId })).toEqual([notedEvent.id]);
+  });
+
+  it('filters an event by its own date', async () => {
+    expect(await searchIds('', { startDate: '2027-03-02' })).toEqual([notedEvent.id]);
+  });
+
+  it('lists no activity or event under a tag filter', async () => {
+    expect(await searchIds('', { tag: 'pump' })).toEqual([]);
+  });
+});
+
+describe('search paging', () => {
+  it('lists every match once, newest first', async () => {
+    const cards = await storeCardSeries(runtime, 45);
+
+    const firstPage = await getPage('card');
+    const lastPage = await getPage('card', {}, firstPage.nextCursor);
+
+    const entries = [...firstPage.entries, ...lastPage.entries];
+    expect(entries.map((entry) => entry.id)).toEqual(cards.map((card) => card.id));
+    expect(lastPage.nextCursor).toBeNull();
+  });
+});
