@@ -64,10 +64,14 @@ export async function createFakeDatabase({ wasmBinary, databaseBytes, onCommit }
           await runOnConnection(connectionState, sql, () => handle.exec(sql));
         },
         async runStatement(sql, params = []) {
-          await runOnConnection(connectionState, sql, () => executeStatement(handle, sql, params));
+          await runOnConnection(connectionState, sql, () =>
+            executeStatement(sqlite, handle, sql, params),
+          );
         },
         async getRows(sql, params = []) {
-          return runOnConnection(connectionState, sql, () => executeStatement(handle, sql, params));
+          return runOnConnection(connectionState, sql, () =>
+            executeStatement(sqlite, handle, sql, params),
+          );
         },
       };
     },
@@ -77,7 +81,7 @@ export async function createFakeDatabase({ wasmBinary, databaseBytes, onCommit }
   };
 }
 
-function executeStatement(handle, sql, params) {
+function executeStatement(sqlite, handle, sql, params) {
   if (!Array.isArray(params) || params.includes(undefined)) {
     throw new Error(
       `params must be an array without undefined: params=${JSON.stringify(params)}, sql=${sql}`,
@@ -86,9 +90,7 @@ function executeStatement(handle, sql, params) {
   // Like expo-sqlite, prepare() compiles only the first statement of `sql`.
   const statement = handle.prepare(sql);
   try {
-    if (params.length > 0) {
-      statement.bind(params);
-    }
+    params.forEach((value, index) => bindParameter(sqlite, statement, index + 1, value));
     const rows = [];
     while (statement.step()) {
       rows.push(statement.get({}));
@@ -96,6 +98,15 @@ function executeStatement(handle, sql, params) {
     return rows;
   } finally {
     statement.finalize();
+  }
+}
+
+/** Binds as expo-sqlite does on iOS: every number is a REAL, and text ends at its first NUL. */
+function bindParameter({ capi }, statement, position, value) {
+  if (typeof value === 'number') {
+    statement.db.checkRc(capi.sqlite3_bind_double(statement, position, value));
+  } else {
+    statement.bind(position, typeof value === 'string' ? value.split('\0', 1)[0] : value);
   }
 }
 
