@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
 import { colors, sharedStyles, spacing } from '../theme';
 
 // The calendar also reports a change of month or year, so the date is confirmed with Done.
@@ -19,8 +20,8 @@ export function IosDatePicker({ value, onSelect, onDismiss }) {
             onValueChange={(event, changedDate) => setDate(changedDate)}
           />
           <View style={styles.buttons}>
-            <Button title="Cancel" color={colors.accent} onPress={() => onDismiss()} />
-            <Button title="Done" color={colors.accent} onPress={() => onSelect(date)} />
+            <Button title="Cancel" variant="text" onPress={() => onDismiss()} />
+            <Button title="Done" onPress={() => onSelect(date)} />
           </View>
         </View>
       </View>

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import appConfig from '../../../app.config';
+import { PACKET_FILE_TYPE } from '../../../exporters/packet/packetFormat';
 import { getAndroidPermissions, getLibraryDirectories } from './getAndroidPermissions';
 import { readTextFile } from './readTextFile';
 import { getAttributeValues, getElements, readXmlFile } from './readXmlFile';
-
-const PACKET_MIME_TYPE = 'application/vnd.field-notes-capture.packet+zip';
 
 // docs/phone-checklist.md says what needs each one.
 const RELEASE_PERMISSIONS = [
@@ -66,7 +65,7 @@ export function createAndroidChecks(projectDirectory) {
     },
     'Android: packets open the app'() {
       assert.deepEqual(getAttributeValues(findViewFilter('content'), 'data', 'android:mimeType'), [
-        PACKET_MIME_TYPE,
+        PACKET_FILE_TYPE.mimeType,
         'application/octet-stream',
         'application/zip',
       ]);

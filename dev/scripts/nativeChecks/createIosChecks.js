@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
+import { PACKET_FILE_TYPE } from '../../../exporters/packet/packetFormat';
 import { readTextFile } from './readTextFile';
 import { REPOSITORY_DIRECTORY, runPackageScript } from './runPackageScript';
-
-const PACKET_MIME_TYPE = 'application/vnd.field-notes-capture.packet+zip';
 
 const PERMISSION_PROMPT_KEYS = [
   'NSCameraUsageDescription',
@@ -62,8 +61,12 @@ export function createIosChecks(projectDirectory) {
     'iOS: .ctxpkt files open the app as a copy'() {
       const [packetType] = infoPlist.UTExportedTypeDeclarations;
       const [documentType] = infoPlist.CFBundleDocumentTypes;
-      assert.deepEqual(packetType.UTTypeTagSpecification['public.filename-extension'], ['ctxpkt']);
-      assert.deepEqual(packetType.UTTypeTagSpecification['public.mime-type'], [PACKET_MIME_TYPE]);
+      assert.deepEqual(packetType.UTTypeTagSpecification['public.filename-extension'], [
+        PACKET_FILE_TYPE.extension,
+      ]);
+      assert.deepEqual(packetType.UTTypeTagSpecification['public.mime-type'], [
+        PACKET_FILE_TYPE.mimeType,
+      ]);
       assert.deepEqual(documentType.LSItemContentTypes, [packetType.UTTypeIdentifier]);
       assert.equal(infoPlist.LSSupportsOpeningDocumentsInPlace, false);
     },
