@@ -2,8 +2,7 @@ import * as Linking from 'expo-linking';
 
 // getLinkingURL returns the last URL received, so it includes one that arrived while the app was
 // starting. Each URL is cleared on delivery, or a remounted app would open it again.
-
-async function getInitialUrl() {
+function takeUndeliveredUrl() {
   const url = Linking.getLinkingURL();
   Linking.clearInitialURL();
   return url ?? null;
@@ -14,11 +13,16 @@ function subscribeToUrls(listener) {
     Linking.clearInitialURL();
     listener(url);
   });
+  // A URL can arrive between getInitialUrl and this subscription.
+  const undeliveredUrl = takeUndeliveredUrl();
+  if (undeliveredUrl) {
+    listener(undeliveredUrl);
+  }
   return () => subscription.remove();
 }
 
 export const linking = {
-  getInitialUrl,
+  getInitialUrl: async () => takeUndeliveredUrl(),
   subscribeToUrls,
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -31,3 +31,11 @@ it('removes the subscription on unsubscribe', () => {
 
   expect(remove).toHaveBeenCalled();
 });
+
+it('passes a URL that arrived before the subscription to the listener', () => {
+  const listener = jest.fn();
+
+  linking.subscribeToUrls(listener);
+
+  expect(listener).toHaveBeenCalledWith('app://activities/new');
+});

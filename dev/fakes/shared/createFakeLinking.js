@@ -1,12 +1,21 @@
 export function createFakeLinking() {
   const listeners = new Set();
-  let initialUrl = null;
+  let undeliveredUrl = null;
   let settingsOpenCount = 0;
 
+  function takeUndeliveredUrl() {
+    const url = undeliveredUrl;
+    undeliveredUrl = null;
+    return url;
+  }
+
   return {
-    getInitialUrl: async () => initialUrl,
+    getInitialUrl: async () => takeUndeliveredUrl(),
     subscribeToUrls(listener) {
       listeners.add(listener);
+      if (undeliveredUrl) {
+        listener(takeUndeliveredUrl());
+      }
       return () => {
         listeners.delete(listener);
       };
@@ -17,9 +26,10 @@ export function createFakeLinking() {
 
     // Test controls
     setInitialUrl(url) {
-      initialUrl = url;
+      undeliveredUrl = url;
     },
     emitUrl(url) {
+      undeliveredUrl = listeners.size === 0 ? url : null;
       [...listeners].forEach((listener) => listener(url));
     },
     getSettingsOpenCount: () => settingsOpenCount,
