@@ -75,7 +75,9 @@ export function createNodeFileSystem(rootDirectory) {
     },
     async deleteEntry(uri) {
       const entryPath = getWritablePath(uri);
-      if (fs.existsSync(entryPath)) {
+      // As on the phone, only a URI with a trailing slash names a directory.
+      const stats = fs.statSync(entryPath, { throwIfNoEntry: false });
+      if (stats?.isDirectory() === uri.endsWith('/')) {
         availableBytes += getEntrySize(entryPath);
         fs.rmSync(entryPath, { recursive: true });
       }
