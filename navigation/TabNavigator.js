@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { ActivitiesScreen } from '../screens/ActivitiesScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
@@ -18,18 +17,16 @@ const TABS = [
   { name: 'Settings', icon: 'settings', component: SettingsScreen },
 ];
 
-const TAB_BAR_HEIGHT = 56;
-
 const TAB_OPTIONS = {
   headerTitleStyle: { fontWeight: '700' },
   tabBarInactiveTintColor: colors.textSecondary,
-  tabBarLabelStyle: { fontSize: 11 },
+  tabBarIconStyle: { height: 24 },
+  tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
 };
 
 export function TabNavigator() {
-  const tabBarStyle = { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom };
   return (
-    <Tab.Navigator screenOptions={{ ...TAB_OPTIONS, tabBarStyle }}>
+    <Tab.Navigator screenOptions={TAB_OPTIONS}>
       {TABS.map(({ name, icon, component }) => (
         <Tab.Screen
           key={name}
