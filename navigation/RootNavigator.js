@@ -10,9 +10,11 @@ import { AddReportItemsScreen } from '../screens/AddReportItemsScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { GroupNamesScreen } from '../screens/GroupNamesScreen';
+import { ImportReviewScreen } from '../screens/ImportReviewScreen';
 import { NewActivityScreen } from '../screens/NewActivityScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ReportSettingsScreen } from '../screens/ReportSettingsScreen';
+import { SharePacketScreen } from '../screens/SharePacketScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
@@ -83,6 +85,16 @@ export function RootNavigator({ draftCardId, initialUrl }) {
           options={{ title: 'Report Settings' }}
         />
         <Stack.Screen name="Export" component={ExportScreen} options={{ title: 'Export' }} />
+        <Stack.Screen
+          name="SharePacket"
+          component={SharePacketScreen}
+          options={{ title: 'Share packet' }}
+        />
+        <Stack.Screen
+          name="ImportReview"
+          component={ImportReviewScreen}
+          options={{ title: 'Import Review' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

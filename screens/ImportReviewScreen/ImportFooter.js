@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ExportProgress } from '../../components/ExportProgress';
+import { Notice } from '../../components/Notice';
+import { sharedStyles } from '../../theme';
+
+/** The controls of `importJob`, a result of usePacketImport. */
+export function ImportFooter({ importJob, canImport, selectedIds }) {
+  const navigation = useNavigation();
+  const { startImport, cancelImport, isRunning, percent, errorMessage } = importJob;
+  const hasSelection = selectedIds.length > 0;
+
+  if (isRunning) {
+    return <ExportProgress title="Importing…" percent={percent} onCancel={cancelImport} />;
+  }
+  if (!canImport) {
+    return (
+      <>
+        <Notice message="There is nothing new in this packet." />
+        <Button title="Close" onPress={navigation.goBack} />
+      </>
+    );
+  }
+  return (
+    <>
+      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
+      <View style={sharedStyles.wrappingRow}>
+        <Button
+          title={hasSelection ? `Import selected (${selectedIds.length})` : 'Import selected'}
+          label="Import selected"
+          variant={hasSelection ? 'primary' : 'secondary'}
+          disabled={!hasSelection}
+          style={styles.button}
+          onPress={() => startImport(selectedIds)}
+        />
+        <Button
+          title="Import all"
+          variant={hasSelection ? 'secondary' : 'primary'}
+          style={styles.button}
+          onPress={startImport}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FormScreen } from '../../components/FormScreen';
+import { formatItemCounts } from '../../models/reportItems';
+import { formatCount } from '../../utils/formatCount';
+
+/** Reports the `result` of importPacket, and leads to the tab that lists the new items. */
+export function ImportResult({ result }) {
+  const navigation = useNavigation();
+  const { cardIds, activityIds, conflictCount, duplicateCount } = result;
+  const counts = { cardCount: cardIds.length, activityCount: activityIds.length };
+  const isEmpty = cardIds.length + activityIds.length === 0;
+  const tabName = cardIds.length > 0 ? 'Timeline' : 'Activities';
+  const openTab = () => navigation.popTo('Tabs', { screen: tabName });
+  const sentences = [
+    conflictCount > 0 && `${formatCount(conflictCount, 'conflict')} added beside your own.`,
+    duplicateCount > 0 && `${formatCount(duplicateCount, 'duplicate')} skipped.`,
+    cardIds.length > 0 && 'Cards appear in the Timeline on the day they were captured.',
+  ];
+  return (
+    <FormScreen footer={<Button title={`Open ${tabName}`} onPress={openTab} />}>
+      <EmptyState
+        icon="checkmark-circle-outline"
+        title={isEmpty ? 'Nothing new to import' : `Imported ${formatItemCounts(counts, ' and ')}`}
+        message={sentences.filter(Boolean).join(' ')}
+      />
+    </FormScreen>
+  );
+}

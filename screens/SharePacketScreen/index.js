@@ -1,0 +1,18 @@
+import { QueryView } from '../../components/QueryView';
+import { usePacketActivitiesQuery } from '../../hooks/usePacketActivitiesQuery';
+import { PacketForm } from './PacketForm';
+
+const NO_IDS = [];
+
+/** Shares the cards `route.params.cardIds` with a choice of activities, starting from `activityIds`. */
+export function SharePacketScreen({ route }) {
+  const { cardIds = NO_IDS, activityIds = NO_IDS } = route.params;
+  const query = usePacketActivitiesQuery();
+  return (
+    <QueryView query={query}>
+      {(activities) => (
+        <PacketForm activities={activities} cardIds={cardIds} initialActivityIds={activityIds} />
+      )}
+    </QueryView>
+  );
+}
