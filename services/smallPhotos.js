@@ -5,8 +5,8 @@ import { UserError } from '../utils/UserError';
 
 const SMALL_RENDITION = { maxEdgePx: 800, quality: 0.6 };
 
-// The size of a Small photo over that of its `report` rendition, at equal pixel count.
-const QUALITY_SIZE_RATIO = 0.9;
+// The size of a Small photo over that of its `report` rendition, per pixel, for phone photos.
+const QUALITY_SIZE_RATIO = 0.95;
 
 /** Returns `document` with each `report` byteCount replaced by an estimate for the Small size. */
 export function estimateSmallPhotos(document) {

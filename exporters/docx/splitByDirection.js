@@ -11,13 +11,14 @@ export function splitByDirection(text, isParagraphRtl) {
   }
   // split() puts the captured words at the odd indexes.
   const tokens = text.split(/([\p{L}\p{M}\p{N}]+)/u);
-  const isWordRtl = (index) => (tokens[index] ? hasRtlCharacter(tokens[index]) : isParagraphRtl);
+  const wordDirections = getWordDirections(tokens, isParagraphRtl);
+  const isWordRtl = (index) => wordDirections.get(index) ?? isParagraphRtl;
   const isSeparatorRtl = (index) =>
     isWordRtl(index - 1) === isWordRtl(index + 1) ? isWordRtl(index - 1) : isParagraphRtl;
 
   const parts = [];
   for (const [index, token] of tokens.entries()) {
-    const isRtl = index % 2 === 1 ? isWordRtl(index) : isSeparatorRtl(index);
+    const isRtl = wordDirections.get(index) ?? isSeparatorRtl(index);
     if (parts.at(-1)?.isRtl === isRtl) {
       parts.at(-1).text += token;
     } else if (token !== '') {
@@ -25,4 +26,15 @@ export function splitByDirection(text, isParagraphRtl) {
     }
   }
   return parts;
+}
+
+/** Maps the index of each word to whether it is right-to-left. A number follows the word before it. */
+function getWordDirections(tokens, isParagraphRtl) {
+  const directions = new Map();
+  let isRtl = isParagraphRtl;
+  for (let index = 1; index < tokens.length; index += 2) {
+    isRtl = /^\d+$/.test(tokens[index]) ? isRtl : hasRtlCharacter(tokens[index]);
+    directions.set(index, isRtl);
+  }
+  return directions;
 }

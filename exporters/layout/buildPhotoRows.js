@@ -4,8 +4,11 @@ import { createParagraph, createRow, getMentionAnchor, getPhotoAnchor } from './
 import { getCaptionText } from './getCaptionText';
 import { CELL_GAP_PT } from './styles';
 
-// The tallest photo as a fraction of the content height, by photos per row. Two rows always fit.
-const MAX_HEIGHT_FRACTIONS = { 1: 0.41, 2: 0.34, 3: 0.28 };
+// The tallest photo as a fraction of the content height, by photos per row. A page then holds two
+// large photos, or two short cards with one row each.
+const MAX_HEIGHT_FRACTIONS = { 1: 0.35, 2: 0.29, 3: 0.29 };
+// A row may be this much taller if it then spans the full width.
+const FULL_WIDTH_HEIGHT_FACTOR = 1.2;
 
 // A cell is sized as if its photo were in this range, so that a panorama or a narrow screenshot
 // leaves room for every caption in the row.
@@ -38,7 +41,8 @@ function getRowSizes(aspectRatios, page, photosPerRow) {
   );
   const fullHeightPt = (columnWidthPt * weights.length) / sumBy(weights, (weight) => weight);
   const maxHeightPt = page.contentHeightPt * MAX_HEIGHT_FRACTIONS[photosPerRow];
-  const rowHeightPt = Math.min(fullHeightPt, maxHeightPt);
+  const rowHeightPt =
+    fullHeightPt <= maxHeightPt * FULL_WIDTH_HEIGHT_FACTOR ? fullHeightPt : maxHeightPt;
   return aspectRatios.map((aspectRatio, index) => {
     const cellWidthPt = weights.length === 1 ? columnWidthPt : weights[index] * rowHeightPt;
     const heightPt = Math.min(rowHeightPt, cellWidthPt / aspectRatio);

@@ -6,6 +6,7 @@ import { createHeading, createParagraph, createPhotoLink, createRow } from './bl
 import { buildItemSections } from './buildItemSections';
 import { buildOverviewSections } from './buildOverviewSections';
 import { buildTextParagraphs } from './buildTextParagraphs';
+import { excerptText } from './excerptText';
 import { DATE_PATTERN, formatContentCounts } from './formatFields';
 import { getPageGeometry } from './getPageGeometry';
 import { CELL_GAP_PT } from './styles';
@@ -13,6 +14,8 @@ import { CELL_GAP_PT } from './styles';
 const BULLET_PATTERN = /^\s*[-*•] +/;
 const UNASSIGNED_NAME = 'Not assigned';
 const STACKED_HEADING_SPACE_PT = 7;
+// The top margin holds two lines, also of full-width characters.
+const MAX_HEADER_LENGTH = 110;
 
 /**
  * Returns everything that PDF and DOCX print for `document`, as `{ page, header, sections }`.
@@ -36,7 +39,8 @@ export async function buildReportLayout(document, signal) {
     );
     await yieldIfDue();
   }
-  return { page, header: createParagraph('Header', document.title), sections };
+  const header = createParagraph('Header', excerptText(document.title, MAX_HEADER_LENGTH));
+  return { page, header, sections };
 }
 
 function buildTitleBlocks(document, page) {

@@ -8,7 +8,7 @@ const MAX_BATCH_CHARACTER_COUNT = 150_000;
 const CHARACTERS_PER_BLOCK = 100;
 
 // A last page that is at least this full ends like any other page.
-const MIN_FULL_PAGE_FRACTION = 0.55;
+const MIN_FULL_PAGE_FRACTION = 0.6;
 const MAX_REPRINTED_PAGE_COUNT = 3;
 const POSITION_TOLERANCE_PT = 2;
 
