@@ -1,9 +1,9 @@
 import { pickLocation } from '../models/location';
 import { applyInheritedLocations } from './inheritedLocations';
 import { getPhotosByOwnerId } from './photos';
-import { insertRow, updateRows } from './rows';
+import { insertRows, updateRows } from './rows';
 import { getRowsWithGroupNames } from './rowsWithGroupNames';
-import { indexText } from './searchIndex';
+import { indexNewCards, indexText } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
 
 /** Returns the cards that exist among `ids`, in that order, with GPS inheritance applied. */
@@ -35,23 +35,29 @@ export async function getLatestCard(database, originDeviceId, now) {
 
 /** Inserts `card` with its tags. Its photos are inserted separately, with insertPhoto. */
 export function insertCard(database, card) {
+  return insertCards(database, [card]);
+}
+
+/** Like insertCard, with one statement for each table. */
+export function insertCards(database, cards) {
+  const rows = cards.map((card) => ({
+    id: card.id,
+    text: card.text,
+    groupId: card.groupId,
+    subgroupId: card.subgroupId,
+    ...pickLocation(card),
+    isLocationOff: card.isLocationOff ?? false,
+    createdAt: card.createdAt,
+    updatedAt: card.updatedAt,
+    utcOffsetMinutes: card.utcOffsetMinutes,
+    deviceId: card.deviceId,
+    originDeviceId: card.originDeviceId,
+    nextShortId: card.nextShortId,
+  }));
   return database.runTransaction(async (transaction) => {
-    await insertRow(transaction, 'cards', {
-      id: card.id,
-      text: card.text,
-      groupId: card.groupId,
-      subgroupId: card.subgroupId,
-      ...pickLocation(card),
-      isLocationOff: card.isLocationOff ?? false,
-      createdAt: card.createdAt,
-      updatedAt: card.updatedAt,
-      utcOffsetMinutes: card.utcOffsetMinutes,
-      deviceId: card.deviceId,
-      originDeviceId: card.originDeviceId,
-      nextShortId: card.nextShortId,
-    });
-    await replaceTags(transaction, [card]);
-    await indexText(transaction, 'cardId', card.id, card.text);
+    await insertRows(transaction, 'cards', rows);
+    await replaceTags(transaction, cards);
+    await indexNewCards(transaction, cards);
   });
 }
 

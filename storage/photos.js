@@ -1,11 +1,19 @@
 import { groupByKey } from '../utils/groupByKey';
-import { decodeBooleans, insertRow, updateRows } from './rows';
+import { decodeBooleans, insertRows, updateRows } from './rows';
 
 /** Inserts `photo`, which names its owner in exactly one of `cardId`, `eventId` and `draftCardId`. */
 export function insertPhoto(database, photo) {
+  return insertPhotos(database, [photo]);
+}
+
+export function insertPhotos(database, photos) {
+  return insertRows(database, 'photos', photos.map(buildPhotoRow));
+}
+
+function buildPhotoRow(photo) {
   const { id, shortId, status, width, height, takenAt, lat, lon } = photo;
   const { cardId = null, eventId = null, draftCardId = null, isCameraCapture = false } = photo;
-  return insertRow(database, 'photos', {
+  return {
     id,
     cardId,
     eventId,
@@ -19,7 +27,7 @@ export function insertPhoto(database, photo) {
     takenAt,
     lat,
     lon,
-  });
+  };
 }
 
 /**

@@ -1,11 +1,26 @@
 // Table and column names are interpolated into SQL, so they must be literals of the app's code.
+import { splitIntoChunks } from '../utils/splitIntoChunks';
 
-export async function insertRow(database, table, row) {
-  const columns = Object.keys(row);
-  await database.runStatement(
-    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`,
-    Object.values(row),
-  );
+// SQLite's limit for one statement.
+const MAX_PARAMETER_COUNT = 32_766;
+
+export function insertRow(database, table, row) {
+  return insertRows(database, table, [row]);
+}
+
+/** Inserts `rows`, which all have the same keys, with as few statements as possible. */
+export async function insertRows(database, table, rows) {
+  if (rows.length === 0) {
+    return;
+  }
+  const columns = Object.keys(rows[0]);
+  const placeholders = `(${columns.map(() => '?').join(', ')})`;
+  for (const chunk of splitIntoChunks(rows, Math.floor(MAX_PARAMETER_COUNT / columns.length))) {
+    await database.runStatement(
+      `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${chunk.map(() => placeholders).join(', ')}`,
+      chunk.flatMap((row) => columns.map((column) => row[column])),
+    );
+  }
 }
 
 /** Applies `changes` to the rows of `table` whose columns equal all values of `condition`. */

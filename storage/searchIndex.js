@@ -1,4 +1,5 @@
 import { foldSearchText } from '../models/searchText';
+import { insertRows } from './rows';
 
 const TRIGRAM_LENGTH = 3;
 
@@ -12,6 +13,12 @@ export async function indexText(database, ownerColumn, ownerId, text) {
      ON CONFLICT (${ownerColumn}) DO UPDATE SET foldedText = excluded.foldedText`,
     [ownerId, foldSearchText(text)],
   );
+}
+
+/** Like indexText, for `cards` that have no entry yet. */
+export function indexNewCards(database, cards) {
+  const rows = cards.map((card) => ({ cardId: card.id, foldedText: foldSearchText(card.text) }));
+  return insertRows(database, 'search_documents', rows);
 }
 
 /**
