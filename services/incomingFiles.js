@@ -5,9 +5,6 @@ const INCOMING_DIRECTORY_NAME = 'incoming';
 // expo-document-picker puts its copies here.
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
-// iOS gives the app its own copy in an Inbox directory, and never deletes it.
-const IOS_INBOX_PATTERN = /^file:.*\/(Documents\/|tmp\/[^/]*-)Inbox\/[^/]+$/;
-
 /**
  * Copies the file that another app opened at `sourceUri` into the cache, and returns the copy's URI.
  * Android can revoke access to `sourceUri` at any time.
@@ -24,9 +21,8 @@ export async function copyIncomingFile({ fileSystem }, sourceUri) {
     await fileSystem.deleteEntry(uri);
     throw error;
   }
-  if (IOS_INBOX_PATTERN.test(sourceUri)) {
-    await fileSystem.deleteEntry(sourceUri);
-  }
+  // iOS delivers an opened file as a copy in this directory, and never deletes it.
+  await fileSystem.deleteEntry(`${fileSystem.documentDirectory}Inbox/`);
   return uri;
 }
 

@@ -1,8 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildCard } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import {
+  buildPacketJson,
+  createPacketFiles,
+  writePacketFile,
+  zipFiles,
+} from '../../dev/testing/packets';
 import {
   enterText,
   flushUpdates,
+  openTab,
+  pressBack,
   pressControl,
   renderApp,
   restartApp,
@@ -31,6 +40,10 @@ async function openAtWarmStart(url) {
   await emitUrl(url);
 }
 
+async function createPacketBytes() {
+  return zipFiles(await createPacketFiles(buildPacketJson([buildCard({ text: 'Incoming card' })])));
+}
+
 async function startDraft(text) {
   await renderApp(runtime);
   await pressControl('New card');
@@ -54,6 +67,29 @@ describe.each([
     expect(await screen.findByLabelText('Card text')).toHaveProp('autoFocus', true);
   });
 
+  it('opens the activity form for activities/new', async () => {
+    await openUrl('app://activities/new');
+
+    expect(await screen.findByRole('radio', { name: 'Countdown' })).toBeVisible();
+  });
+
+  it('opens Import Review for a packet file', async () => {
+    await openUrl(await writePacketFile(runtime, await createPacketBytes()));
+
+    expect(await screen.findByText('Incoming card')).toBeVisible();
+  });
+
+  it('deletes the copy of a packet that iOS made in the Inbox directory', async () => {
+    const inboxUri = `${runtime.fileSystem.documentDirectory}Inbox/`;
+    await runtime.fileSystem.createDirectory(inboxUri);
+    await runtime.fileSystem.writeBytes(`${inboxUri}a.ctxpkt`, await createPacketBytes());
+
+    await openUrl(`${inboxUri}a.ctxpkt`);
+    await screen.findByText('Incoming card');
+
+    expect(await runtime.fileSystem.listDirectory(inboxUri)).toEqual([]);
+  });
+
   it('opens the Timeline for an unknown path', async () => {
     await openUrl('app://unknown');
 
@@ -61,7 +97,29 @@ describe.each([
   });
 });
 
+describe('a link on another tab', () => {
+  it('leaves the Timeline underneath', async () => {
+    await renderApp(runtime);
+    await openTab('Settings');
+    await emitUrl('app://capture?mode=compose');
+
+    await pressBack();
+
+    expect(await screen.findByText('No cards yet — tap + to capture.')).toBeVisible();
+  });
+});
+
 describe('a link while a draft is open', () => {
+  it('opens the activity form above the editor', async () => {
+    await startDraft('Half-written');
+    await emitUrl('app://activities/new');
+    await screen.findByRole('radio', { name: 'Countdown' });
+
+    await pressBack();
+
+    expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Half-written');
+  });
+
   it("adds the photo to a new card's draft", async () => {
     await startDraft('Half-written');
 
