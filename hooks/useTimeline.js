@@ -6,6 +6,8 @@ import { getTimelinePage } from '../storage/timeline';
 import { useDataQuery } from './useDataQuery';
 import { usePagedQuery } from './usePagedQuery';
 
+const WINDOW_CACHE_TIME_MS = 10_000;
+
 const selectRows = (data) => data.pages.flatMap((page) => page.rows);
 
 // In a plain object, unlike a Map, TanStack Query keeps the identity of each unchanged entry.
@@ -21,7 +23,8 @@ export function useTimeline() {
   const [rowsQuery, loadNextPage] = usePagedQuery(
     ['timelineRows'],
     ({ database }, cursor) => getTimelinePage(database, cursor),
-    { select: selectRows },
+    // The rows stay cached while another screen is open, or the scroll position would be lost.
+    { select: selectRows, gcTime: Infinity },
   );
 
   const [blockIndex, setBlockIndex] = useState(0);
@@ -34,6 +37,7 @@ export function useTimeline() {
       enabled: rowsQuery.data !== undefined,
       select: selectEntriesById,
       placeholderData: keepPreviousData,
+      gcTime: WINDOW_CACHE_TIME_MS,
     },
   );
 

@@ -35,12 +35,6 @@ export function parseSearchTerms(query) {
   return [...new Set(foldSearchText(query).match(/\S+/g))];
 }
 
-/** Returns whether `text` contains at least one of the folded `terms`. */
-export function containsAnyTerm(text, terms) {
-  const foldedText = foldSearchText(text);
-  return terms.some((term) => foldedText.includes(term));
-}
-
 function replaceEquivalents(text) {
   return text.replace(EQUIVALENT_PATTERN, (character) => EQUIVALENTS[character]);
 }

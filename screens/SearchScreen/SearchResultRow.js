@@ -3,50 +3,32 @@ import { ActivityRow } from '../../components/ActivityRow';
 import { CardRow } from '../../components/CardRow';
 import { EventRow } from '../../components/EventRow';
 import { useLabels } from '../../hooks/useLabels';
-import { getSnippet } from '../../models/searchHighlights';
-import { containsAnyTerm } from '../../models/searchText';
+import { describeMatches } from '../../models/describeMatches';
 import { HighlightedText } from './HighlightedText';
 
 const TIME_PATTERN = 'd MMM yyyy, HH:mm';
 const UNLIMITED_LINE_COUNT = 0;
 
-/** Returns the row props that replace the title with a snippet of `text`, if `text` has a match. */
-function getTitleProps(text, terms) {
-  const snippet = getSnippet(text, terms);
-  return (
-    snippet && {
-      title: <HighlightedText text={snippet} terms={terms} />,
-      titleLineCount: UNLIMITED_LINE_COUNT,
-    }
-  );
-}
-
-/** Renders one line for each `{ label, text }` of `fields` that has a match, or returns null. */
-function renderMatchedFields(fields, terms) {
-  const lines = fields
-    .filter(({ text }) => text && containsAnyTerm(text, terms))
-    .map(({ label, text }, index) => (
-      <Fragment key={index}>
-        {index > 0 && '\n'}
-        {label}: <HighlightedText text={text} terms={terms} />
-      </Fragment>
-    ));
-  return lines.length > 0 ? lines : null;
+function renderFields(fields, terms) {
+  return fields.map(({ label, snippet }, index) => (
+    <Fragment key={index}>
+      {index > 0 && '\n'}
+      {label && `${label}: `}
+      <HighlightedText text={snippet} terms={terms} />
+    </Fragment>
+  ));
 }
 
 export const SearchResultRow = memo(function ResultRow({ entry, terms, onOpen }) {
-  const labels = useLabels();
   const { card, activity, event } = entry;
-  const { groupName, subgroupName, tags = [] } = card ?? activity;
-  const fields = [
-    { label: 'Note', text: event?.note && getSnippet(event.note, terms) },
-    { label: labels.group, text: groupName },
-    { label: labels.subgroup, text: subgroupName },
-    ...tags.map((tag) => ({ label: 'Tag', text: tag })),
-  ];
+  const { titleSnippet, fields } = describeMatches(entry, terms, useLabels());
+  const titleProps = titleSnippet && {
+    title: <HighlightedText text={titleSnippet} terms={terms} />,
+    titleLineCount: UNLIMITED_LINE_COUNT,
+  };
   const rowProps = {
-    ...getTitleProps(card ? card.text : activity.title, terms),
-    subtitle: renderMatchedFields(fields, terms),
+    ...titleProps,
+    subtitle: fields.length > 0 && renderFields(fields, terms),
     onPress: () => onOpen(entry),
   };
 

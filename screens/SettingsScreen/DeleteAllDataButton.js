@@ -27,8 +27,8 @@ export function DeleteAllDataButton({ disabled }) {
     setIsConfirmed(true);
     await deleteAllData(runtime);
     // Cached queries and the state of the tabs, such as the search text, also hold user data.
-    queryClient.clear();
     navigation.reset({ routes: [{ name: 'Timeline' }] });
+    await queryClient.resetQueries();
     showSuccessToast('All data deleted');
   });
 

@@ -19,14 +19,14 @@ function saveRadius({ database }, input) {
 export function GpsSection({ settings }) {
   const [isEditingRadius, setIsEditingRadius] = useState(false);
   // A native Switch snaps back unless its value changes in the same render as the gesture.
-  const [autoAttachGps, setAutoAttachGps] = useState(settings.autoAttachGps);
+  const [switchValue, setSwitchValue] = useState(null);
 
   const [changeAutoAttachGps] = useAction(async ({ database }, isEnabled) => {
-    setAutoAttachGps(isEnabled);
+    setSwitchValue(isEnabled);
     try {
       await updateSettings(database, { autoAttachGps: isEnabled });
     } catch (error) {
-      setAutoAttachGps(!isEnabled);
+      setSwitchValue(null);
       throw error;
     }
   });
@@ -36,7 +36,7 @@ export function GpsSection({ settings }) {
       <SwitchRow
         title="Auto-Attach GPS"
         subtitle="Records where you are with each new card."
-        value={autoAttachGps}
+        value={switchValue ?? settings.autoAttachGps}
         onValueChange={changeAutoAttachGps}
       />
       <ListRow

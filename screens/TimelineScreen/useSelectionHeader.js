@@ -13,6 +13,7 @@ export function useSelectionHeader(selection, canSelect) {
     if (selectedIds === null) {
       navigation.setOptions({
         headerTitle: undefined,
+        headerTitleAlign: undefined,
         headerLeft: undefined,
         headerRight: () => canSelect && <HeaderButton title="Select" onPress={selectNone} />,
         tabBarStyle: undefined,
@@ -21,6 +22,7 @@ export function useSelectionHeader(selection, canSelect) {
     }
     navigation.setOptions({
       headerTitle: formatCount(selectedIds.size, 'selected', 'selected'),
+      headerTitleAlign: 'left',
       headerLeft: () => <IconButton icon="close" label="Cancel selection" onPress={endSelection} />,
       headerRight: () =>
         isAllSelected ? (

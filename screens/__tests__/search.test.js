@@ -46,12 +46,21 @@ describe('searching', () => {
     expect(await screen.findByText(expectedHighlight)).toHaveStyle(HIGHLIGHT_STYLE);
   });
 
+  it('keeps the title of a card that matches on a later line', async () => {
+    await storeCard(runtime, { text: 'Outlet valve\nRust on the flange' });
+
+    await searchFor('flange');
+
+    expect(await screen.findByText('Rust on the flange')).toBeVisible();
+    expect(screen.getByText('Outlet valve')).toBeVisible();
+  });
+
   it('names the tag and the group that matched', async () => {
     await storeCard(runtime, { text: 'Valve', tags: ['leak', 'urgent'], groupName: 'Northside' });
 
     await searchFor('urg north');
 
-    expect(await screen.findByText('Group: Northside Tag: urgent')).toBeVisible();
+    expect(await screen.findByText('Group: Northside Tags: leak, urgent')).toBeVisible();
   });
 
   it('says when nothing matches', async () => {

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { buildEvent } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
-import { enterText, flushUpdates, pressControl, renderApp } from '../../dev/testing/renderApp';
+import {
+  advanceTime,
+  enterText,
+  flushUpdates,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 import { storeCardSeries } from '../../dev/testing/storeCardSeries';
 import { storeActivity, storeCard } from '../../dev/testing/storeEntities';
 import * as entryRepository from '../../storage/entries';
@@ -90,6 +96,17 @@ describe('Timeline paging', () => {
     expect(await screen.findByRole('button', { name: 'Edited' })).toBeVisible();
     const loadedRows = loadEntries.mock.calls.flatMap(([, rows]) => rows);
     expect(new Set(loadedRows.map((row) => row.id)).size).toBe(60);
+  });
+
+  it('keeps the loaded pages during a long edit', async () => {
+    await pressControl('Card 1');
+    await enterText('Card text', 'Edited');
+    await advanceTime(10 * 60_000);
+
+    await pressControl('Done');
+
+    expect(await screen.findByRole('button', { name: 'Edited' })).toBeVisible();
+    expect(getList().props.data).toHaveLength(400);
   });
 
   it('scrolls a new card into view', async () => {

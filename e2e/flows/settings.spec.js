@@ -1,0 +1,37 @@
+import fs from 'node:fs/promises';
+import { expect, test } from './fixtures';
+import { captureCard, openTab, pressButton } from './steps';
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await captureCard(page, { text: 'Seal leaks' });
+  await openTab(page, 'Settings');
+});
+
+test('a new label applies on another tab at once', async ({ page }) => {
+  await page.getByLabel('Group label', { exact: true }).pressSequentially('Client');
+
+  await openTab(page, 'Search');
+
+  await expect(page.getByRole('button', { name: 'Client filter' })).toBeVisible();
+});
+
+test('Export all data as JSON shares the cards', async ({ page }) => {
+  const downloadEvent = page.waitForEvent('download');
+
+  await pressButton(page, 'Export all data as JSON');
+
+  const download = await downloadEvent;
+  const data = JSON.parse(await fs.readFile(await download.path(), 'utf8'));
+  expect(data.cards).toMatchObject([{ text: 'Seal leaks' }]);
+});
+
+test('Delete all data leaves an empty Timeline after a reload', async ({ page }) => {
+  await pressButton(page, 'Delete all data');
+  await pressButton(page, 'Delete everything');
+  await expect(page.getByText('All data deleted')).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByText('No cards yet — tap + to capture.')).toBeVisible();
+});
