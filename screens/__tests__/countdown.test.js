@@ -2,10 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { closeEventSheet, openActivity, openActivityForm } from '../../dev/testing/activitySteps';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import { buildPacketJson, createPacketFiles, zipFiles } from '../../dev/testing/packets';
 import {
   advanceTime,
   enterText,
   flushUpdates,
+  openTab,
   pressControl,
   renderApp,
   restartApp,
@@ -108,6 +110,24 @@ describe('expiry', () => {
     const countdown = await storeCountdown();
     await renderApp(runtime);
     await pressControl('New card');
+
+    await advanceTime(60_000);
+
+    expect(await listExpiryTimes(countdown)).toEqual([ENDS_AT]);
+  });
+
+  it('happens for a countdown that was imported while the app is open', async () => {
+    const countdown = await storeRunningActivity(await createTestRuntime(), {
+      kind: 'countdown',
+      durationSec: 60,
+    });
+    const bytes = await zipFiles(await createPacketFiles(buildPacketJson([countdown])));
+    runtime.documentPicker.queueFile({ bytes });
+    await renderApp(runtime);
+    await openTab('Settings');
+    await pressControl('Import packet');
+    await pressControl('Import all');
+    await pressControl('Open Activities');
 
     await advanceTime(60_000);
 

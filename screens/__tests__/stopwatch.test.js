@@ -103,6 +103,16 @@ describe('a stopwatch', () => {
     expect(await listEventTypes(activity)).toEqual(['start']);
   });
 
+  it('is selected in the packet that its Share packet button opens', async () => {
+    await storeActivity(runtime, { title: 'Pump test' });
+    await renderApp(runtime);
+    await openActivity('Pump test');
+
+    await pressControl('Share packet');
+
+    expect(await screen.findByRole('checkbox', { name: 'Pump test' })).toBeChecked();
+  });
+
   it('requires a title', async () => {
     await openActivityForm(runtime, '  ');
 
