@@ -22,12 +22,6 @@ const DISCARD_NOTE_DIALOG = {
   cancelLabel: 'Keep editing',
 };
 
-const REMOVE_PHOTO_DIALOG = {
-  title: 'Remove this photo?',
-  message: 'It is removed from this activity and from your reports.',
-  confirmLabel: 'Remove',
-};
-
 function formatSubtitle(event) {
   const time = formatCaptureTime(event.at, event.utcOffsetMinutes, 'HH:mm:ss');
   // The no-break space keeps both coordinates on one line.
@@ -42,11 +36,7 @@ export function EventSheet({ event, onClose }) {
   const viewedPhoto = event.photos.find((photo) => photo.id === openPhotoId);
 
   const [addPhotos] = useAction((_, source) => addEventPhotos(runtime, event.id, source));
-  const [removePhoto] = useAction(async () => {
-    if (await confirmDestructiveAction(runtime, REMOVE_PHOTO_DIALOG)) {
-      await deleteEventPhoto(runtime, viewedPhoto.id);
-    }
-  });
+  const [removePhoto] = useAction(() => deleteEventPhoto(runtime, openPhotoId));
 
   async function confirmClose() {
     return (await flushNote()) || confirmDestructiveAction(runtime, DISCARD_NOTE_DIALOG);
