@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { assertPacketSize } from '../exporters/packet/packetErrors';
 import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
 
 const INCOMING_DIRECTORY_NAME = 'incoming';
@@ -12,18 +13,30 @@ const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 export async function copyIncomingFile({ fileSystem }, sourceUri) {
   const directoryUri = `${fileSystem.cacheDirectory}${INCOMING_DIRECTORY_NAME}/`;
   const uri = `${directoryUri}${createUuid()}`;
+  const byteCount = findSourceSize(fileSystem, sourceUri) ?? 0;
   try {
-    await runWithSpaceCheck(fileSystem, 0, async () => {
+    assertPacketSize(byteCount);
+    await runWithSpaceCheck(fileSystem, byteCount, async () => {
       await fileSystem.createDirectory(directoryUri);
       await fileSystem.copyFile(sourceUri, uri);
     });
   } catch (error) {
     await fileSystem.deleteEntry(uri);
     throw error;
+  } finally {
+    // iOS delivers an opened file as a copy in this directory, and never deletes it.
+    await fileSystem.deleteEntry(`${fileSystem.documentDirectory}Inbox/`);
   }
-  // iOS delivers an opened file as a copy in this directory, and never deletes it.
-  await fileSystem.deleteEntry(`${fileSystem.documentDirectory}Inbox/`);
   return uri;
+}
+
+/** Returns null if the other app does not reveal the size. openPacket checks that of the copy. */
+function findSourceSize(fileSystem, sourceUri) {
+  try {
+    return fileSystem.getFileSize(sourceUri);
+  } catch {
+    return null;
+  }
 }
 
 /** Deletes the cached copies of packets that were opened before this launch. */
