@@ -55,24 +55,35 @@ const ACTIVITY_RULES = [
   },
 ];
 
-/** Returns the `{ path, message }` of each rule violation in `data`, the output of packetSchema. */
-export function findPacketIssues(data) {
-  const root = [{ value: data, path: [] }];
-  const cards = listChildren(root, 'cards');
-  const activities = listChildren(root, 'activities');
-  const events = listChildren(activities, 'events');
-  const photos = listChildren([...cards, ...events], 'photos');
-  const photosByItem = [
-    ...cards.map((card) => listChildren([card], 'photos')),
-    ...activities.map((activity) => listChildren(listChildren([activity], 'events'), 'photos')),
-  ];
+/**
+ * Returns the `{ path, message }` of each rule violation in the node `card`, whose value has passed
+ * packetSchema. It adds the node's ids to `usedIds`, the Set of the ids of earlier items.
+ */
+export function findCardIssues(card, usedIds) {
   return [
-    ...findViolations(cards, CARD_RULES),
-    ...findViolations(activities, ACTIVITY_RULES),
-    ...findViolations([...events, ...photos], COORDINATE_RULES),
-    ...findDuplicates(listFields([...cards, ...activities, ...events, ...photos], 'id')),
-    ...photosByItem.flatMap((itemPhotos) => findDuplicates(listFields(itemPhotos, 'shortId'))),
-    ...cards.flatMap((card) => findDuplicates(listChildren([card], 'tags'), getNameKey)),
+    ...findViolations([card], CARD_RULES),
+    ...findDuplicates(listFields([card], 'id'), usedIds),
+    ...findDuplicates(listChildren([card], 'tags'), new Set(), getNameKey),
+    ...findPhotoIssues(listChildren([card], 'photos'), usedIds),
+  ];
+}
+
+/** Like findCardIssues, for the node `activity`. */
+export function findActivityIssues(activity, usedIds) {
+  const events = listChildren([activity], 'events');
+  return [
+    ...findViolations([activity], ACTIVITY_RULES),
+    ...findViolations(events, COORDINATE_RULES),
+    ...findDuplicates(listFields([activity, ...events], 'id'), usedIds),
+    ...findPhotoIssues(listChildren(events, 'photos'), usedIds),
+  ];
+}
+
+function findPhotoIssues(itemPhotos, usedIds) {
+  return [
+    ...findViolations(itemPhotos, COORDINATE_RULES),
+    ...findDuplicates(listFields(itemPhotos, 'id'), usedIds),
+    ...findDuplicates(listFields(itemPhotos, 'shortId'), new Set()),
   ];
 }
 
@@ -94,15 +105,14 @@ function findViolations(nodes, rules) {
   );
 }
 
-function findDuplicates(nodes, getKey = (value) => value) {
-  const keys = new Set();
+function findDuplicates(nodes, usedKeys, getKey = (value) => value) {
   const issues = [];
   for (const { value, path } of nodes) {
     const key = getKey(value);
-    if (keys.has(key)) {
+    if (usedKeys.has(key)) {
       issues.push({ path, message: 'Used more than once' });
     }
-    keys.add(key);
+    usedKeys.add(key);
   }
   return issues;
 }

@@ -1,32 +1,32 @@
 import { getContentHash } from '../models/packetItem';
 import { getImportsBySourceId } from '../storage/importedItems';
-import { createYielder } from '../utils/createYielder';
+import { mapWithYields } from '../utils/mapWithYields';
 import { loadPacketItems } from './loadPacketItems';
 
-/** Returns the incoming `items`, each with `contentHash` and `status`: new, duplicate or conflict. */
+/** Returns the incoming `items`, each with its `status`: new, duplicate or conflict. */
 export async function classifyPacketItems(runtime, items, signal) {
   const ids = items.map((item) => item.itemId);
   const importsBySourceId = await getImportsBySourceId(runtime.database, ids);
   const stored = await loadPacketItems(runtime, { cardIds: ids, activityIds: ids, signal });
   const storedItemsById = new Map(stored.items.map((item) => [item.itemId, item]));
 
-  function getStatus(itemId, contentHash) {
-    // The record of an import survives edits of the imported item, and is deleted with it.
-    if (importsBySourceId.get(itemId)?.some((record) => record.contentHash === contentHash)) {
-      return 'duplicate';
-    }
-    if (!storedItemsById.has(itemId)) {
+  function getStatus(item) {
+    const imports = importsBySourceId.get(item.itemId) ?? [];
+    const storedItem = storedItemsById.get(item.itemId);
+    // Hashing is slow on a phone, and an unknown id needs none.
+    if (imports.length === 0 && !storedItem) {
       return 'new';
     }
-    return getContentHash(storedItemsById.get(itemId)) === contentHash ? 'duplicate' : 'conflict';
+    const contentHash = getContentHash(item);
+    // The record of an import survives edits of the imported item, and is deleted with it.
+    if (imports.some((record) => record.contentHash === contentHash)) {
+      return 'duplicate';
+    }
+    if (!storedItem) {
+      return 'new';
+    }
+    return getContentHash(storedItem) === contentHash ? 'duplicate' : 'conflict';
   }
 
-  const yieldIfDue = createYielder(signal);
-  const classifiedItems = [];
-  for (const item of items) {
-    const contentHash = item.contentHash ?? getContentHash(item);
-    classifiedItems.push({ ...item, contentHash, status: getStatus(item.itemId, contentHash) });
-    await yieldIfDue();
-  }
-  return classifiedItems;
+  return mapWithYields(items, (item) => ({ ...item, status: getStatus(item) }), signal);
 }

@@ -49,10 +49,14 @@ async function writeRenditions(runtime, photo) {
   }
 }
 
-/** Writes the `report` and `thumbnail` renditions of a photo whose `full` rendition exists. */
+/**
+ * Writes the `report` and `thumbnail` renditions of a photo whose `full` rendition exists. Returns
+ * the `{ width, height }` of the `report` rendition.
+ */
 export async function writeReducedRenditions(runtime, photoId) {
-  await writeRendition(runtime, photoId, 'full', 'report');
+  const reportSize = await writeRendition(runtime, photoId, 'full', 'report');
   await writeRendition(runtime, photoId, 'report', 'thumbnail');
+  return reportSize;
 }
 
 function writeRendition({ fileSystem, imageProcessor }, photoId, sourceRendition, rendition) {

@@ -1,9 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import { isRunningCountdown } from '../models/activityState';
-import { listItemPhotos, mapItemPhotos } from '../models/packetItem';
+import { getContentHash, listItemPhotos, mapItemPhotos } from '../models/packetItem';
 import { getPhotoDirectoryUri } from '../models/photo';
 import { findUsedIds, insertImportedItems } from '../storage/importedItems';
 import { createYielder } from '../utils/createYielder';
+import { mapWithYields } from '../utils/mapWithYields';
 import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
 import { splitProgress } from '../utils/splitProgress';
 import { sumBy } from '../utils/sumBy';
@@ -36,6 +37,7 @@ async function importItems(runtime, selectedItems, { onProgress, signal }) {
   const items = await assignLocalIds(
     runtime,
     classifiedItems.filter((item) => item.status !== 'duplicate'),
+    signal,
   );
   await storeItems(runtime, items, { onProgress, signal });
 
@@ -57,7 +59,7 @@ async function scheduleNotifications(runtime, activities) {
 }
 
 /** Gives a new id to each card, activity, event and photo whose id is in use on this phone. */
-async function assignLocalIds({ database, deviceId }, items) {
+async function assignLocalIds({ database, deviceId }, items, signal) {
   const entities = items.flatMap((item) => [
     item.card ?? item.activity,
     ...(item.activity?.events ?? []),
@@ -67,16 +69,18 @@ async function assignLocalIds({ database, deviceId }, items) {
   const usedIds = await findUsedIds(database, incomingIds);
   const assignId = (entity) => (usedIds.has(entity.id) ? { ...entity, id: createUuid() } : entity);
 
-  return items.map((item) => {
+  function assignItemIds(item) {
     const { card, activity } = mapItemPhotos(item, (photos) => photos.map(assignId));
     return {
       sourceId: item.itemId,
-      contentHash: item.contentHash,
+      contentHash: getContentHash(item),
       status: item.status,
       card: card && { ...assignId(card), deviceId },
       activity: activity && { ...assignId(activity), events: activity.events.map(assignId) },
     };
-  });
+  }
+
+  return mapWithYields(items, assignItemIds, signal);
 }
 
 async function storeItems(runtime, items, options) {
@@ -103,14 +107,16 @@ async function writeItems(runtime, items, { onProgress, signal }) {
 
   const sizesById = new Map();
   for (const photo of photos) {
-    sizesById.set(photo.id, await importPhotoFiles(runtime, photo));
+    sizesById.set(photo.id, await importPhotoFiles(runtime, photo, signal));
     onPhotoProgress(sizesById.size / photos.length);
     await yieldIfDue();
   }
 
   const applySize = (photo) => ({ ...photo, ...sizesById.get(photo.id) });
-  const sizedItems = items.map((item) =>
-    mapItemPhotos(item, (ownerPhotos) => ownerPhotos.map(applySize)),
+  const sizedItems = await mapWithYields(
+    items,
+    (item) => mapItemPhotos(item, (ownerPhotos) => ownerPhotos.map(applySize)),
+    signal,
   );
   await insertImportedItems(runtime.database, sizedItems, async (fraction) => {
     onRowProgress(fraction);

@@ -1,27 +1,22 @@
-import { createDamageError } from '../exporters/packet/openPacketArchive';
-import { getPhotoDirectoryUri, getPhotoUri, RENDITIONS } from '../models/photo';
+import { readPhotoBytes } from '../exporters/packet/openPacketArchive';
+import { createDamageError, describePhoto } from '../exporters/packet/packetErrors';
+import { getPhotoDirectoryUri, getPhotoUri } from '../models/photo';
+import { writeReducedRenditions } from './convertPendingPhotos';
 
-/** Writes the three renditions of a packet's `photo`, and returns its `{ width, height }`. */
-export async function importPhotoFiles({ fileSystem, imageProcessor }, photo) {
-  const getUri = (rendition) => getPhotoUri(fileSystem, photo.id, rendition);
-  const writeRendition = (sourceRendition, rendition) =>
-    imageProcessor.writeJpeg({
-      sourceUri: getUri(sourceRendition),
-      outputUri: getUri(rendition),
-      ...RENDITIONS[rendition],
-    });
+/** Verifies a packet's `photo`, writes its three renditions, and returns its `{ width, height }`. */
+export async function importPhotoFiles(runtime, photo, signal) {
+  const { fileSystem } = runtime;
+  const bytes = await readPhotoBytes(photo, signal);
 
   // No row has this id, so an existing directory is an orphan of an interrupted operation.
   await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, photo.id));
   await fileSystem.createDirectory(getPhotoDirectoryUri(fileSystem, photo.id));
-  await fileSystem.writeBytes(getUri('full'), await photo.entry.readBytes());
+  await fileSystem.writeBytes(getPhotoUri(fileSystem, photo.id, 'full'), bytes);
   try {
-    const reportSize = await writeRendition('full', 'report');
-    await writeRendition('report', 'thumbnail');
-    return correctSize(photo, reportSize);
+    return correctSize(photo, await writeReducedRenditions(runtime, photo.id));
   } catch (error) {
     throw error.name === 'ImageDecodeError'
-      ? createDamageError(`the photo at ${photo.fieldPath} is corrupted`, error)
+      ? createDamageError(`${describePhoto(photo)} is corrupted`, error)
       : error;
   }
 }

@@ -2,21 +2,35 @@ import { attachPhotoEntries } from '../exporters/packet/buildPacketVolumes';
 import { createActivityItem, createCardItem, listItemPhotos } from '../models/packetItem';
 import { getActivities } from '../storage/activities';
 import { getCards } from '../storage/cards';
-import { createYielder } from '../utils/createYielder';
+import { mapWithYields } from '../utils/mapWithYields';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
+import { throwIfAborted } from '../utils/throwIfAborted';
+
+// The rows of one query are converted on the JavaScript thread without a pause.
+const BATCH_SIZE = 500;
 
 /** Returns `{ items, missingPhotoCount }`: the stored items as a packet carries them. */
 export async function loadPacketItems({ database, fileSystem }, { cardIds, activityIds, signal }) {
-  const cards = await getCards(database, [...new Set(cardIds)]);
-  const activities = await getActivities(database, [...new Set(activityIds)]);
-
-  const yieldIfDue = createYielder(signal);
-  const items = [];
-  let missingPhotoCount = 0;
-  for (const storedItem of [...cards.map(createCardItem), ...activities.map(createActivityItem)]) {
-    const item = attachPhotoEntries(fileSystem, storedItem);
-    items.push(item);
-    missingPhotoCount += listItemPhotos(storedItem).length - listItemPhotos(item).length;
-    await yieldIfDue();
+  async function loadInBatches(getEntities, ids) {
+    const entities = [];
+    for (const batchIds of splitIntoChunks([...new Set(ids)], BATCH_SIZE)) {
+      throwIfAborted(signal);
+      entities.push(...(await getEntities(database, batchIds)));
+    }
+    return entities;
   }
-  return { items, missingPhotoCount };
+
+  const cards = await loadInBatches(getCards, cardIds);
+  const activities = await loadInBatches(getActivities, activityIds);
+  const storedItems = [...cards.map(createCardItem), ...activities.map(createActivityItem)];
+  const items = await mapWithYields(
+    storedItems,
+    (item) => attachPhotoEntries(fileSystem, item),
+    signal,
+  );
+  return { items, missingPhotoCount: countPhotos(storedItems) - countPhotos(items) };
+}
+
+function countPhotos(items) {
+  return items.flatMap(listItemPhotos).length;
 }

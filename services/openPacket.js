@@ -1,4 +1,4 @@
-import { assertPacketSize } from '../exporters/packet/openPacketArchive';
+import { assertPacketSize } from '../exporters/packet/packetErrors';
 import { readPacket } from '../exporters/packet/readPacket';
 import { UserError } from '../utils/UserError';
 import { classifyPacketItems } from './classifyPacketItems';
@@ -7,6 +7,7 @@ import { classifyPacketItems } from './classifyPacketItems';
  * Validates the packet file at `uri`, and returns `{ exportedAt, labels, items }` for importPacket.
  * An item is `{ itemType, itemId, status }` with its `card` or `activity`, and `status` is 'new',
  * 'duplicate' or 'conflict'. The result holds the file's bytes, so `uri` is not read again.
+ * The content of photos is verified only on import.
  */
 export async function openPacket(runtime, uri, { signal } = {}) {
   const packet = await readPacket(await readPacketFile(runtime.fileSystem, uri), signal);

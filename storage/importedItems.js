@@ -1,9 +1,12 @@
 import { groupByKey } from '../utils/groupByKey';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { insertActivity } from './activities';
-import { insertCard } from './cards';
+import { insertCards } from './cards';
 import { findOrCreateGroup, findOrCreateSubgroup } from './groups';
-import { insertPhoto } from './photos';
-import { insertRow } from './rows';
+import { insertPhotos } from './photos';
+import { insertRows } from './rows';
+
+const BATCH_SIZE = 200;
 
 /** Returns a Map from source id to the `{ contentHash }` of its imports that are not deleted. */
 export async function getImportsBySourceId(database, sourceIds) {
@@ -30,26 +33,46 @@ export async function findUsedIds(database, ids) {
 /**
  * Inserts all of `items` or none. Each has its `card` or `activity` with its local ids, and the
  * `sourceId` and `contentHash` that it had in the packet. `onProgress(fraction)` is awaited after
- * each item, and a rejection from it rolls the transaction back.
+ * each batch, and a rejection from it rolls the transaction back.
  */
 export function insertImportedItems(database, items, onProgress) {
   return database.runTransaction(async (transaction) => {
-    for (const [index, { card, activity, sourceId, contentHash }] of items.entries()) {
-      const groupIds = await findOrCreateGroupIds(transaction, card ?? activity);
-      if (card) {
-        await insertCard(transaction, { ...card, ...groupIds });
-        await insertPhotos(transaction, card.photos, { cardId: card.id });
-      } else {
-        await insertActivity(transaction, { ...activity, ...groupIds });
-        for (const event of activity.events) {
-          await insertPhotos(transaction, event.photos, { eventId: event.id });
-        }
-      }
-      const owner = card ? { cardId: card.id } : { activityId: activity.id };
-      await insertRow(transaction, 'imported_items', { sourceId, contentHash, ...owner });
-      await onProgress((index + 1) / items.length);
+    const resolveGroupIds = createGroupIdResolver(transaction);
+    let insertedCount = 0;
+    for (const batch of splitIntoChunks(items, BATCH_SIZE)) {
+      await insertBatch(transaction, batch, resolveGroupIds);
+      insertedCount += batch.length;
+      await onProgress(insertedCount / items.length);
     }
   });
+}
+
+async function insertBatch(database, items, resolveGroupIds) {
+  const cards = [];
+  for (const { card, activity } of items) {
+    const groupIds = await resolveGroupIds(card ?? activity);
+    if (card) {
+      cards.push({ ...card, ...groupIds });
+    } else {
+      await insertActivity(database, { ...activity, ...groupIds });
+    }
+  }
+  await insertCards(database, cards);
+  const photos = items.flatMap(listPhotosWithOwner).map((photo) => ({ ...photo, status: 'ready' }));
+  await insertPhotos(database, photos);
+  await insertRows(database, 'imported_items', items.map(buildImportRow));
+}
+
+/** Returns findOrCreateGroupIds with a cache, because most items share their names with another. */
+function createGroupIdResolver(database) {
+  const groupIdsByNames = new Map();
+  return async function resolveGroupIds(entity) {
+    const key = JSON.stringify([entity.groupName, entity.subgroupName]);
+    if (!groupIdsByNames.has(key)) {
+      groupIdsByNames.set(key, await findOrCreateGroupIds(database, entity));
+    }
+    return groupIdsByNames.get(key);
+  };
 }
 
 async function findOrCreateGroupIds(database, { groupName, subgroupName }) {
@@ -58,8 +81,14 @@ async function findOrCreateGroupIds(database, { groupName, subgroupName }) {
   return { groupId: group?.id ?? null, subgroupId: subgroup?.id ?? null };
 }
 
-async function insertPhotos(database, photos, owner) {
-  for (const photo of photos) {
-    await insertPhoto(database, { ...photo, ...owner, status: 'ready' });
-  }
+function listPhotosWithOwner({ card, activity }) {
+  return card
+    ? card.photos.map((photo) => ({ ...photo, cardId: card.id }))
+    : activity.events.flatMap((event) =>
+        event.photos.map((photo) => ({ ...photo, eventId: event.id })),
+      );
+}
+
+function buildImportRow({ sourceId, contentHash, card, activity }) {
+  return { sourceId, contentHash, cardId: card?.id ?? null, activityId: activity?.id ?? null };
 }

@@ -1,4 +1,5 @@
 import { createYielder } from '../../utils/createYielder';
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { sumBy } from '../../utils/sumBy';
 
 /**
@@ -15,8 +16,7 @@ export async function writeJsonFile({ fileSystem, uri, header, arrays, onProgres
 
   async function writeElements({ ids, batchSize, loadBatch }) {
     let separator = '\n';
-    for (let index = 0; index < ids.length; index += batchSize) {
-      const batchIds = ids.slice(index, index + batchSize);
+    for (const batchIds of splitIntoChunks(ids, batchSize)) {
       const elements = await loadBatch(batchIds);
       if (elements.length > 0) {
         writeText(separator + elements.map((element) => JSON.stringify(element)).join(',\n'));

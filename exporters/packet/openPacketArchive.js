@@ -1,61 +1,77 @@
+/* global require */
 import { createYielder } from '../../utils/createYielder';
-import { createZip } from '../../utils/createZip';
+import { listZipEntries } from '../../utils/listZipEntries';
+import { sumBy } from '../../utils/sumBy';
+import { throwIfAborted } from '../../utils/throwIfAborted';
 import { UserError } from '../../utils/UserError';
-import { MAX_PACKET_BYTE_COUNT, PACKET_JSON_NAME } from './packetFormat';
+import { assertPacketSize, createDamageError, describePhoto } from './packetErrors';
+import { PACKET_JSON_NAME } from './packetFormat';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const NOT_A_PACKET_MESSAGE = 'This file is not a Field Notes packet.';
 
-export function assertPacketSize(byteCount) {
-  if (byteCount > MAX_PACKET_BYTE_COUNT) {
-    throw new UserError('This packet is too large to import. The limit is 300 MB.');
-  }
-}
-
-export function createDamageError(problem, cause) {
-  return new UserError(`This packet is damaged: ${problem}. Ask for it again.`, { cause });
-}
-
 /**
- * Returns a Map from path to `{ byteCount, isJpeg, readBytes() }` for the files of the zip `bytes`,
- * after it verified their sizes and checksums. Paths are relative to packet.json.
+ * Returns a Map from path to zip entry for the packet file `bytes`, and reads no entry's content.
+ * Paths are relative to packet.json.
  */
 export async function openPacketArchive(bytes, signal) {
   if (!hasSignature(bytes, ZIP_SIGNATURE)) {
     throw new UserError(NOT_A_PACKET_MESSAGE);
   }
-  const zip = await loadZip(bytes, {}, 'it is incomplete, or protected by a password');
-  const zipFiles = Object.values(zip.files).filter((zipFile) => !zipFile.dir);
-  const rootPath = findRootPath(zipFiles.map(getPath));
-
-  const yieldIfDue = createYielder(signal);
-  const entriesByPath = new Map();
-  let unpackedByteCount = 0;
-  for (const zipFile of zipFiles) {
-    const entry = await inspectFile(zipFile, unpackedByteCount, yieldIfDue);
-    unpackedByteCount += entry.byteCount;
-    if (getPath(zipFile).startsWith(rootPath)) {
-      entriesByPath.set(getPath(zipFile).slice(rootPath.length), entry);
-    }
-  }
-
-  // This option unpacks every file without a size limit, so it runs after the size check.
-  await loadZip(bytes, { checkCRC32: true }, 'a photo or another file in it is corrupted');
-  return entriesByPath;
+  const entries = await listEntries(bytes, signal);
+  assertPacketSize(sumBy(entries, (entry) => entry.byteCount));
+  const rootPath = findRootPath(entries.map(getPath));
+  return new Map(
+    entries
+      .filter((entry) => getPath(entry).startsWith(rootPath))
+      .map((entry) => [getPath(entry).slice(rootPath.length), entry]),
+  );
 }
 
-async function loadZip(bytes, options, problem) {
+/** Returns the verified content of packet.json in `archive`, the result of openPacketArchive. */
+export function readPacketJsonBytes(archive, signal) {
+  return readEntry(archive.get(PACKET_JSON_NAME), PACKET_JSON_NAME, signal);
+}
+
+/** Returns the verified content of the file of `photo`, a photo of readPacket's result. */
+export async function readPhotoBytes(photo, signal) {
+  const bytes = await readEntry(photo.entry, describePhoto(photo), signal);
+  if (!hasSignature(bytes, JPEG_SIGNATURE)) {
+    throw createDamageError(`${describePhoto(photo)} is not a JPEG`);
+  }
+  return bytes;
+}
+
+async function listEntries(bytes, signal) {
+  const yieldIfDue = createYielder(signal);
+  const entries = [];
   try {
-    return await createZip().loadAsync(bytes, options);
+    for (const entry of listZipEntries(bytes)) {
+      entries.push(entry);
+      await yieldIfDue();
+    }
   } catch (error) {
-    throw createDamageError(problem, error);
+    throwIfAborted(signal);
+    throw createDamageError('it is incomplete, or protected by a password', error);
+  }
+  return entries;
+}
+
+async function readEntry(entry, description, signal) {
+  // The inline require keeps the lookup tables of fflate and crc-32 out of the app's launch.
+  const { readZipEntry } = require('../../utils/readZipEntry');
+  try {
+    return await readZipEntry(entry, signal);
+  } catch (error) {
+    throwIfAborted(signal);
+    throw createDamageError(`${description} is corrupted`, error);
   }
 }
 
 // Windows PowerShell writes backslashes.
-function getPath(zipFile) {
-  return zipFile.name.replaceAll('\\', '/');
+function getPath(entry) {
+  return entry.name.replaceAll('\\', '/');
 }
 
 // A desktop that zips an unpacked packet again puts its files in a directory.
@@ -68,30 +84,6 @@ function findRootPath(paths) {
     throw new UserError(`${NOT_A_PACKET_MESSAGE} It must hold exactly one packet.json.`);
   }
   return jsonPaths[0].slice(0, -PACKET_JSON_NAME.length);
-}
-
-/** Unpacks `zipFile` and discards the bytes, because the size that a zip declares can be false. */
-function inspectFile(zipFile, precedingByteCount, yieldIfDue) {
-  const entry = { byteCount: 0, isJpeg: false, readBytes: () => zipFile.async('uint8array') };
-  const stream = zipFile.internalStream('uint8array');
-
-  async function inspectChunk(chunk) {
-    stream.pause();
-    if (entry.byteCount === 0) {
-      entry.isJpeg = hasSignature(chunk, JPEG_SIGNATURE);
-    }
-    entry.byteCount += chunk.length;
-    await yieldIfDue();
-    assertPacketSize(precedingByteCount + entry.byteCount);
-    stream.resume();
-  }
-
-  return new Promise((resolve, reject) => {
-    stream.on('data', (chunk) => inspectChunk(chunk).catch(reject));
-    stream.on('error', (error) => reject(createDamageError('a file in it is corrupted', error)));
-    stream.on('end', () => resolve(entry));
-    stream.resume();
-  });
 }
 
 function hasSignature(bytes, signature) {

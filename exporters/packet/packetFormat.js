@@ -4,5 +4,5 @@ export const PACKET_FILE_TYPE = {
 };
 export const PACKET_JSON_NAME = 'packet.json';
 
-/** The limit for one packet file, packed or unpacked. jszip reads a whole archive into memory. */
+/** The limit for one packet file, packed or unpacked. Import reads the whole file into memory. */
 export const MAX_PACKET_BYTE_COUNT = 300_000_000;

@@ -1,23 +1,30 @@
 /* global require */
 import { NO_LOCATION } from '../../models/location';
 import { createActivityItem, createCardItem, listItemPhotos } from '../../models/packetItem';
+import { mapWithYields } from '../../utils/mapWithYields';
 import { sumBy } from '../../utils/sumBy';
-import { assertPacketSize, createDamageError, openPacketArchive } from './openPacketArchive';
-import { PACKET_JSON_NAME } from './packetFormat';
+import { openPacketArchive, readPacketJsonBytes } from './openPacketArchive';
+import { assertPacketSize, createDamageError } from './packetErrors';
 
 /**
  * Returns `{ exportedAt, labels, items }` of the packet file `bytes`, or throws a UserError. Cards
- * come first. Each photo has an `entry`: `{ byteCount, readBytes() }`.
+ * come first. Each photo has its zip `entry`, whose content is verified later, by readPhotoBytes.
  */
 export async function readPacket(bytes, signal) {
   // The inline require keeps zod and its schemas out of the app's launch.
   const { parsePacketJson } = require('../../models/parsePacketJson');
 
   const archive = await openPacketArchive(bytes, signal);
-  const data = parsePacketJson(await archive.get(PACKET_JSON_NAME).readBytes());
-  const cards = data.cards.map((card, index) => readCard(archive, card, `cards[${index}]`));
-  const activities = data.activities.map((activity, index) =>
-    readActivity(archive, activity, `activities[${index}]`),
+  const data = await parsePacketJson(await readPacketJsonBytes(archive, signal), signal);
+  const cards = await mapWithYields(
+    data.cards,
+    (card, index) => readCard(archive, card, `cards[${index}]`),
+    signal,
+  );
+  const activities = await mapWithYields(
+    data.activities,
+    (activity, index) => readActivity(archive, activity, `activities[${index}]`),
+    signal,
   );
   const items = [...cards.map(createCardItem), ...activities.map(createActivityItem)];
   // Several photos can name the same file, and each gets its own copy.
@@ -59,9 +66,6 @@ function readPhotos(archive, photos, ownerPath) {
     const entry = archive.get(photo.file);
     if (!entry) {
       throw createDamageError(`the photo at ${fieldPath} is missing`);
-    }
-    if (!entry.isJpeg) {
-      throw createDamageError(`the photo at ${fieldPath} is not a JPEG`);
     }
     return { ...photo, entry, fieldPath };
   });

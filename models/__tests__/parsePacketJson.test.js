@@ -26,25 +26,25 @@ function parseJson(json) {
 }
 
 /** Sets the field at `fieldPath` of a valid packet to `value`, and returns its parsed value. */
-function parseField(fieldPath, value) {
+async function parseField(fieldPath, value) {
   const keys = fieldPath.match(/\w+/g);
   const getParent = (root) => keys.slice(0, -1).reduce((parent, key) => parent[key], root);
   const json = buildJson();
   getParent(json)[keys.at(-1)] = value;
-  return getParent(parseJson(json))[keys.at(-1)];
+  return getParent(await parseJson(json))[keys.at(-1)];
 }
 
 describe('parsePacketJson', () => {
-  it('returns what the serializer wrote', () => {
+  it('returns what the serializer wrote', async () => {
     const json = buildJson();
 
-    expect(parseJson(json)).toEqual(json);
+    expect(await parseJson(json)).toEqual(json);
   });
 
-  it('accepts a byte order mark', () => {
+  it('accepts a byte order mark', async () => {
     const json = buildJson();
 
-    expect(parsePacketJson(Buffer.from(`\uFEFF${JSON.stringify(json)}`))).toEqual(json);
+    expect(await parsePacketJson(Buffer.from(`\uFEFF${JSON.stringify(json)}`))).toEqual(json);
   });
 
   it.each([
@@ -59,8 +59,8 @@ describe('parsePacketJson', () => {
     ['cards[0].tags[0]', ' pump ', 'pump'],
     ['cards[1].group', ' Northside  Water ', 'Northside Water'],
     ['cards[0].unknownKey', 1, undefined],
-  ])('reads %s = %j as %j', (fieldPath, value, expected) => {
-    expect(parseField(fieldPath, value)).toBe(expected);
+  ])('reads %s = %j as %j', async (fieldPath, value, expected) => {
+    expect(await parseField(fieldPath, value)).toBe(expected);
   });
 
   it.each([
@@ -88,26 +88,26 @@ describe('parsePacketJson', () => {
     ['activities[0].state', 'expired'],
     ['activities[0].events[1].id', CARD_ID],
     ['activities[0].events[1].photos[0].shortId', 1],
-  ])('refuses %s = %j, naming the field', (fieldPath, value) => {
-    expect(() => parseField(fieldPath, value)).toThrow(`error at ${fieldPath}. `);
+  ])('refuses %s = %j, naming the field', async (fieldPath, value) => {
+    await expect(parseField(fieldPath, value)).rejects.toThrow(`error at ${fieldPath}. `);
   });
 
-  it('refuses a 13th photo', () => {
+  it('refuses a 13th photo', async () => {
     const json = buildPacketJson([buildCard({ photos: buildPhotos(13) })]);
 
-    expect(() => parseJson(json)).toThrow('error at cards[0].photos. ');
+    await expect(parseJson(json)).rejects.toThrow('error at cards[0].photos. ');
   });
 
-  it('advises an update for a newer schemaVersion, whatever its shape', () => {
+  it('advises an update for a newer schemaVersion, whatever its shape', async () => {
     const json = { format: 'field-notes-capture', schemaVersion: 2, notes: [] };
 
-    expect(() => parseJson(json)).toThrow('Update the app');
+    await expect(parseJson(json)).rejects.toThrow('Update the app');
   });
 
   it.each([
     ['truncated JSON', Buffer.from('{"format":')],
     ['Latin-1 text', Buffer.from('{"text":"Müller"}', 'latin1')],
-  ])('refuses %s', (_, bytes) => {
-    expect(() => parsePacketJson(bytes)).toThrow('not valid JSON in UTF-8');
+  ])('refuses %s', async (_, bytes) => {
+    await expect(parsePacketJson(bytes)).rejects.toThrow('not valid JSON in UTF-8');
   });
 });

@@ -45,6 +45,19 @@ describe('importPacket', () => {
     expect(await listEntityIds(runtime.database)).toMatchObject(expected);
   });
 
+  it('imports more cards than one batch holds', async () => {
+    const fields = Array.from({ length: 501 }, (_, index) => ({
+      text: `Card ${index}`,
+      groupName: `Client ${index % 2}`,
+      subgroupName: `Site ${index % 3}`,
+      tags: [`tag ${index}`],
+    }));
+
+    const { cardIds } = await importEntities(fields.map((overrides) => buildCard(overrides)));
+
+    expect(await getCards(runtime.database, cardIds)).toMatchObject(fields);
+  });
+
   it('keeps originDeviceId and sets deviceId to this phone', async () => {
     const card = await importCard(buildCard({ originDeviceId: 'origin' }));
 
@@ -146,6 +159,18 @@ describe('a failed importPacket', () => {
     const files = await createPacketFiles(json);
     const { file } = json.cards[1].photos[0];
     const bytes = await zipFiles({ ...files, [file]: files[file].subarray(0, 100) });
+
+    const result = importPacket(runtime, await openPacketBytes(runtime, bytes));
+
+    await expect(result).rejects.toThrow('cards[1].photos[0].file is corrupted');
+    await expectNothingStored();
+  });
+
+  it('stores nothing if the last photo fails its checksum', async () => {
+    const json = buildPacketJson(buildCards());
+    const files = await createPacketFiles(json);
+    const bytes = await zipFiles(files);
+    bytes[bytes.lastIndexOf(files[json.cards[1].photos[0].file]) + 2000] ^= 1;
 
     const result = importPacket(runtime, await openPacketBytes(runtime, bytes));
 

@@ -1,12 +1,10 @@
-import { deflateRawSync } from 'node:zlib';
 import { buildCard, buildPhotos } from '../../../dev/testing/builders';
 import { buildPacketJson, createPacketFiles, zipFiles } from '../../../dev/testing/packets';
+import { readPhotoBytes } from '../openPacketArchive';
 import { readPacket } from '../readPacket';
 
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
-const COMPRESSION_METHOD_OFFSET = 10;
 const DECLARED_SIZE_OFFSET = 24;
-const DEFLATE_METHOD = 8;
 
 let json;
 let files;
@@ -26,8 +24,13 @@ function findLastHeader(bytes) {
   return bytes.lastIndexOf(CENTRAL_HEADER_SIGNATURE);
 }
 
-async function expectRefusal(bytes, message) {
-  await expect(readPacket(bytes)).rejects.toMatchObject({
+async function readFirstPhoto(bytes, signal) {
+  const { items } = await readPacket(bytes);
+  return readPhotoBytes(items[0].card.photos[0], signal);
+}
+
+async function expectRefusal(result, message) {
+  await expect(result).rejects.toMatchObject({
     name: 'UserError',
     message: expect.stringContaining(message),
   });
@@ -43,9 +46,7 @@ describe('readPacket', () => {
       { compression: 'DEFLATE', streamFiles: true },
     );
 
-    const { items } = await readPacket(bytes);
-
-    expect(await items[0].card.photos[0].entry.readBytes()).toEqual(files[photoPath]);
+    expect(Buffer.from(await readFirstPhoto(bytes))).toEqual(Buffer.from(files[photoPath]));
   });
 
   it('raises a nextShortId that a photo already has', async () => {
@@ -57,55 +58,44 @@ describe('readPacket', () => {
   });
 
   it('refuses a truncated zip', async () => {
-    await expectRefusal((await zipFiles(files)).subarray(0, -100), 'incomplete');
+    await expectRefusal(readPacket((await zipFiles(files)).subarray(0, -100)), 'incomplete');
   });
 
   it.each(['', '%PDF-1.7'])('refuses a file that holds %j', async (content) => {
-    await expectRefusal(Buffer.from(content), 'not a Field Notes packet');
+    await expectRefusal(readPacket(Buffer.from(content)), 'not a Field Notes packet');
   });
 
   it('refuses a zip without packet.json', async () => {
-    await expectRefusal(await zipFiles({ 'doc.kml': '<kml/>' }), 'not a Field Notes packet');
+    await expectRefusal(
+      readPacket(await zipFiles({ 'doc.kml': '<kml/>' })),
+      'not a Field Notes packet',
+    );
   });
 
   it('refuses a zip of two unpacked packets', async () => {
     const allFiles = { ...mapPaths((path) => `a/${path}`), ...mapPaths((path) => `b/${path}`) };
 
-    await expectRefusal(await zipFiles(allFiles), 'exactly one packet.json');
+    await expectRefusal(readPacket(await zipFiles(allFiles)), 'exactly one packet.json');
   });
 
   it('refuses a missing photo, naming its field', async () => {
     delete files[photoPath];
 
-    await expectRefusal(await zipFiles(files), 'cards[0].photos[0].file is missing');
+    await expectRefusal(readPacket(await zipFiles(files)), 'cards[0].photos[0].file is missing');
   });
 
-  it('refuses a photo that is another kind of file', async () => {
-    files[photoPath] = '<svg/>';
-
-    await expectRefusal(await zipFiles(files), 'cards[0].photos[0].file is not a JPEG');
-  });
-
-  it('refuses a photo with one changed bit', async () => {
+  it('refuses a packet.json with one changed letter', async () => {
     const bytes = await zipFiles(files);
-    bytes[bytes.indexOf(files[photoPath]) + 2000] ^= 1;
+    bytes.write('D', bytes.indexOf('Seal leaks'));
 
-    await expectRefusal(bytes, 'a photo or another file in it is corrupted');
+    await expectRefusal(readPacket(bytes), 'packet.json is corrupted');
   });
 
-  it('refuses a file whose declared size is false', async () => {
-    const bytes = await zipFiles(files);
-    bytes.writeUInt32LE(10, findLastHeader(bytes) + DECLARED_SIZE_OFFSET);
+  it('refuses files that unpack to over 300 MB', async () => {
+    const bytes = await zipFiles({ ...files, padding: '' });
+    bytes.writeUInt32LE(300_000_000, findLastHeader(bytes) + DECLARED_SIZE_OFFSET);
 
-    await expectRefusal(bytes, 'corrupted');
-  });
-
-  it('refuses a file that declares a small size and unpacks to over 300 MB', async () => {
-    const padding = deflateRawSync(Buffer.alloc(301_000_000), { level: 1 });
-    const bytes = await zipFiles({ ...files, padding });
-    bytes.writeUInt16LE(DEFLATE_METHOD, findLastHeader(bytes) + COMPRESSION_METHOD_OFFSET);
-
-    await expectRefusal(bytes, '300 MB');
+    await expectRefusal(readPacket(bytes), '300 MB');
   });
 
   it('refuses photos that share one file if their copies exceed 300 MB', async () => {
@@ -114,8 +104,42 @@ describe('readPacket', () => {
     const largePhoto = Buffer.concat([files[photoPath]], 1_000_000);
 
     await expectRefusal(
-      await zipFiles({ 'packet.json': text, 'shared.jpg': largePhoto }),
+      readPacket(await zipFiles({ 'packet.json': text, 'shared.jpg': largePhoto })),
       '300 MB',
     );
+  });
+});
+
+describe('readPhotoBytes', () => {
+  it('refuses a photo that is another kind of file', async () => {
+    files[photoPath] = '<svg/>';
+
+    await expectRefusal(
+      readFirstPhoto(await zipFiles(files)),
+      'cards[0].photos[0].file is not a JPEG',
+    );
+  });
+
+  it('refuses a photo with one changed bit, naming its file and field', async () => {
+    const bytes = await zipFiles(files);
+    bytes[bytes.indexOf(files[photoPath]) + 2000] ^= 1;
+
+    await expectRefusal(
+      readFirstPhoto(bytes),
+      `“${photoPath}” at cards[0].photos[0].file is corrupted`,
+    );
+  });
+
+  it('refuses a photo whose declared size is false', async () => {
+    const bytes = await zipFiles(files);
+    bytes.writeUInt32LE(10, findLastHeader(bytes) + DECLARED_SIZE_OFFSET);
+
+    await expectRefusal(readFirstPhoto(bytes), 'corrupted');
+  });
+
+  it('does not report cancellation as damage', async () => {
+    const result = readFirstPhoto(await zipFiles(files), AbortSignal.abort());
+
+    await expect(result).rejects.toMatchObject({ name: 'AbortError' });
   });
 });
