@@ -1,5 +1,6 @@
 import { getPhotoRootUri } from '../models/photo';
 import { eraseDatabase } from '../storage/eraseDatabase';
+import { deleteInboxFiles } from './incomingFiles';
 import { cancelAllLocationRequests } from './locationRequests';
 import { deleteCachedExports } from './runExportJob';
 
@@ -32,9 +33,6 @@ async function deleteCacheFiles(runtime) {
 }
 
 async function deleteDocumentFiles(fileSystem) {
-  // iOS copies each opened packet to Inbox, and does not let an app delete that directory itself.
-  const inboxUris = await fileSystem.listDirectory(`${fileSystem.documentDirectory}Inbox/`);
-  for (const uri of [getPhotoRootUri(fileSystem), ...inboxUris]) {
-    await fileSystem.deleteEntry(uri);
-  }
+  await fileSystem.deleteEntry(getPhotoRootUri(fileSystem));
+  await deleteInboxFiles(fileSystem);
 }

@@ -24,8 +24,7 @@ export async function copyIncomingFile({ fileSystem }, sourceUri) {
     await fileSystem.deleteEntry(uri);
     throw error;
   } finally {
-    // iOS delivers an opened file as a copy in this directory, and never deletes it.
-    await fileSystem.deleteEntry(`${fileSystem.documentDirectory}Inbox/`);
+    await deleteInboxFiles(fileSystem);
   }
   return uri;
 }
@@ -36,6 +35,13 @@ function findSourceSize(fileSystem, sourceUri) {
     return fileSystem.getFileSize(sourceUri);
   } catch {
     return null;
+  }
+}
+
+/** iOS copies each opened packet to Inbox, and does not let an app delete that directory itself. */
+export async function deleteInboxFiles(fileSystem) {
+  for (const uri of await fileSystem.listDirectory(`${fileSystem.documentDirectory}Inbox/`)) {
+    await fileSystem.deleteEntry(uri);
   }
 }
 
