@@ -3,7 +3,7 @@ import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
 import { throwIfAborted } from '../utils/throwIfAborted';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-// expo-print writes here. A batch remains if the app is killed during a PDF export.
+// expo-print writes here, and leaves a partial file if a print job fails or the app is killed.
 const PRINT_DIRECTORY_NAME = 'Print';
 
 /**
@@ -25,6 +25,7 @@ export async function runExportJob(runtime, { estimatedByteCount, signal }, writ
     return files.map((file) => ({ ...file, byteCount: fileSystem.getFileSize(file.uri) }));
   } catch (error) {
     await fileSystem.deleteEntry(outputDirectory);
+    await fileSystem.deleteEntry(`${fileSystem.cacheDirectory}${PRINT_DIRECTORY_NAME}/`);
     throw error;
   } finally {
     await wakeLock.releaseWakeLock();

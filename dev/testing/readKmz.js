@@ -1,4 +1,4 @@
-import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
+import { listElements, parseXml } from './parseXml';
 import { readZipEntries } from './readZipEntries';
 
 /**
@@ -28,15 +28,6 @@ function readPlacemark(element) {
       ...listElements(balloon, 'a').map((link) => link.getAttribute('href')),
     ],
   };
-}
-
-function parseXml(xml) {
-  const parser = new DOMParser({ onError: onWarningStopParsing });
-  return parser.parseFromString(xml, 'text/xml').documentElement;
-}
-
-function listElements(parent, tagName) {
-  return Array.from(parent.getElementsByTagName(tagName));
 }
 
 function getText(parent, tagName) {

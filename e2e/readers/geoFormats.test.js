@@ -7,9 +7,7 @@ import { readZipEntries } from '../../dev/testing/readZipEntries';
 import { storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { storeLargeCard } from '../../dev/testing/storeLargeCard';
 import { exportReport } from '../../services/exportReport';
-
-const { TEST_DATA_DIRECTORY } = process.env;
-const itWithTestData = TEST_DATA_DIRECTORY ? it : it.skip;
+import { itWithTestData, runWithoutWarning, TEST_DATA_DIRECTORY } from './programs';
 
 const TEXT = 'Smith & Sons a]]>b <img src=x>\nMiejscowość, "A" 漏水 تسرب 🔧';
 const POINT = { type: 'Point', coordinates: [-89.3838, 43.0735] };
@@ -19,13 +17,6 @@ let runtime;
 beforeEach(async () => {
   runtime = await createTestRuntime();
 });
-
-/** Returns the standard output of a program, which must exit with 0 and print no warning. */
-function runWithoutWarning(program, args) {
-  const { error, status, stdout, stderr } = spawnSync(program, args, { encoding: 'utf8' });
-  expect({ error, status, stderr }).toEqual({ status: 0, stderr: '' });
-  return stdout;
-}
 
 /** Returns the features of `dataset` as GDAL reads them. */
 function readFeatures(dataset) {

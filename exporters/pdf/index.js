@@ -36,14 +36,12 @@ function assertExportable(document) {
 async function writeFiles({ document, adapters, outputDirectory, onProgress, signal }) {
   assertExportable(document);
   // Metro evaluates every static import at launch, and this module imports the large pdf-lib.
-  const { buildPdf } = require('./buildPdf');
+  const { writePdf } = require('./writePdf');
   const file = describeOutputFile(
     outputDirectory,
     `${document.fileBaseName}.pdf`,
     'application/pdf',
   );
-  const bytes = await buildPdf({ document, adapters, onProgress, signal });
-  await adapters.fileSystem.writeBytes(file.uri, bytes);
-  onProgress?.(1);
+  await writePdf({ document, adapters, outputUri: file.uri, onProgress, signal });
   return [file];
 }

@@ -19,7 +19,7 @@ const DESTINATIONS_KEY = PDFName.of('Dests');
  */
 export async function loadPrintedPdf(bytes) {
   const pdf = await PDFDocument.load(bytes, { updateMetadata: false });
-  const pageRefs = pdf.getPages().map((page) => page.ref);
+  const pages = pdf.getPages();
   const destinations = new Map();
   const positions = new Map();
   for (const [name, value] of pdf.catalog.lookupMaybe(DESTINATIONS_KEY, PDFDict)?.entries() ?? []) {
@@ -27,11 +27,11 @@ export async function loadPrintedPdf(bytes) {
     const destination = pdf.context.lookup(value, PDFArray);
     destinations.set(name.decodeText(), destination);
     positions.set(name.decodeText(), {
-      pageIndex: pageRefs.indexOf(destination.get(0)),
+      pageIndex: pages.findIndex((page) => page.ref === destination.get(0)),
       yPt: destination.get(3).asNumber(),
     });
   }
-  return { pdf, pageCount: pageRefs.length, destinations, positions };
+  return { context: pdf.context, pages, destinations, positions };
 }
 
 /** Returns an empty PDF with the metadata of the ReportDocument. */
@@ -50,12 +50,12 @@ export async function createMergedPdf({ title, preparedBy, exportedAt }) {
   return pdf;
 }
 
-/** Appends the first `pageCount` pages of `printed`, and its destinations for `anchors`. */
-export function appendPages(mergedPdf, printed, { pageCount, anchors }) {
+/** Appends `pages` of `printed`, and its destinations for `anchors`. */
+export function appendPages(mergedPdf, printed, { pages, anchors }) {
   // PDFDocument.copyPages breaks links. With one copier for pages and destinations, every
   // reference to a page resolves to the same copy of that page.
-  const copier = PDFObjectCopier.for(printed.pdf.context, mergedPdf.context);
-  for (const page of printed.pdf.getPages().slice(0, pageCount)) {
+  const copier = PDFObjectCopier.for(printed.context, mergedPdf.context);
+  for (const page of pages) {
     const pageRef = copier.copy(page.ref);
     mergedPdf.addPage(PDFPage.of(mergedPdf.context.lookup(pageRef), pageRef, mergedPdf));
   }
@@ -66,11 +66,10 @@ export function appendPages(mergedPdf, printed, { pageCount, anchors }) {
 }
 
 /**
- * Repeats the first lines of `printedHeader` in the top margin of each page after the first. The
+ * Repeats the first lines of `headerPage` in the top margin of each page after the first. The
  * header is printed from HTML because pdf-lib's standard fonts cover Latin text only.
  */
-export async function drawHeaders(mergedPdf, printedHeader, { marginsPt, headerOffsetPt }) {
-  const headerPage = printedHeader.pdf.getPage(0);
+export async function drawHeaders(mergedPdf, headerPage, { marginsPt, headerOffsetPt }) {
   const top = headerPage.getHeight() - marginsPt.top;
   const bottom = top - (marginsPt.top - headerOffsetPt);
   const header = await mergedPdf.embedPage(headerPage, {

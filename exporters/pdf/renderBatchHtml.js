@@ -11,8 +11,11 @@ const BLOCK_RENDERERS = {
   placeholder: renderPlaceholder,
 };
 
-/** Returns the HTML document for `sections`. Photos are data URIs: expo-print loads no files. */
-export async function renderBatchHtml(fileSystem, sections, page) {
+/**
+ * Returns the HTML document for `sections`, after a page that holds only `header` if that is given.
+ * Photos are data URIs, because expo-print loads no files.
+ */
+export async function renderBatchHtml(fileSystem, { sections, header, page }) {
   const context = { localAnchors: new Set(listAnchors(sections.flat())), base64ByUri: new Map() };
   for (const { file } of listNodes(sections.flat()).filter((node) => node.type === 'photo')) {
     context.base64ByUri.set(file.uri, await fileSystem.readBase64(file.uri));
@@ -28,6 +31,7 @@ export async function renderBatchHtml(fileSystem, sections, page) {
   return [
     `<!DOCTYPE html><html><head><meta charset="utf-8"><style>${renderStyleSheet(page)}</style></head>`,
     `<body><div hidden>${hiddenLinks.join('')}</div>`,
+    header ? `<header>${renderParagraph(header, context)}</header>` : '',
     ...markedSections.map(
       (blocks, index) =>
         `<section id="${sectionAnchors[index]}">${renderFlow(blocks, context)}</section>`,

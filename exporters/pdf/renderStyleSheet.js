@@ -21,6 +21,7 @@ export function renderStyleSheet({ contentWidthPt }) {
     `html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
 body { margin: 0; width: ${contentWidthPt}pt; font-family: "Helvetica Neue", Roboto, Arial, sans-serif; }
 h1, h2, h3, p { margin: 0; white-space: pre-wrap; overflow-wrap: break-word; font-variant-ligatures: no-common-ligatures; }
+header { page-break-after: always; }
 a { text-decoration: none; }
 img { display: block; }
 .nowrap { white-space: nowrap; }

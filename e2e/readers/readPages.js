@@ -1,0 +1,62 @@
+import { execFileSync } from 'node:child_process';
+import os from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { listElements, parseXml } from '../../dev/testing/parseXml';
+import { exportReport } from '../../services/exportReport';
+import { runWithoutWarning } from './programs';
+
+// With its own profile, the conversion also works while the user has LibreOffice open.
+const PROFILE_URL = pathToFileURL(
+  path.join(os.tmpdir(), `field-notes-libreoffice-${process.env.JEST_WORKER_ID}`),
+);
+
+/**
+ * Exports `reportId` as 'pdf', or as 'docx' converted by LibreOffice, and reads it with poppler.
+ * Returns `{ pdfPath, byteCount, text, pages }`. A page has its `text`, `width` and `height`, and
+ * the boxes of its `images` and `textBoxes`, in points from its top left corner.
+ */
+export async function exportAndReadPages(runtime, reportId, format) {
+  const [{ uri, byteCount }] = (await exportReport(runtime, { reportId, format })).files;
+  const pdfPath = format === 'docx' ? convertToPdf(fileURLToPath(uri)) : fileURLToPath(uri);
+  const text = runWithoutWarning('pdftotext', [pdfPath, '-']);
+  const pageTexts = text.split('\f');
+  const xml = runWithoutWarning('pdftohtml', ['-xml', '-q', '-zoom', '1', '-stdout', pdfPath]);
+  const pages = listElements(parseXml(xml), 'page').map((page, index) => ({
+    ...readBox(page),
+    text: pageTexts[index],
+    images: listElements(page, 'image').map((image) => ({
+      ...readBox(image),
+      path: image.getAttribute('src'),
+    })),
+    textBoxes: listElements(page, 'text').map(readBox),
+  }));
+  return { pdfPath, byteCount, text, pages };
+}
+
+function convertToPdf(docxPath) {
+  const args = [
+    `-env:UserInstallation=${PROFILE_URL}`,
+    '--headless',
+    '--convert-to',
+    'pdf',
+    docxPath,
+  ];
+  execFileSync('soffice', args, { cwd: path.dirname(docxPath), stdio: 'pipe' });
+  return docxPath.replace(/docx$/, 'pdf');
+}
+
+function readBox(element) {
+  const [left, top, width, height] = ['left', 'top', 'width', 'height'].map((name) =>
+    Number(element.getAttribute(name)),
+  );
+  return {
+    left,
+    top,
+    width,
+    height,
+    right: left + width,
+    bottom: top + height,
+    text: element.textContent.trim(),
+  };
+}
