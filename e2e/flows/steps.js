@@ -24,3 +24,9 @@ export async function takePhotos(page, photoCount) {
     await expect(page.getByLabel(`Open photo P${shortId}`, { exact: true })).toBeVisible();
   }
 }
+
+/** Presses the button `name`, and returns the path of the file that reaches the share sheet. */
+export async function downloadSharedFile(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
+  return download.path();
+}
