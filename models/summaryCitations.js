@@ -64,5 +64,5 @@ export function decodeCitations(storedText, photos) {
   const referencesById = new Map(photos.map((photo) => [photo.id, photo.reference]));
   return replaceOrRemoveCitations(storedText, STORED_CITATION_PATTERN, (citation, photoId) =>
     referencesById.get(photoId),
-  );
+  ).trim();
 }

@@ -105,6 +105,10 @@ describe('decodeCitations', () => {
     expect(decodeCitations(storedText, [buildPhoto({ reference: 'C3-P1' })])).toBe('Seal leaks.');
   });
 
+  it('leaves no blank line in place of a last line that held only a dropped photo', () => {
+    expect(decodeCitations(encodeCitations('Seal leaks.\nC3-P1', [photo]), [])).toBe('Seal leaks.');
+  });
+
   it('keeps typed text that resembles a stored citation', () => {
     expect(decodeCitations('Add {photo:here}', [photo])).toBe('Add {photo:here}');
   });

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { FormScreen } from '../../components/FormScreen';
 import { formatItemCounts } from '../../models/reportItems';
 import { formatCount } from '../../utils/formatCount';
+import { OutcomeScreen } from './OutcomeScreen';
 
 /** Reports the `result` of importPacket, and leads to the tab that lists the new items. */
 export function ImportResult({ result }) {
@@ -19,12 +18,11 @@ export function ImportResult({ result }) {
     cardIds.length > 0 && 'Cards appear in the Timeline on the day they were captured.',
   ];
   return (
-    <FormScreen footer={<Button title={`Open ${tabName}`} onPress={openTab} />}>
-      <EmptyState
-        icon="checkmark-circle-outline"
-        title={isEmpty ? 'Nothing new to import' : `Imported ${formatItemCounts(counts, ' and ')}`}
-        message={sentences.filter(Boolean).join(' ')}
-      />
-    </FormScreen>
+    <OutcomeScreen
+      icon="checkmark-circle-outline"
+      title={isEmpty ? 'Nothing new to import' : `Imported ${formatItemCounts(counts, ' and ')}`}
+      message={sentences.filter(Boolean).join(' ')}
+      footer={<Button title={`Open ${tabName}`} onPress={openTab} />}
+    />
   );
 }

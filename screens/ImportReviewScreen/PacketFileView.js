@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { FormScreen } from '../../components/FormScreen';
 import { LoadingState } from '../../components/LoadingState';
 import { usePacketFile } from '../../hooks/usePacketFile';
+import { OutcomeScreen } from './OutcomeScreen';
 import { PacketReview } from './PacketReview';
 
 /** Holds the packet at `uri` in memory while it is mounted. */
@@ -12,13 +11,12 @@ export function PacketFileView({ uri, onImported }) {
   const { packet, errorMessage } = usePacketFile(uri);
   if (errorMessage) {
     return (
-      <FormScreen footer={<Button title="Close" onPress={navigation.goBack} />}>
-        <EmptyState
-          icon="alert-circle-outline"
-          title="Nothing was imported"
-          message={errorMessage}
-        />
-      </FormScreen>
+      <OutcomeScreen
+        icon="alert-circle-outline"
+        title="Nothing was imported"
+        message={errorMessage}
+        footer={<Button title="Close" onPress={navigation.goBack} />}
+      />
     );
   }
   return packet ? <PacketReview packet={packet} onImported={onImported} /> : <LoadingState />;

@@ -1,7 +1,10 @@
 import { ActivityRow } from '../../components/ActivityRow';
 import { CardRow } from '../../components/CardRow';
 
-const STATUS_LABELS = { conflict: 'Conflict · added as a copy', duplicate: 'Duplicate · skipped' };
+const STATUS_LABELS = {
+  conflict: 'Conflict · imports as a copy',
+  duplicate: 'Duplicate · skipped',
+};
 
 /** An incoming card or activity. `checkboxProps` go to ListRow, unless the item is a duplicate. */
 export function PacketItemRow({ item, ...checkboxProps }) {

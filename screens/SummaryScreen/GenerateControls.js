@@ -9,20 +9,22 @@ const STYLE_OPTIONS = [
 
 export function GenerateControls({ form }) {
   return (
-    <Section hint="Written by AI on this phone. Check it against your cards.">
+    <>
       <SegmentedControl
         title="Style"
         options={STYLE_OPTIONS}
         value={form.style}
         onChange={form.setStyle}
       />
-      <Button
-        title="Generate"
-        icon="sparkles-outline"
-        variant={form.isBlank ? 'primary' : 'secondary'}
-        disabled={form.generation.isRunning}
-        onPress={form.generateText}
-      />
-    </Section>
+      <Section hint="AI on this phone writes a draft. Check it against your cards.">
+        <Button
+          title="Generate"
+          icon="sparkles-outline"
+          variant={form.isBlank ? 'primary' : 'secondary'}
+          disabled={form.generation.isRunning}
+          onPress={form.generateText}
+        />
+      </Section>
+    </>
   );
 }

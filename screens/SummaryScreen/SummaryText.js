@@ -39,7 +39,7 @@ export function SummaryText({ text, photosByReference, onOpen }) {
 
 // A nested Text takes no padding. No-break characters pad the chip and keep it on one line.
 function formatChipText(reference) {
-  return `\u00a0${reference.replace('-', '\u2011')}\u00a0`;
+  return `\u202f${reference.replace('-', '\u2011')}\u202f`;
 }
 
 const styles = StyleSheet.create({
