@@ -91,14 +91,20 @@ function executeStatement(sqlite, handle, sql, params) {
   const statement = handle.prepare(sql);
   try {
     params.forEach((value, index) => bindParameter(sqlite, statement, index + 1, value));
-    const rows = [];
-    while (statement.step()) {
-      rows.push(statement.get({}));
-    }
-    return rows;
+    return readRows(statement);
   } finally {
     statement.finalize();
   }
+}
+
+// statement.get({}) would decode the column names again for every row.
+function readRows(statement) {
+  const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : [];
+  const rows = [];
+  while (statement.step()) {
+    rows.push(Object.fromEntries(columnNames.map((name, index) => [name, statement.get(index)])));
+  }
+  return rows;
 }
 
 /** Binds as expo-sqlite does on iOS: every number is a REAL, and text ends at its first NUL. */
