@@ -1,11 +1,11 @@
 import { listItemPhotos, mapItemPhotos } from '../../models/packetItem';
-import { createYielder } from '../../utils/createYielder';
 import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
+import { mapWithYields } from '../../utils/mapWithYields';
 import { MAX_VOLUME_BYTE_COUNT, splitIntoVolumes } from '../../utils/splitIntoVolumes';
 import { UserError } from '../../utils/UserError';
 import { getZipByteCount, getZipEntriesByteCount } from '../../utils/writeZip';
 import { findPhotoEntry } from '../json/photoEntries';
-import { serializeActivity, serializeCard, serializeData } from '../json/serializeData';
+import { serializeActivity, serializeCard, serializeHeader } from '../json/serializeData';
 import { MAX_PACKET_BYTE_COUNT, PACKET_JSON_NAME } from './packetFormat';
 
 /**
@@ -26,38 +26,39 @@ export async function buildPacketVolumes(items, { labels, now, signal }) {
   const context = { now, labels, includeTimestamps: true, getPhotoFields };
   const emptyByteCount = getZipByteCount(buildVolumeEntries([], context));
 
-  const yieldIfDue = createYielder(signal);
-  const measuredItems = [];
-  for (const item of items) {
-    const byteCount = getItemByteCount(item, context);
-    if (emptyByteCount + byteCount > MAX_PACKET_BYTE_COUNT) {
-      const name = item.activity ? `“${item.activity.title}”` : 'One card';
-      throw new UserError(`${name} has more than 300 MB of photos, too much for a packet.`);
-    }
-    measuredItems.push({ ...item, byteCount });
-    await yieldIfDue();
+  const serializedItems = await mapWithYields(
+    items,
+    (item) => serializeItem(item, context),
+    signal,
+  );
+  const oversizedItem = serializedItems.find(
+    (item) => emptyByteCount + item.byteCount > MAX_PACKET_BYTE_COUNT,
+  );
+  if (oversizedItem) {
+    const name = oversizedItem.activity ? `“${oversizedItem.activity.title}”` : 'One card';
+    throw new UserError(`${name} has more than 300 MB of photos, too much for a packet.`);
   }
-  return splitIntoVolumes(measuredItems, MAX_VOLUME_BYTE_COUNT - emptyByteCount).map((volume) =>
-    buildVolumeEntries(volume, context),
-  );
+  const volumes = splitIntoVolumes(serializedItems, MAX_VOLUME_BYTE_COUNT - emptyByteCount);
+  return mapWithYields(volumes, (volume) => buildVolumeEntries(volume, context), signal);
 }
 
-function getItemByteCount(item, context) {
-  const value = item.card
-    ? serializeCard(item.card, context)
-    : serializeActivity(item.activity, context);
-  return (
-    getUtf8ByteCount(`${JSON.stringify(value)},`) + getZipEntriesByteCount(listPhotoEntries(item))
-  );
+/** Returns the serialized `card` or `activity`, its `photoEntries`, and their total `byteCount`. */
+function serializeItem(item, context) {
+  const card = item.card && serializeCard(item.card, context);
+  const activity = item.activity && serializeActivity(item.activity, context);
+  const photoEntries = listItemPhotos(item).map((photo) => photo.entry);
+  const jsonByteCount = getUtf8ByteCount(`${JSON.stringify(card ?? activity)},`);
+  const byteCount = jsonByteCount + getZipEntriesByteCount(photoEntries);
+  return { card, activity, photoEntries, byteCount };
 }
 
-function buildVolumeEntries(items, context) {
-  const cards = items.flatMap((item) => item.card ?? []);
-  const activities = items.flatMap((item) => item.activity ?? []);
-  const text = JSON.stringify(serializeData({ cards, activities, reportContents: [] }, context));
-  return [{ name: PACKET_JSON_NAME, text }, ...items.flatMap(listPhotoEntries)];
-}
-
-function listPhotoEntries(item) {
-  return listItemPhotos(item).map((photo) => photo.entry);
+function buildVolumeEntries(serializedItems, context) {
+  const text = JSON.stringify({
+    ...serializeHeader(context),
+    cards: serializedItems.flatMap((item) => item.card ?? []),
+    activities: serializedItems.flatMap((item) => item.activity ?? []),
+    reports: [],
+  });
+  const photoEntries = serializedItems.flatMap((item) => item.photoEntries);
+  return [{ name: PACKET_JSON_NAME, text }, ...photoEntries];
 }
