@@ -3,6 +3,7 @@ import { getLocalDate, getUtcOffsetMinutes } from '../models/captureTime';
 import { NO_LOCATION, pickLocation } from '../models/location';
 import { getPhotoUri, RENDITIONS } from '../models/photo';
 import { formatReportPhotoId } from '../models/photoReferences';
+import { mapWithYields } from '../utils/mapWithYields';
 import { sanitizeFileName } from '../utils/sanitizeFileName';
 import { joinSegments, resolveReferences } from './resolveReferences';
 
@@ -14,7 +15,13 @@ import { joinSegments, resolveReferences } from './resolveReferences';
  * printed as photo IDs, and `typedText` is as stored. A photo's `files` maps each rendition to
  * `{ uri, byteCount }`, and is null if a file is missing.
  */
-export function buildReportDocument({ content, labels, fileSystem, now = new Date() }) {
+export async function buildReportDocument({
+  content,
+  labels,
+  fileSystem,
+  now = new Date(),
+  signal,
+}) {
   const { report, summary } = content;
   const context = { fileSystem, now, includeTimestamps: report.includeTimestamps };
   return {
@@ -30,9 +37,8 @@ export function buildReportDocument({ content, labels, fileSystem, now = new Dat
     summaryText: (report.includeSummary && summary?.text.trim()) || null,
     labels,
     content,
-    items: content.items.map((item) =>
-      item.itemType === 'card' ? buildCardItem(context, item) : buildActivityItem(context, item),
-    ),
+    // Each photo costs three synchronous calls to the file system.
+    items: await mapWithYields(content.items, (item) => buildItem(context, item), signal),
   };
 }
 
@@ -48,6 +54,10 @@ export function listMissingPhotoReferences(document) {
 function buildFileBaseName(report, now) {
   const name = sanitizeFileName(report.title) || 'Report';
   return report.includeTimestamps ? `${name} ${getLocalDate(now)}` : name;
+}
+
+function buildItem(context, item) {
+  return item.itemType === 'card' ? buildCardItem(context, item) : buildActivityItem(context, item);
 }
 
 function buildCardItem(context, { sortOrder, card }) {

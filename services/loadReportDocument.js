@@ -13,5 +13,6 @@ export async function loadReportDocument(runtime, reportId, signal) {
   if (!content) {
     throw new UserError('This report was deleted');
   }
-  return buildReportDocument({ content, labels: await getLabels(keyValueStore), fileSystem });
+  const labels = await getLabels(keyValueStore);
+  return buildReportDocument({ content, labels, fileSystem, signal });
 }

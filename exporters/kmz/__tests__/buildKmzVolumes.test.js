@@ -27,20 +27,22 @@ function buildLocatedCard(photoCount) {
 }
 
 describe('buildKmzVolumes', () => {
-  it('counts the KML and the zip headers toward the 80 MB', () => {
+  it('counts the KML and the zip headers toward the 80 MB', async () => {
     const cards = [1, 1, 1].map(buildLocatedCard);
     const byteCounts = [];
 
     for (let fullByteCount = 39_995_000; fullByteCount <= 40_000_000; fullByteCount += 5) {
-      byteCounts.push(...buildKmzVolumes(buildDocument(cards, fullByteCount)).map(getZipByteCount));
+      byteCounts.push(
+        ...buildKmzVolumes(await buildDocument(cards, fullByteCount)).map(getZipByteCount),
+      );
     }
 
     expect(Math.max(...byteCounts)).toBeLessThanOrEqual(80_000_000);
     expect(Math.max(...byteCounts)).toBeGreaterThan(79_999_990);
   });
 
-  it('never splits a card across volumes', () => {
-    const volumes = buildKmzVolumes(buildDocument([2, 2].map(buildLocatedCard), 25_000_000));
+  it('never splits a card across volumes', async () => {
+    const volumes = buildKmzVolumes(await buildDocument([2, 2].map(buildLocatedCard), 25_000_000));
 
     const imageNames = volumes.map((entries) =>
       entries.map(({ name }) => name).filter((name) => name.startsWith('images/')),
@@ -51,8 +53,10 @@ describe('buildKmzVolumes', () => {
     ]);
   });
 
-  it('uses the report renditions only for a card that exceeds 80 MB alone', () => {
-    const [entries] = buildKmzVolumes(buildDocument([12, 1].map(buildLocatedCard), 7_000_000));
+  it('uses the report renditions only for a card that exceeds 80 MB alone', async () => {
+    const [entries] = buildKmzVolumes(
+      await buildDocument([12, 1].map(buildLocatedCard), 7_000_000),
+    );
 
     const getUri = (name) => entries.find((entry) => entry.name === name).uri;
     expect(getUri('images/C1-P1.jpg')).toMatch(/report\.jpg$/);
@@ -65,9 +69,9 @@ describe('formatGpsCoverage', () => {
     [[], '0 of 1 cards have GPS · 0 volumes'],
     [[1], '1 of 2 cards have GPS · 1 volume'],
     [[1, 1], '2 of 3 cards have GPS · 2 volumes'],
-  ])('describes located cards with the photo counts %j', (photoCounts, expected) => {
+  ])('describes located cards with the photo counts %j', async (photoCounts, expected) => {
     const cards = [...photoCounts.map(buildLocatedCard), buildCard({ photos: buildPhotos(1) })];
 
-    expect(formatGpsCoverage(buildDocument(cards, 50_000_000))).toBe(expected);
+    expect(formatGpsCoverage(await buildDocument(cards, 50_000_000))).toBe(expected);
   });
 });

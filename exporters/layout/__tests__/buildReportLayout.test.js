@@ -21,7 +21,7 @@ const labels = { group: 'Client', subgroup: 'Site' };
 async function buildLayout(entities, options) {
   const content = buildReportContent({ entities, ...options });
   const layout = await buildReportLayout(
-    buildReportDocument({ content, labels, fileSystem, now: EXPORT_DATE }),
+    await buildReportDocument({ content, labels, fileSystem, now: EXPORT_DATE }),
   );
   return { ...layout, nodes: listNodes(layout.sections.flat()) };
 }
