@@ -30,9 +30,10 @@ export function getZipByteCount(entries) {
 }
 
 /**
- * Streams `entries`, each `{ name, text }` or `{ name, uri, byteCount }`, to a zip at `outputUri`,
- * with one file in memory at a time. Entries are stored uncompressed: JPEGs do not shrink, and
- * DEFLATE is slow without a JIT. If this rejects, the caller deletes the partial file.
+ * Streams `entries` to a zip at `outputUri`, with one file in memory at a time. An entry is
+ * `{ name, text }`, `{ name, uri, byteCount }` or `{ name, bytes, byteCount }`. Entries are stored
+ * uncompressed: JPEGs do not shrink, and DEFLATE is slow without a JIT. If this rejects, the caller
+ * deletes the partial file.
  */
 export async function writeZip({ fileSystem, outputUri, entries, onProgress, signal }) {
   throwIfAborted(signal);
@@ -80,6 +81,7 @@ function assertZipLimits(entryCount, byteCount) {
 /**
  * Returns `encodeNextEntry(bytes)`, to be awaited once for each of `names`, in order. It resolves
  * to the archive's chunks for that entry; those of the last entry end with the central directory.
+ * The chunks are valid until the next call.
  *
  * jszip needs every entry before it starts, so each is added as a pending promise, on which its
  * stream waits. With `streamFiles` off (some readers reject stored entries with data descriptors),
@@ -107,11 +109,19 @@ function createZipEncoder(names) {
   stream.on('error', (error) => request.reject(error));
   stream.resume();
 
+  // jszip's long-lived objects keep their content until a full garbage collection. With one buffer
+  // for all entries, each file's own bytes are freed by the next minor collection.
+  let sharedBuffer = new Uint8Array(0);
+
   return function encodeNextEntry(bytes) {
+    if (bytes.length > sharedBuffer.length) {
+      sharedBuffer = new Uint8Array(bytes.length);
+    }
+    sharedBuffer.set(bytes);
     return new Promise((resolve, reject) => {
       request = { chunks: [], resolve, reject };
       const resolveContent = contentResolvers.pop();
-      resolveContent(bytes);
+      resolveContent(sharedBuffer.subarray(0, bytes.length));
     });
   };
 }

@@ -27,6 +27,7 @@ const PACKAGE_RELATIONSHIPS = [
 /** Returns the zip entries of the Word file for `document`. */
 export async function buildDocxEntries(document, signal) {
   const layout = await buildReportLayout(document, signal);
+  const documentBytes = await renderDocument(layout, signal);
   // `id` is the relationship ID by which word/document.xml refers to the part.
   const xmlParts = [
     { id: 'styles', type: 'styles', target: 'styles.xml', text: renderStyles() },
@@ -52,7 +53,7 @@ export async function buildDocxEntries(document, signal) {
   return [
     { name: '[Content_Types].xml', text: renderContentTypes(xmlParts) },
     { name: '_rels/.rels', text: renderRelationships(PACKAGE_RELATIONSHIPS) },
-    { name: DOCUMENT_PATH, text: await renderDocument(layout, signal) },
+    { name: DOCUMENT_PATH, bytes: documentBytes, byteCount: documentBytes.length },
     { name: 'word/_rels/document.xml.rels', text: renderRelationships(relationships) },
     { name: CORE_PROPERTIES_PATH, text: renderCoreProperties(document) },
     ...xmlParts.map(({ target, text }) => ({ name: `word/${target}`, text })),

@@ -1,36 +1,36 @@
+import { createUtf8Buffer } from '../../utils/createUtf8Buffer';
 import { createYielder } from '../../utils/createYielder';
 import { renderParagraph } from './renderParagraph';
 import { renderTable } from './renderTable';
-import { convertToTwips, joinXml, renderXmlPart } from './xml';
+import { convertToTwips, joinXml, renderPartStart, renderXmlPart } from './xml';
 
-/** Returns the text of word/document.xml for the result of buildReportLayout. */
+/** Returns the bytes of word/document.xml for the result of buildReportLayout. */
 export async function renderDocument({ page, sections }, signal) {
   const blocks = sections.flat();
   const yieldIfDue = createYielder(signal);
   let lastId = 0;
   const createId = () => ++lastId;
 
-  const fragments = [];
+  const buffer = createUtf8Buffer();
+  buffer.appendText(`${renderPartStart('w:document')}<w:body>`);
   let tableRows = [];
   for (const [index, block] of blocks.entries()) {
     if (block.type === 'paragraph') {
-      fragments.push(renderParagraph(block, createId));
+      buffer.appendText(renderParagraph(block, createId));
     } else if (blocks[index + 1]?.type === 'row') {
       tableRows.push(block);
     } else {
-      fragments.push(renderTable([...tableRows, block], createId));
+      buffer.appendText(renderTable([...tableRows, block], createId));
       tableRows = [];
     }
     await yieldIfDue();
   }
   if (blocks.at(-1).type === 'row') {
     // Word requires a paragraph after the last table. At 1 pt it does not start a blank page.
-    fragments.push('<w:p><w:pPr><w:spacing w:line="20" w:lineRule="exact"/></w:pPr></w:p>');
+    buffer.appendText('<w:p><w:pPr><w:spacing w:line="20" w:lineRule="exact"/></w:pPr></w:p>');
   }
-  return renderXmlPart(
-    'w:document',
-    `<w:body>${joinXml(fragments)}${renderPageSetup(page)}</w:body>`,
-  );
+  buffer.appendText(`${renderPageSetup(page)}</w:body></w:document>`);
+  return buffer.getBytes();
 }
 
 export function renderHeader(headerParagraph) {

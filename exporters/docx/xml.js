@@ -11,9 +11,13 @@ const WORD_NAMESPACES = {
 };
 
 /** Returns an XML file whose root element `rootName` declares `namespaces` and holds `content`. */
-export function renderXmlPart(rootName, content, namespaces = WORD_NAMESPACES) {
+export function renderXmlPart(rootName, content, namespaces) {
+  return `${renderPartStart(rootName, namespaces)}${content}</${rootName}>`;
+}
+
+export function renderPartStart(rootName, namespaces = WORD_NAMESPACES) {
   const attributes = Object.entries(namespaces).map(([name, uri]) => `${name}="${uri}"`);
-  return `${XML_DECLARATION}<${rootName} ${attributes.join(' ')}>${content}</${rootName}>`;
+  return `${XML_DECLARATION}<${rootName} ${attributes.join(' ')}>`;
 }
 
 /** Concatenates XML `fragments`, skipping the falsy ones that unmet conditions leave. */
