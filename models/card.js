@@ -1,4 +1,5 @@
 import { formatCount } from '../utils/formatCount';
+import { sanitizeText } from '../utils/sanitizeText';
 import { UserError } from '../utils/UserError';
 
 export const MAX_TEXT_LENGTH = 50_000;
@@ -13,7 +14,7 @@ export function getTextLengthError(text) {
 
 /** Throws a UserError if a card with this `text` and these `photos` cannot be saved. */
 export function assertCardContent({ text, photos }) {
-  if (text.trim() === '' && photos.length === 0) {
+  if (sanitizeText(text).trim() === '' && photos.length === 0) {
     throw new UserError('Add some text or a photo first');
   }
   const lengthError = getTextLengthError(text);

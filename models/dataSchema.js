@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sanitizeText } from '../utils/sanitizeText';
 import { MAX_TEXT_LENGTH } from './card';
 import { FORMAT_NAME, SCHEMA_VERSION } from './dataFormat';
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, normalizeSpaces } from './names';
@@ -11,7 +12,7 @@ const MAX_DEVICE_ID_LENGTH = 100;
 const MAX_JPEG_EDGE_PX = 65_535;
 
 const id = z.guid().toLowerCase().meta({ id: 'id' });
-const text = z.string().overwrite(replaceNulCharacters).max(MAX_TEXT_LENGTH);
+const text = z.string().overwrite(sanitizeText).max(MAX_TEXT_LENGTH);
 const deviceId = createLineSchema(MAX_DEVICE_ID_LENGTH);
 const title = createLineSchema(MAX_TITLE_LENGTH);
 const tag = createLineSchema(MAX_TAG_LENGTH).regex(/^[^|]*$/, 'Must not contain "|"');
@@ -53,18 +54,8 @@ function normalizeTimestamp(value) {
     );
 }
 
-// SQLite's text functions end a string at U+0000, which would lose the rest.
-function replaceNulCharacters(value) {
-  return value.replaceAll('\0', ' ');
-}
-
 function createLineSchema(maxLength) {
-  return z
-    .string()
-    .overwrite(replaceNulCharacters)
-    .overwrite(normalizeSpaces)
-    .min(1)
-    .max(maxLength);
+  return z.string().overwrite(normalizeSpaces).min(1).max(maxLength);
 }
 
 function createDataSchema({ isPacket }) {

@@ -1,11 +1,12 @@
+import { sanitizeText } from '../utils/sanitizeText';
 import { UserError } from '../utils/UserError';
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_TITLE_LENGTH = 200;
 
-/** Trims `input` and collapses each run of white space to one space. */
+/** Sanitizes and trims `input`, and collapses each run of white space to one space. */
 export function normalizeSpaces(input) {
-  return input.trim().replace(/\s+/g, ' ');
+  return sanitizeText(input).trim().replace(/\s+/g, ' ');
 }
 
 /** Returns the key under which names and tags are unique, ignoring case and Unicode composition. */

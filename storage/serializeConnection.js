@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../utils/createSerialQueue';
+import { sanitizeText } from '../utils/sanitizeText';
 
 /**
  * Returns the `database` that repositories use. Its calls run one at a time, so no statement joins
@@ -20,8 +21,8 @@ export function serializeConnection(connection) {
   };
 
   async function runTransaction(callback) {
-    await connection.executeScript('BEGIN');
     try {
+      await connection.executeScript('BEGIN');
       const result = await callback(transaction);
       await connection.executeScript('COMMIT');
       return result;
@@ -41,10 +42,20 @@ export function serializeConnection(connection) {
   };
 }
 
-/** Binds a boolean as 0 or 1, and an array as JSON text, which `json_each(?)` can read. */
+/** Binds a boolean as 0 or 1, an array as JSON text for `json_each(?)`, and all text sanitized. */
 function encodeParam(value) {
   if (Array.isArray(value)) {
-    return JSON.stringify(value);
+    return encodeArray(value);
   }
-  return typeof value === 'boolean' ? Number(value) : value;
+  return typeof value === 'boolean' ? Number(value) : sanitizeValue(value);
+}
+
+function encodeArray(values) {
+  const json = JSON.stringify(values);
+  // JSON escapes each character that sanitizeText replaces, so a list of ids skips the replacer.
+  return json.includes('\\u') ? JSON.stringify(values, (key, value) => sanitizeValue(value)) : json;
+}
+
+function sanitizeValue(value) {
+  return typeof value === 'string' ? sanitizeText(value) : value;
 }
