@@ -17,7 +17,7 @@ export async function requestAutomaticFix(runtime) {
 export async function refreshDraftLocation(runtime, cardId) {
   cancelLocationRequest(runtime, cardId);
   await markLocationEdited(runtime.database, cardId, {});
-  requestCardFix(runtime, cardId, null);
+  requestCardFix(runtime, cardId, new Date().toISOString());
 }
 
 export async function clearDraftLocation(runtime, cardId) {
@@ -30,10 +30,10 @@ function markLocationEdited(database, cardId, changes) {
   return updateDraft(database, cardId, { ...changes, ...flags });
 }
 
-function requestCardFix(runtime, cardId, createdAt) {
+function requestCardFix(runtime, cardId, capturedAt) {
   const storeChanges = (changes) => storeLocationChanges(runtime.database, cardId, changes);
   startLocationRequest(runtime, cardId, {
-    createdAt,
+    capturedAt,
     storeAccess: (hasAccess) => storeChanges({ isLocationOff: !hasAccess }),
     storeFix: (fix) => storeChanges(pickLocation({ ...fix, gpsSource: 'device' })),
   });

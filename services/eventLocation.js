@@ -10,7 +10,7 @@ export async function requestEventFix(runtime, eventId) {
   // The user can be anywhere when a countdown ends, so an `expire` event has no position.
   if (autoAttachGps && event?.lat === null && event.type !== 'expire') {
     startLocationRequest(runtime, eventId, {
-      createdAt: event.at,
+      capturedAt: event.at,
       storeFix: ({ lat, lon }) => updateEvent(database, eventId, { lat, lon }),
     });
   }

@@ -1,16 +1,16 @@
 const FIX_TIMEOUT_MS = 10_000;
-const MAX_AUTOMATIC_FIX_DELAY_MS = 2 * 60_000;
+const MAX_FIX_DELAY_MS = 2 * 60_000;
 
 /**
  * Watches GPS for 10 s on behalf of the card or event `ownerId`, replacing its pending request.
  * Returns at once, so that capture never waits.
  *
  * `storeFix(fix)` receives each fix that is more accurate than the previous one, and the optional
- * `storeAccess(hasAccess)` whether location is on. An automatic request passes the owner's
- * `createdAt`: a fix more than 2 min later may be of another position, and is ignored.
+ * `storeAccess(hasAccess)` whether location is on. A fix more than 2 min after `capturedAt` may be
+ * of another position, and is ignored: the timeout does not run while the app is suspended.
  */
-export function startLocationRequest(runtime, ownerId, { createdAt, storeFix, storeAccess }) {
-  const deadlineMs = createdAt ? Date.parse(createdAt) + MAX_AUTOMATIC_FIX_DELAY_MS : Infinity;
+export function startLocationRequest(runtime, ownerId, { capturedAt, storeFix, storeAccess }) {
+  const deadlineMs = Date.parse(capturedAt) + MAX_FIX_DELAY_MS;
   if (Date.now() > deadlineMs) {
     return;
   }
@@ -55,8 +55,13 @@ async function watchFixes(runtime, signal, { deadlineMs, storeFix, storeAccess }
   const stopWatch = await runtime.location.watchPosition((fix) => {
     const isCurrent = fix.timestampMs >= requestedAtMs && fix.timestampMs <= deadlineMs;
     if (!signal.aborted && isCurrent && isMoreAccurate(fix, bestFix)) {
+      const previousFix = bestFix;
       bestFix = fix;
-      storeFix(fix).then(runtime.dataChanges.emit, runtime.backgroundErrors.emit);
+      storeFix(fix).then(runtime.dataChanges.emit, (error) => {
+        // A fix that was not stored must not exclude the next one.
+        bestFix = bestFix === fix ? previousFix : bestFix;
+        runtime.backgroundErrors.emit(error);
+      });
     }
   });
   await waitForTimeoutOrAbort(FIX_TIMEOUT_MS, signal);

@@ -52,6 +52,17 @@ describe('the automatic GPS request', () => {
     expect(await readCard(runtime, cardId)).toMatchObject({ accuracyM: 5, gpsSource: 'device' });
   });
 
+  it('stores a less accurate fix if the best one could not be stored', async () => {
+    const cardId = await captureCard(runtime);
+    await waitForPendingCalls();
+    jest.spyOn(runtime.database, 'runTransaction').mockRejectedValueOnce(new Error('I/O error'));
+
+    await emitFix({ accuracyM: 5 });
+    await emitFix({ accuracyM: 12 });
+
+    expect(await readCard(runtime, cardId)).toMatchObject({ accuracyM: 12 });
+  });
+
   it('leaves null coordinates when no fix arrives within 10 s', async () => {
     const cardId = await captureCard(runtime);
 
@@ -152,6 +163,15 @@ describe('the position of an edited card', () => {
     await emitFix({ lat: LAT_5_KM_NORTH });
 
     expect(await readCard(runtime, cardId)).toMatchObject({ lat: LAT_5_KM_NORTH });
+  });
+
+  it('is unchanged by a Refresh whose fix arrives after an hour in the background', async () => {
+    await refreshDraftLocation(runtime, cardId);
+    await saveCard(runtime);
+
+    await emitFix({ lat: LAT_5_KM_NORTH, timestampMs: Date.now() + 60 * 60_000 });
+
+    expect(await readCard(runtime, cardId)).toMatchObject(DEVICE_LOCATION);
   });
 
   it('is unchanged by a Refresh that is discarded', async () => {
