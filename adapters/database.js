@@ -2,8 +2,11 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 const DATABASE_NAME = 'field-notes.db';
 
+// A launch that is tried again reuses the connection of the failed one.
+let connection;
+
 async function openConnection() {
-  const connection = await openDatabaseAsync(DATABASE_NAME);
+  connection ??= await openDatabaseAsync(DATABASE_NAME);
   return {
     executeScript: (sql) => connection.execAsync(sql),
     async runStatement(sql, params = []) {

@@ -1,5 +1,6 @@
 import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 import { fileSystem } from './fileSystem';
 
 const JPEG_END_MARKER = [0xff, 0xd9];
@@ -47,7 +48,7 @@ async function saveJpeg(image, outputUri, quality) {
     assertCompleteJpeg(uri);
     await fileSystem.moveFile(uri, outputUri);
   } catch (error) {
-    await fileSystem.deleteEntry(uri);
+    await tryDeleteEntry(fileSystem, uri);
     throw error;
   }
   return { width, height };

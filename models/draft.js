@@ -9,6 +9,11 @@ export function hasUnsavedChanges(draft) {
   return hasText || draft.photos.length > 0 || draft.tags.length > 0;
 }
 
+/** Returns whether `draft` has no user input and awaits no camera photo. */
+export function isDisposable(draft) {
+  return !hasUnsavedChanges(draft) && draft.cameraLaunchedAt === null;
+}
+
 /** Returns whether the draft's fix is far from the card that supplied its default group. */
 export function hasLeftPreviousSite(draft, inheritRadiusM) {
   if (draft.gpsSource !== 'device' || draft.previousLat === null || draft.groupId === null) {

@@ -1,6 +1,7 @@
 import { getPhotoDirectoryUri, getPhotoUri, RENDITIONS } from '../models/photo';
 import { deletePhotoRows, getNextPhotoWithSourceFile, updatePhoto } from '../storage/photos';
 import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
+import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 import { UserError } from '../utils/UserError';
 
 // An upper estimate for the three renditions of one photo.
@@ -8,19 +9,30 @@ const RENDITIONS_BYTE_COUNT = 8_000_000;
 
 /**
  * Converts every pending photo into its renditions, one photo at a time. It never rejects: a failure
- * goes to `runtime.backgroundErrors`, and that photo stays pending for the next call.
+ * goes to `onError`, and that photo stays pending for the next call.
  */
-export function convertPendingPhotos(runtime) {
-  return runtime.enqueuePhotoTask(() => convertAll(runtime)).catch(runtime.backgroundErrors.emit);
+export function convertPendingPhotos(runtime, onError = runtime.backgroundErrors.emit) {
+  return runtime.enqueuePhotoTask(() => convertAll(runtime, onError)).catch(onError);
 }
 
-async function convertAll(runtime) {
+async function convertAll(runtime, onError) {
   const attemptedIds = [...runtime.undecodablePhotoIds];
   let photo;
   while ((photo = await getNextPhotoWithSourceFile(runtime.database, attemptedIds))) {
     attemptedIds.push(photo.id);
-    await convertPhoto(runtime, photo).catch(runtime.backgroundErrors.emit);
+    await convertOrExcludePhoto(runtime, photo).catch(onError);
     runtime.dataChanges.emit();
+  }
+}
+
+async function convertOrExcludePhoto(runtime, photo) {
+  try {
+    await convertPhoto(runtime, photo);
+  } catch (error) {
+    if (error.name !== 'ImageDecodeError') {
+      throw error;
+    }
+    await excludeUndecodablePhoto(runtime, photo);
   }
 }
 
@@ -44,8 +56,9 @@ async function writeRenditions(runtime, photo) {
       return size;
     });
   } catch (error) {
-    await deleteRenditions(runtime.fileSystem, photo.id);
-    throw error.name === 'ImageDecodeError' ? await excludeUndecodablePhoto(runtime, photo) : error;
+    // The next attempt deletes what a failed deletion leaves.
+    await deleteRenditions(runtime.fileSystem, photo.id).catch(() => {});
+    throw error;
   }
 }
 
@@ -73,14 +86,14 @@ async function deleteRenditions(fileSystem, photoId) {
   }
 }
 
-/** Stops further attempts to convert `photo`, and returns the UserError that explains why. */
+/** Stops further attempts to convert `photo`, and reports why. */
 async function excludeUndecodablePhoto(runtime, photo) {
   // A camera photo has no other copy, and decoding also fails when memory is low, so it is kept.
   if (photo.isCameraCapture) {
     runtime.undecodablePhotoIds.add(photo.id);
-    return new UserError(`Photo P${photo.shortId} could not be read. Take it again if you can.`);
+    throw new UserError(`Photo P${photo.shortId} could not be read. Take it again if you can.`);
   }
   await deletePhotoRows(runtime.database, [photo.id]);
-  await runtime.fileSystem.deleteEntry(getPhotoDirectoryUri(runtime.fileSystem, photo.id));
-  return new UserError('One file is not a photo, so it was left out');
+  await tryDeleteEntry(runtime.fileSystem, getPhotoDirectoryUri(runtime.fileSystem, photo.id));
+  runtime.backgroundErrors.emit(new UserError('One file is not a photo, so it was left out'));
 }

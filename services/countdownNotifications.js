@@ -1,10 +1,6 @@
 import { EVENT_LABELS } from '../models/activity';
 import { getCountdownEnd, isRunningCountdown } from '../models/activityState';
 import { getActivity, listRecentCountdownIds } from '../storage/activities';
-import { createSerialQueue } from '../utils/createSerialQueue';
-
-// Prevents a cancellation from overtaking the scheduling call that precedes it.
-const enqueueUpdate = createSerialQueue();
 
 /**
  * Schedules or cancels the notification of `activity` to match its stored state, and asks for
@@ -20,7 +16,7 @@ export async function syncCountdownNotification(runtime, activity) {
       await runtime.notifications.requestPermission();
       runtime.dataChanges.emit();
     }
-    await enqueueUpdate(() => updateNotification(runtime, activity.id));
+    await runtime.enqueueNotificationUpdate(() => updateNotification(runtime, activity.id));
   } catch (error) {
     runtime.backgroundErrors.emit(error);
   }
@@ -29,7 +25,7 @@ export async function syncCountdownNotification(runtime, activity) {
 /** Repairs the schedule after a process kill or a permission change. It never prompts. */
 export async function restoreCountdownNotifications(runtime) {
   for (const activityId of await listRecentCountdownIds(runtime.database, new Date())) {
-    await enqueueUpdate(() => updateNotification(runtime, activityId));
+    await runtime.enqueueNotificationUpdate(() => updateNotification(runtime, activityId));
   }
 }
 

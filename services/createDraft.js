@@ -5,6 +5,7 @@ import { getLatestCard, getStoredCards } from '../storage/cards';
 import { insertDraft } from '../storage/draft';
 import { UserError } from '../utils/UserError';
 import { requestAutomaticFix } from './draftLocation';
+import { runTransactionWithReserve } from './spaceReserve';
 
 const MAX_DEFAULTS_AGE_MS = 2 * 60 * 60_000;
 
@@ -33,7 +34,7 @@ export async function createNewCardDraft(runtime) {
 
 /** Creates a draft that holds a copy of the saved card `cardId`, and returns `cardId`. */
 export function createExistingCardDraft(runtime, cardId) {
-  return runtime.database.runTransaction(async (transaction) => {
+  return runTransactionWithReserve(runtime, async (transaction) => {
     const [card] = await getStoredCards(transaction, [cardId]);
     if (!card) {
       throw new UserError('This card was deleted');

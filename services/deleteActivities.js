@@ -2,6 +2,7 @@ import { deleteActivityRows, getActivities } from '../storage/activities';
 import { syncCountdownNotification } from './countdownNotifications';
 import { cancelLocationRequest } from './locationRequests';
 import { deletePhotoFiles } from './photoCleanup';
+import { runTransactionWithReserve } from './spaceReserve';
 
 /** Deletes the activities `activityIds` with their notifications, GPS requests and photos. */
 export async function deleteActivities(runtime, activityIds) {
@@ -12,7 +13,10 @@ export async function deleteActivities(runtime, activityIds) {
     for (const countdown of countdowns) {
       await runtime.notifications.cancelNotification(countdown.id);
     }
-    deletePhotoFiles(runtime, await deleteActivityRows(runtime.database, activityIds));
+    const photoIds = await runTransactionWithReserve(runtime, (transaction) =>
+      deleteActivityRows(transaction, activityIds),
+    );
+    deletePhotoFiles(runtime, photoIds);
   } finally {
     // Schedules the notifications again if the deletion failed.
     countdowns.forEach((countdown) => syncCountdownNotification(runtime, countdown));

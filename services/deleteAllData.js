@@ -1,25 +1,39 @@
 import { getPhotoRootUri } from '../models/photo';
 import { eraseDatabase } from '../storage/eraseDatabase';
+import { retryOnFullDisk } from '../utils/runWithSpaceCheck';
+import { restoreCountdownNotifications } from './countdownNotifications';
 import { deleteInboxFiles } from './incomingFiles';
 import { cancelAllLocationRequests } from './locationRequests';
 import { deleteCachedExports } from './runExportJob';
+import { getReserveUri } from './spaceReserve';
 
 // expo-asset copies the icon font, which the running app still reads, to a file with this prefix.
 const APP_ASSET_PREFIX = 'ExponentAsset-';
 
 /** Returns the app to its state after installation. After a failure it can be called again. */
 export async function deleteAllData(runtime) {
-  const { database, fileSystem, keyValueStore, notifications } = runtime;
   cancelAllLocationRequests(runtime);
-  // In the photo queue, no running conversion can write a file after the deletion.
-  await runtime.enqueuePhotoTask(async () => {
-    // Files go first, because on a full disk the database needs their space to delete its rows.
-    await deleteCacheFiles(runtime);
-    await deleteDocumentFiles(fileSystem);
-    await eraseDatabase(database);
+  // Cancelling comes first: after a kill, no launch could find the notification of a deleted row.
+  await runtime.notifications.cancelAllNotifications();
+  try {
+    // In the photo queue, no running conversion can write a file after the deletion.
+    await runtime.enqueuePhotoTask(() => deleteStoredData(runtime));
+  } catch (error) {
+    restoreCountdownNotifications(runtime).catch(runtime.backgroundErrors.emit);
+    throw error;
+  }
+}
+
+/** Rows go before files, so that a failure leaves no card without its photos. */
+async function deleteStoredData(runtime) {
+  await deleteCacheFiles(runtime);
+  await retryOnFullDisk(runtime.fileSystem, {
+    write: () => eraseDatabase(runtime.database),
+    // Deleting every row can need more space than the reserve file holds.
+    freeSpace: () => deleteDocumentFiles(runtime),
   });
-  await notifications.cancelAllNotifications();
-  await keyValueStore.clear();
+  await runtime.keyValueStore.clear();
+  await deleteDocumentFiles(runtime);
 }
 
 async function deleteCacheFiles(runtime) {
@@ -32,7 +46,9 @@ async function deleteCacheFiles(runtime) {
   await Promise.allSettled(copyUris.map((uri) => fileSystem.deleteEntry(uri)));
 }
 
-async function deleteDocumentFiles(fileSystem) {
+async function deleteDocumentFiles(runtime) {
+  const { fileSystem } = runtime;
   await fileSystem.deleteEntry(getPhotoRootUri(fileSystem));
-  await deleteInboxFiles(fileSystem);
+  await fileSystem.deleteEntry(getReserveUri(fileSystem));
+  await deleteInboxFiles(runtime);
 }

@@ -2,10 +2,11 @@ import { deleteCardRows } from '../storage/cards';
 import { deleteDraftRows, getDraft } from '../storage/draft';
 import { cancelLocationRequest } from './locationRequests';
 import { deletePhotoFiles } from './photoCleanup';
+import { runTransactionWithReserve } from './spaceReserve';
 
 /** Deletes the cards `cardIds` in one transaction, with their draft, GPS requests and photos. */
 export async function deleteCards(runtime, cardIds) {
-  const photoIds = await runtime.database.runTransaction(async (transaction) => {
+  const photoIds = await runTransactionWithReserve(runtime, async (transaction) => {
     const draft = await getDraft(transaction);
     const draftPhotoIds = cardIds.includes(draft?.cardId)
       ? await deleteDraftRows(transaction, draft.cardId)

@@ -1,31 +1,22 @@
 import { assertPhotoCount } from '../models/photo';
 import { getDraft, insertDraftPhoto, updateDraft } from '../storage/draft';
+import { UserError } from '../utils/UserError';
 import { requestAutomaticFix } from './draftLocation';
-import { pickImages, storePickedImages } from './pickedPhotos';
+import { addPickedPhotos, recoverCameraPhoto } from './pickedPhotos';
 
 /** Adds photos from `source`, 'camera' or 'library', to the draft. */
 export async function addDraftPhotos(runtime, source) {
-  const { database } = runtime;
-  const { cardId, photos } = await getDraft(database);
-  if (source === 'camera') {
-    // Android can kill the process while the camera is open; see recoverDraftPhoto.
-    await updateDraft(database, cardId, { cameraLaunchedAt: new Date().toISOString() });
-  }
-  try {
-    await storeDraftImages(runtime, source, await pickImages(runtime, source, photos.length));
-  } finally {
-    await updateDraft(database, cardId, { cameraLaunchedAt: null });
-  }
+  const { cardId, photos } = await getDraft(runtime.database);
+  await addPickedPhotos(runtime, createPhotoOwner(cardId), { source, photoCount: photos.length });
   // Android suspends the GPS watch while a picker is open.
   await requestAutomaticFix(runtime);
 }
 
-/** Adds the photo that the camera took for `draft` after the process was killed, if there is one. */
-export async function recoverDraftPhoto(runtime, draft) {
-  if (draft.cameraLaunchedAt !== null) {
-    const images = await runtime.imagePicker.recoverCameraPhoto(draft.cameraLaunchedAt);
-    await storeDraftImages(runtime, 'camera', images);
-    await updateDraft(runtime.database, draft.cardId, { cameraLaunchedAt: null });
+/** Adds the photo that the camera took for the draft after the process was killed, if there is one. */
+export async function recoverDraftPhoto(runtime) {
+  const draft = await getDraft(runtime.database);
+  if (draft?.cameraLaunchedAt) {
+    await recoverCameraPhoto(runtime, createPhotoOwner(draft.cardId), draft.cameraLaunchedAt);
   }
 }
 
@@ -38,13 +29,18 @@ export function removeDraftPhoto(runtime, photoId) {
   });
 }
 
-function storeDraftImages(runtime, source, images) {
-  return storePickedImages(runtime, source, images, (photo) =>
-    runtime.database.runTransaction(async (transaction) => {
+function createPhotoOwner(cardId) {
+  return {
+    setCameraLaunchTime: (database, cameraLaunchedAt) =>
+      updateDraft(database, cardId, { cameraLaunchedAt }),
+    async insertPhoto(transaction, photo) {
       const draft = await getDraft(transaction);
+      if (draft?.cardId !== cardId) {
+        throw new UserError('The card was closed before the photo was added');
+      }
       // Some Android pickers ignore the selection limit.
       assertPhotoCount(draft.photos.length + 1);
       await insertDraftPhoto(transaction, draft, photo);
-    }),
-  );
+    },
+  };
 }

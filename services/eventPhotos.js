@@ -9,22 +9,12 @@ import { deletePhotoRows } from '../storage/photos';
 import { UserError } from '../utils/UserError';
 import { requestEventFix } from './eventLocation';
 import { deletePhotoFiles } from './photoCleanup';
-import { pickImages, storePickedImages } from './pickedPhotos';
+import { addPickedPhotos, recoverCameraPhoto } from './pickedPhotos';
 
 /** Adds photos from `source`, 'camera' or 'library', to the event `eventId`. */
 export async function addEventPhotos(runtime, eventId, source) {
-  const { database } = runtime;
-  const { photos } = await getEvent(database, eventId);
-  if (source === 'camera') {
-    // Android can kill the process while the camera is open; see recoverEventPhotos.
-    await updateEvent(database, eventId, { cameraLaunchedAt: new Date().toISOString() });
-  }
-  try {
-    const images = await pickImages(runtime, source, photos.length);
-    await storeEventImages(runtime, eventId, source, images);
-  } finally {
-    await updateEvent(database, eventId, { cameraLaunchedAt: null });
-  }
+  const { photos } = await getEvent(runtime.database, eventId);
+  await addPickedPhotos(runtime, createPhotoOwner(eventId), { source, photoCount: photos.length });
   // Android suspends the GPS watch while a picker is open.
   await requestEventFix(runtime, eventId);
 }
@@ -32,9 +22,7 @@ export async function addEventPhotos(runtime, eventId, source) {
 /** Adds the photo that the camera took for an event after the process was killed, if there is one. */
 export async function recoverEventPhotos(runtime) {
   for (const { id, cameraLaunchedAt } of await listEventsWithOpenCamera(runtime.database)) {
-    const images = await runtime.imagePicker.recoverCameraPhoto(cameraLaunchedAt);
-    await storeEventImages(runtime, id, 'camera', images);
-    await updateEvent(runtime.database, id, { cameraLaunchedAt: null });
+    await recoverCameraPhoto(runtime, createPhotoOwner(id), cameraLaunchedAt);
   }
 }
 
@@ -43,9 +31,11 @@ export async function deleteEventPhoto(runtime, photoId) {
   deletePhotoFiles(runtime, [photoId]);
 }
 
-function storeEventImages(runtime, eventId, source, images) {
-  return storePickedImages(runtime, source, images, (photo) =>
-    runtime.database.runTransaction(async (transaction) => {
+function createPhotoOwner(eventId) {
+  return {
+    setCameraLaunchTime: (database, cameraLaunchedAt) =>
+      updateEvent(database, eventId, { cameraLaunchedAt }),
+    async insertPhoto(transaction, photo) {
       const event = await getEvent(transaction, eventId);
       if (!event) {
         throw new UserError('This activity was deleted');
@@ -53,6 +43,6 @@ function storeEventImages(runtime, eventId, source, images) {
       // Some Android pickers ignore the selection limit.
       assertPhotoCount(event.photos.length + 1);
       await insertEventPhoto(transaction, event, photo);
-    }),
-  );
+    },
+  };
 }

@@ -8,6 +8,7 @@ import { mapWithYields } from '../utils/mapWithYields';
 import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
 import { splitProgress } from '../utils/splitProgress';
 import { sumBy } from '../utils/sumBy';
+import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 import { classifyPacketItems } from './classifyPacketItems';
 import { syncCountdownNotification } from './countdownNotifications';
 import { importPhotoFiles } from './importPhotoFiles';
@@ -91,8 +92,7 @@ async function storeItems(runtime, items, options) {
     await runWithSpaceCheck(fileSystem, requiredBytes, () => writeItems(runtime, items, options));
   } catch (error) {
     for (const photo of photos) {
-      // deleteOrphanFiles removes what a failed deletion leaves.
-      await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, photo.id)).catch(() => {});
+      await tryDeleteEntry(fileSystem, getPhotoDirectoryUri(fileSystem, photo.id));
     }
     throw error;
   }

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { assertPacketSize } from '../exporters/packet/packetErrors';
 import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
+import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 
 const INCOMING_DIRECTORY_NAME = 'incoming';
 // expo-document-picker puts its copies here.
@@ -21,10 +22,11 @@ export async function copyIncomingFile({ fileSystem }, sourceUri) {
       await fileSystem.copyFile(sourceUri, uri);
     });
   } catch (error) {
-    await fileSystem.deleteEntry(uri);
+    await tryDeleteEntry(fileSystem, uri);
     throw error;
   } finally {
-    await deleteInboxFiles(fileSystem);
+    // A later launch repeats a failed deletion.
+    await deleteInboxFiles({ fileSystem }).catch(() => {});
   }
   return uri;
 }
@@ -39,7 +41,7 @@ function findSourceSize(fileSystem, sourceUri) {
 }
 
 /** iOS copies each opened packet to Inbox, and does not let an app delete that directory itself. */
-export async function deleteInboxFiles(fileSystem) {
+export async function deleteInboxFiles({ fileSystem }) {
   for (const uri of await fileSystem.listDirectory(`${fileSystem.documentDirectory}Inbox/`)) {
     await fileSystem.deleteEntry(uri);
   }

@@ -1,55 +1,77 @@
-import { hasUnsavedChanges } from '../models/draft';
+import { isDisposable } from '../models/draft';
 import { getDraft } from '../storage/draft';
+import { UserError } from '../utils/UserError';
 import { convertPendingPhotos } from './convertPendingPhotos';
 import { restoreCountdownNotifications } from './countdownNotifications';
 import { discardDraft } from './discardDraft';
 import { requestAutomaticFix } from './draftLocation';
 import { recoverDraftPhoto } from './draftPhotos';
 import { recoverEventPhotos } from './eventPhotos';
-import { deleteIncomingFiles } from './incomingFiles';
+import { deleteInboxFiles, deleteIncomingFiles } from './incomingFiles';
 import { openRuntime } from './openRuntime';
-import { deleteOrphanFiles } from './photoCleanup';
+import { deleteOrphanFiles, deletePickerFiles } from './photoCleanup';
 import { deleteCachedExports } from './runExportJob';
+import { createSpaceReserve } from './spaceReserve';
 
+// Every launch repeats these tasks, so a failure is logged and not shown.
 const LAUNCH_TASKS = [
   deleteOrphanFiles,
   deleteCachedExports,
   deleteIncomingFiles,
-  convertPendingPhotos,
+  (runtime) => convertPendingPhotos(runtime, logUnexpectedError),
   requestAutomaticFix,
   restoreCountdownNotifications,
+  createSpaceReserve,
 ];
+
+// Android can remount the app in a running process. A second runtime would interleave its
+// transactions and photo tasks with those of the first.
+const runtimesByAdapters = new WeakMap();
 
 /**
  * Opens the runtime and resumes what the previous process left unfinished. `onBackgroundError`
- * receives the errors of that work, and all later background errors.
+ * receives a failure of camera recovery, and all later background errors.
  *
  * Returns `runtime`, the `draftCardId` to reopen and the `initialUrl` to open, each possibly null,
  * and the promise `launchTasks`, which the first screen does not wait for.
  */
 export async function launchApp(adapters, onBackgroundError) {
-  const runtime = await openRuntime(adapters);
-  runtime.backgroundErrors.addListener(onBackgroundError);
+  if (!runtimesByAdapters.has(adapters)) {
+    const newRuntime = await openRuntime(adapters);
+    newRuntime.backgroundErrors.addListener(onBackgroundError);
+    runtimesByAdapters.set(adapters, newRuntime);
+  }
+  const runtime = runtimesByAdapters.get(adapters);
 
   // Saved cards must open even if these writes fail, as on a full disk.
-  await restoreDraft(runtime).catch(onBackgroundError);
-  await recoverEventPhotos(runtime).catch(onBackgroundError);
+  await recoverCameraPhotos(runtime).catch(onBackgroundError);
+  await discardUnchangedDraft(runtime).catch(logUnexpectedError);
   const draft = await getDraft(runtime.database);
   const initialUrl = await adapters.linking.getInitialUrl();
 
+  // initialUrl can name a file in the Inbox.
+  const tasks = initialUrl ? LAUNCH_TASKS : [...LAUNCH_TASKS, deleteInboxFiles];
   const launchTasks = Promise.all(
-    LAUNCH_TASKS.map((runTask) => runTask(runtime).catch(onBackgroundError)),
+    tasks.map((runTask) => runTask(runtime).catch(logUnexpectedError)),
   );
   return { runtime, draftCardId: draft?.cardId ?? null, initialUrl, launchTasks };
 }
 
-async function restoreDraft(runtime) {
+async function recoverCameraPhotos(runtime) {
+  await recoverDraftPhoto(runtime);
+  await recoverEventPhotos(runtime);
+  await deletePickerFiles(runtime);
+}
+
+async function discardUnchangedDraft(runtime) {
   const draft = await getDraft(runtime.database);
-  if (!draft) {
-    return;
-  }
-  await recoverDraftPhoto(runtime, draft);
-  if (!hasUnsavedChanges(await getDraft(runtime.database))) {
+  if (draft && isDisposable(draft)) {
     await discardDraft(runtime, draft.cardId);
+  }
+}
+
+function logUnexpectedError(error) {
+  if (!(error instanceof UserError)) {
+    console.error(error);
   }
 }

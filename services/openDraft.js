@@ -1,4 +1,4 @@
-import { hasUnsavedChanges } from '../models/draft';
+import { isDisposable } from '../models/draft';
 import { getDraft } from '../storage/draft';
 import { createExistingCardDraft, createNewCardDraft } from './createDraft';
 import { discardDraft } from './discardDraft';
@@ -26,7 +26,7 @@ async function chooseResolution(dialogs, draft, requestedCardId) {
     return 'keep';
   }
   // An empty draft is replaced, so that the new card gets the current time and position.
-  if (!hasUnsavedChanges(draft) && draft.cameraLaunchedAt === null) {
+  if (isDisposable(draft)) {
     return 'discard';
   }
   if (draft.isNew && requestedCardId === null) {

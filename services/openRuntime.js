@@ -21,6 +21,8 @@ export async function openRuntime(adapters) {
     backgroundErrors: createEmitter(),
     /** Serializes the conversion and deletion of photo files. */
     enqueuePhotoTask: createSerialQueue(),
+    /** Prevents a cancellation from overtaking the scheduling call that precedes it. */
+    enqueueNotificationUpdate: createSerialQueue(),
     /** Camera photos that failed to decode. They are retried at the next launch. */
     undecodablePhotoIds: new Set(),
     /** Maps a card or event id to the AbortController of its pending GPS request. */

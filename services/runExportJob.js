@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
 import { throwIfAborted } from '../utils/throwIfAborted';
+import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 // expo-print writes here, and leaves a partial file if a print job fails or the app is killed.
@@ -24,8 +25,8 @@ export async function runExportJob(runtime, { estimatedByteCount, signal }, writ
     throwIfAborted(signal);
     return files.map((file) => ({ ...file, byteCount: fileSystem.getFileSize(file.uri) }));
   } catch (error) {
-    await fileSystem.deleteEntry(outputDirectory);
-    await fileSystem.deleteEntry(`${fileSystem.cacheDirectory}${PRINT_DIRECTORY_NAME}/`);
+    await tryDeleteEntry(fileSystem, outputDirectory);
+    await tryDeleteEntry(fileSystem, `${fileSystem.cacheDirectory}${PRINT_DIRECTORY_NAME}/`);
     throw error;
   } finally {
     await wakeLock.releaseWakeLock();

@@ -5,6 +5,8 @@ import { serializeConnection } from './serializeConnection';
 /** Opens the app's one connection through `databaseAdapter`, and applies pending migrations. */
 export async function openDatabase(databaseAdapter) {
   const database = serializeConnection(await databaseAdapter.openConnection());
+  // With an exclusive lock, WAL needs no shared-memory file, which a full disk could not create.
+  await database.executeScript('PRAGMA locking_mode = EXCLUSIVE');
 
   const { user_version: storedVersion } = await database.getRow('PRAGMA user_version');
   if (storedVersion > MIGRATIONS.length) {

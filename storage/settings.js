@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
-import { decodeBooleans, updateRows } from './rows';
+import { decodeBooleans, insertRow, updateRows } from './rows';
 
 /** Creates the settings row, with a new device id, unless it exists. */
 export async function initializeSettings(database) {
-  await database.runStatement('INSERT OR IGNORE INTO settings (id, deviceId) VALUES (1, ?)', [
-    createUuid(),
-  ]);
+  if (!(await database.getRow('SELECT id FROM settings'))) {
+    await insertRow(database, 'settings', { id: 1, deviceId: createUuid() });
+  }
 }
 
 export async function getSettings(database) {

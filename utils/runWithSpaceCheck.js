@@ -30,6 +30,19 @@ export async function runWithSpaceCheck(fileSystem, requiredBytes, write) {
   }
 }
 
-function hasSpace(fileSystem, requiredBytes) {
+/** Runs `write`. If it fails on a full disk, runs `freeSpace` and then `write` once more. */
+export async function retryOnFullDisk(fileSystem, { write, freeSpace }) {
+  try {
+    return await write();
+  } catch (error) {
+    if (error instanceof UserError || hasSpace(fileSystem, 0)) {
+      throw error;
+    }
+    await freeSpace();
+    return write();
+  }
+}
+
+export function hasSpace(fileSystem, requiredBytes) {
   return fileSystem.getAvailableBytes() >= requiredBytes + RESERVED_BYTES;
 }

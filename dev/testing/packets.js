@@ -45,6 +45,14 @@ export async function writePacketFile({ fileSystem }, bytes) {
   return uri;
 }
 
+/** Writes `bytes` where iOS copies an opened packet, and returns its URI. */
+export async function writeInboxFile({ fileSystem }, bytes) {
+  const inboxUri = `${fileSystem.documentDirectory}Inbox/`;
+  await fileSystem.createDirectory(inboxUri);
+  await fileSystem.writeBytes(`${inboxUri}site.ctxpkt`, bytes);
+  return `${inboxUri}site.ctxpkt`;
+}
+
 export async function openPacketBytes(runtime, bytes) {
   return openPacket(runtime, await writePacketFile(runtime, bytes));
 }

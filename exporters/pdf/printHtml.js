@@ -2,6 +2,7 @@ import { createSerialQueue } from '../../utils/createSerialQueue';
 import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
 import { throwIfAborted } from '../../utils/throwIfAborted';
+import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { UserError } from '../../utils/UserError';
 
 export const PRINT_TIMEOUT_MS = 60_000;
@@ -36,6 +37,6 @@ async function runPrintJob({ fileSystem, pdfRenderer }, html, { widthPt, heightP
   try {
     return await fileSystem.readBytes(uri);
   } finally {
-    await fileSystem.deleteEntry(uri);
+    await tryDeleteEntry(fileSystem, uri);
   }
 }

@@ -4,6 +4,7 @@ import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import {
   buildPacketJson,
   createPacketFiles,
+  writeInboxFile,
   writePacketFile,
   zipFiles,
 } from '../../dev/testing/packets';
@@ -77,17 +78,6 @@ describe.each([
     await openUrl(await writePacketFile(runtime, await createPacketBytes()));
 
     expect(await screen.findByText('Incoming card')).toBeVisible();
-  });
-
-  it('deletes the copy of a packet that iOS made in the Inbox directory', async () => {
-    const inboxUri = `${runtime.fileSystem.documentDirectory}Inbox/`;
-    await runtime.fileSystem.createDirectory(inboxUri);
-    await runtime.fileSystem.writeBytes(`${inboxUri}a.ctxpkt`, await createPacketBytes());
-
-    await openUrl(`${inboxUri}a.ctxpkt`);
-    await screen.findByText('Incoming card');
-
-    expect(await runtime.fileSystem.listDirectory(inboxUri)).toEqual([]);
   });
 
   it('opens the Timeline for an unknown path', async () => {
@@ -168,4 +158,25 @@ describe('a link while a draft is open', () => {
       ]);
     },
   );
+});
+
+describe('a packet that iOS copied to the Inbox directory', () => {
+  it('is opened and deleted at a cold start', async () => {
+    const uri = await writeInboxFile(runtime, await createPacketBytes());
+
+    await openAtColdStart(uri);
+    await screen.findByText('Incoming card');
+
+    expect(runtime.fileSystem.getFileSize(uri)).toBeNull();
+  });
+
+  it('is opened and deleted at a warm start', async () => {
+    await renderApp(runtime);
+    const uri = await writeInboxFile(runtime, await createPacketBytes());
+
+    await emitUrl(uri);
+    await screen.findByText('Incoming card');
+
+    expect(runtime.fileSystem.getFileSize(uri)).toBeNull();
+  });
 });

@@ -2,6 +2,7 @@ import { writeCacheFile } from '../../dev/fakes/shared/writeCacheFile';
 import { buildEvent, buildPhotos } from '../../dev/testing/builders';
 import { createTestRuntime, waitForPhotoTasks } from '../../dev/testing/createTestRuntime';
 import { listCacheFiles } from '../../dev/testing/listCacheFiles';
+import { writeInboxFile } from '../../dev/testing/packets';
 import { storeActivity, storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { waitForPendingCalls } from '../../dev/testing/trackPendingCalls';
 import { EMPTY_FILTER } from '../../models/cardFilter';
@@ -74,9 +75,7 @@ describe('deleteAllData', () => {
   });
 
   it('deletes the packets in the iOS Inbox', async () => {
-    const inboxUri = `${runtime.fileSystem.documentDirectory}Inbox/`;
-    await runtime.fileSystem.createDirectory(inboxUri);
-    await runtime.fileSystem.writeBytes(`${inboxUri}site.ctxpkt`, new Uint8Array(1));
+    await writeInboxFile(runtime, new Uint8Array(1));
 
     await deleteAllData(runtime);
 

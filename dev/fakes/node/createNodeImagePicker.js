@@ -9,7 +9,7 @@ export function createNodeImagePicker(fileSystem) {
   const queuedResults = [];
   let hasCameraPermission = true;
   let shouldKeepCameraOpen = false;
-  let recoverableResult = null;
+  let lastCameraResult = null;
   let launchCount = 0;
   let nextSeed = 0;
 
@@ -44,18 +44,19 @@ export function createNodeImagePicker(fileSystem) {
         throw new Error('takePhoto requires the camera permission: hasCameraPermission=false');
       }
       const photosPromise = launchPicker(1);
+      lastCameraResult = { photosPromise, takenAt: new Date() };
       if (!shouldKeepCameraOpen) {
         return photosPromise;
       }
       shouldKeepCameraOpen = false;
-      recoverableResult = { photosPromise, takenAt: new Date() };
       return new Promise(() => {});
     },
     pickPhotos: launchPicker,
+    /** As on the phone, a photo is recoverable for as long as its file is in the cache directory. */
     async recoverCameraPhoto(cameraLaunchedAt) {
-      const result = recoverableResult;
-      recoverableResult = null;
-      return result && result.takenAt >= new Date(cameraLaunchedAt) ? result.photosPromise : [];
+      const isRecent = lastCameraResult?.takenAt >= new Date(cameraLaunchedAt);
+      const photos = isRecent ? await lastCameraResult.photosPromise : [];
+      return photos.filter((photo) => fileSystem.getFileSize(photo.uri) !== null);
     },
 
     // Test controls

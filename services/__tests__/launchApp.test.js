@@ -1,0 +1,112 @@
+import { buildCard, buildPhotos } from '../../dev/testing/builders';
+import { captureCard } from '../../dev/testing/captureCard';
+import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import { openEntityPacket, writeInboxFile } from '../../dev/testing/packets';
+import { relaunchApp } from '../../dev/testing/relaunchApp';
+import { waitForPendingCalls } from '../../dev/testing/trackPendingCalls';
+import { getPhotoUri } from '../../models/photo';
+import { getDraft } from '../../storage/draft';
+import { addDraftPhotos } from '../draftPhotos';
+import { importPacket } from '../importPacket';
+import { launchApp } from '../launchApp';
+import { openDraft } from '../openDraft';
+
+let runtime;
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('a second launch in the same process', () => {
+  const launchInSameProcess = () => launchApp(runtime.adapters, runtime.backgroundErrors.emit);
+
+  it('reuses the connection of a launch that failed', async () => {
+    const openConnection = jest.spyOn(runtime.adapters.database, 'openConnection');
+    jest.spyOn(runtime.linking, 'getInitialUrl').mockRejectedValueOnce(new Error('No activity'));
+    await expect(launchInSameProcess()).rejects.toThrow('No activity');
+
+    await (
+      await launchInSameProcess()
+    ).launchTasks;
+
+    expect(openConnection).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the photos of an import that is running', async () => {
+    const { runtime: firstRuntime } = await launchInSameProcess();
+    const photos = buildPhotos(1);
+    const packet = await openEntityPacket(firstRuntime, [buildCard({ photos })]);
+    const { writeJpeg } = runtime.imageProcessor;
+    let secondLaunch;
+    jest.spyOn(runtime.imageProcessor, 'writeJpeg').mockImplementationOnce(async (request) => {
+      secondLaunch = await launchInSameProcess();
+      return writeJpeg(request);
+    });
+
+    await importPacket(firstRuntime, packet);
+    await secondLaunch.launchTasks;
+
+    const uri = getPhotoUri(runtime.fileSystem, photos[0].id, 'full');
+    expect(runtime.fileSystem.getFileSize(uri)).toBeGreaterThan(0);
+  });
+});
+
+describe('a failing launch task', () => {
+  it('is logged and not shown', async () => {
+    const error = new Error('Permission denied');
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(runtime.fileSystem, 'deleteEntry').mockRejectedValue(error);
+
+    const { errorMessages } = await relaunchApp(runtime.adapters);
+
+    expect(errorMessages).toEqual([]);
+    expect(logError).toHaveBeenCalledWith(error);
+  });
+
+  it('does not repeat the message about a camera photo that cannot be decoded', async () => {
+    runtime.imagePicker.queuePhotos([{ bytes: new Uint8Array([1, 2, 3]) }]);
+    await captureCard(runtime, { photoCount: 1 });
+    await waitForPendingCalls();
+
+    expect(await relaunchApp(runtime.adapters)).toMatchObject({ errorMessages: [] });
+  });
+});
+
+describe('camera recovery', () => {
+  beforeEach(async () => {
+    await openDraft(runtime, null);
+    runtime.imagePicker.keepCameraOpen();
+    addDraftPhotos(runtime, 'camera');
+    await waitForPendingCalls();
+  });
+
+  it('succeeds at the next launch after it failed', async () => {
+    jest.spyOn(runtime.fileSystem, 'copyFile').mockRejectedValueOnce(new Error('I/O error'));
+    expect(await relaunchApp(runtime.adapters)).toMatchObject({ errorMessages: ['I/O error'] });
+
+    await relaunchApp(runtime.adapters);
+
+    expect(await getDraft(runtime.database)).toMatchObject({ photos: [{ status: 'ready' }] });
+  });
+
+  it('dates a photo without EXIF at cameraLaunchedAt', async () => {
+    const { cameraLaunchedAt } = await getDraft(runtime.database);
+
+    await relaunchApp(runtime.adapters);
+
+    expect(await getDraft(runtime.database)).toMatchObject({
+      photos: [{ takenAt: cameraLaunchedAt }],
+    });
+  });
+});
+
+it('keeps the Inbox file that launched the app', async () => {
+  const uri = await writeInboxFile(runtime, new Uint8Array(1));
+  jest.spyOn(runtime.linking, 'getInitialUrl').mockResolvedValue(uri);
+
+  await relaunchApp(runtime.adapters);
+
+  expect(runtime.fileSystem.getFileSize(uri)).toBe(1);
+});
