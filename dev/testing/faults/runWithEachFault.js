@@ -1,0 +1,91 @@
+import fs from 'node:fs';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { cancelAllLocationRequests } from '../../../services/locationRequests';
+import { createNodeAdapters } from '../../fakes/createNodeAdapters';
+import { createFakePdfRenderer } from '../../fakes/shared/createFakePdfRenderer';
+import { relaunchApp } from '../relaunchApp';
+import { waitForPendingCalls } from '../trackPendingCalls';
+import { createFaultInjector } from './createFaultInjector';
+import { assertIntegrity, maskNewValues, readStoredState } from './readStoredState';
+
+/**
+ * Runs `operation(runtime, fakes)` on a copy of the data of `source`, a test runtime, once for each
+ * write that it makes, with that write failing in `mode`. Each run ends with a new launch.
+ *
+ * Asserts that the data is then intact, and equal to that before or after a run without a fault. If
+ * `operation` resolved, both its value and the data must be those of the run without a fault.
+ * Returns `{ writeName, isApplied }` for each run.
+ */
+export async function runWithEachFault(source, mode, operation) {
+  await waitForPendingCalls();
+  const initialState = await readStoredState(source);
+  const runOnCopy = async (runOperation, fault) => {
+    const run = await runAndRelaunch(source, runOperation, fault);
+    return { ...run, state: maskNewValues(run.state, initialState) };
+  };
+  const before = await runOnCopy(async () => {}, null);
+  const after = await runOnCopy(operation, null);
+  expect(before.state).toEqual(maskNewValues(initialState, initialState));
+  expect(after.outcome).toEqual({ status: 'fulfilled', value: after.outcome.value });
+
+  const results = [];
+  for (const [writeIndex, writeName] of after.writeNames.entries()) {
+    try {
+      const { outcome, state, writeNames } = await runOnCopy(operation, { mode, writeIndex });
+      const isApplied = JSON.stringify(state) === JSON.stringify(after.state);
+      expect(writeNames.length).toBeGreaterThan(writeIndex);
+      if (outcome?.status === 'fulfilled') {
+        expect({ outcome, state }).toEqual({ outcome: after.outcome, state: after.state });
+      } else if (!isApplied) {
+        expect(state).toEqual(before.state);
+      }
+      results.push({ writeName, isApplied });
+    } catch (error) {
+      throw new Error(`Invalid result: writeIndex=${writeIndex}, writeName=${writeName}`, {
+        cause: error,
+      });
+    }
+  }
+  if (process.env.FAULT_LOG_PATH) {
+    const lines = results.map(
+      ({ writeName }) => `${expect.getState().currentTestName}: ${writeName}\n`,
+    );
+    fs.appendFileSync(process.env.FAULT_LOG_PATH, lines.join(''));
+  }
+  return results;
+}
+
+async function runAndRelaunch(source, operation, fault) {
+  const fakes = await copyFakes(source);
+  try {
+    const injector = createFaultInjector(fakes);
+    const { runtime } = await relaunchApp(injector.adapters);
+    injector.injectFault(fault);
+    const outcome = await injector.runUntilKilled(operation(runtime, fakes));
+    cancelAllLocationRequests(runtime);
+
+    const { runtime: nextRuntime, errorMessages } = await relaunchApp(fakes);
+    expect(errorMessages).toEqual([]);
+    await assertIntegrity(nextRuntime);
+    const state = await readStoredState(nextRuntime);
+    return { outcome, state, writeNames: injector.getWriteNames() };
+  } finally {
+    await fakes.dispose();
+  }
+}
+
+async function copyFakes({ adapters, fileSystem }) {
+  const fakes = await createNodeAdapters({ databaseBytes: adapters.database.exportBytes() });
+  fs.cpSync(new URL(fileSystem.documentDirectory), new URL(fakes.fileSystem.documentDirectory), {
+    recursive: true,
+  });
+  return { ...fakes, pdfRenderer: createFakePdfRenderer(fakes.fileSystem, printTwoPages) };
+}
+
+/** Replaces Chromium, which is too slow for one run per write. A second page adds the header job. */
+async function printTwoPages() {
+  const pdf = await PDFDocument.create();
+  pdf.addPage().drawRectangle();
+  pdf.addPage().drawRectangle();
+  return pdf.save();
+}
