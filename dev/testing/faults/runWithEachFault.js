@@ -61,8 +61,12 @@ async function runAndRelaunch(source, operation, fault) {
     const injector = createFaultInjector(fakes);
     const { runtime } = await relaunchApp(injector.adapters);
     injector.injectFault(fault);
+    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
     const outcome = await injector.runUntilKilled(operation(runtime, fakes));
     cancelAllLocationRequests(runtime);
+    // The timers of a killed process never fire.
+    setTimeoutSpy.mock.results.forEach(({ value }) => clearTimeout(value));
+    setTimeoutSpy.mockRestore();
 
     const { runtime: nextRuntime, errorMessages } = await relaunchApp(fakes);
     expect(errorMessages).toEqual([]);
