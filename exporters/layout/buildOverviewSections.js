@@ -8,6 +8,7 @@ import {
   createRow,
   getItemAnchor,
 } from './blocks';
+import { buildFieldRow, LABEL_WIDTH_PT } from './buildFieldRow';
 import { excerptText } from './excerptText';
 import { DATE_PATTERN, formatContentCounts, formatItemName } from './formatFields';
 import { CELL_GAP_PT } from './styles';
@@ -16,7 +17,6 @@ import { CELL_GAP_PT } from './styles';
 const MAX_LISTED_NAME_COUNT = 15;
 const MAX_INDEX_TEXT_LENGTH = 56;
 
-const LABEL_WIDTH_PT = 64;
 const PHOTO_IDS_WIDTH_PT = 132;
 
 /** Returns the sections of the AI-ready overview: its facts, then one index row for each item. */
@@ -28,7 +28,7 @@ export function buildOverviewSections(document, page) {
   return [
     [
       createHeading('Heading1', 'Overview'),
-      ...listFacts(document).map((fact) => buildFactRow(fact, page)),
+      ...listFacts(document).map((fact) => buildFieldRow(fact, 'TableText', page)),
     ],
     [
       createHeading('Heading1', 'Index'),
@@ -80,14 +80,6 @@ function describePhotoIdScheme(document) {
     `${formatItemName(item)}. Each ID is printed under its photo, followed by the sentences ` +
     'that reference it. The same ID in the text refers to that photo.'
   );
-}
-
-function buildFactRow({ label, value }, page) {
-  const valueWidthPt = page.contentWidthPt - LABEL_WIDTH_PT - CELL_GAP_PT;
-  return createRow('RuledRows', [
-    { widthPt: LABEL_WIDTH_PT, blocks: [createParagraph('FieldLabel', label)] },
-    { widthPt: valueWidthPt, blocks: [createParagraph('TableText', value)] },
-  ]);
 }
 
 function buildIndexRow(item, page) {

@@ -24,7 +24,7 @@ export function buildPhotoRows(photos, item, { page, photosPerRow }) {
     const rowPhotos = photos.slice(start, start + photosPerRow);
     const sizes = getRowSizes(rowPhotos.map(getAspectRatio), page, photosPerRow);
     const cells = rowPhotos.map((photo, index) => buildCell(photo, item, sizes[index]));
-    rows.push(createRow('PlainRows', cells));
+    rows.push(createRow('PhotoRows', cells));
   }
   return rows;
 }

@@ -2,14 +2,14 @@ import { formatCaptureTime } from '../../models/captureTime';
 import { splitByCitations } from '../../models/summaryCitations';
 import { createYielder } from '../../utils/createYielder';
 import { listDocumentPhotos } from '../buildReportDocument';
-import { createHeading, createParagraph, createPhotoLink, createRow } from './blocks';
+import { createHeading, createParagraph, createPhotoLink } from './blocks';
+import { buildFieldRow } from './buildFieldRow';
 import { buildItemSections } from './buildItemSections';
 import { buildOverviewSections } from './buildOverviewSections';
 import { buildTextParagraphs } from './buildTextParagraphs';
 import { excerptText } from './excerptText';
 import { DATE_PATTERN, formatContentCounts } from './formatFields';
 import { getPageGeometry } from './getPageGeometry';
-import { CELL_GAP_PT } from './styles';
 
 const BULLET_PATTERN = /^\s*[-*•] +/;
 const UNASSIGNED_NAME = 'Not assigned';
@@ -54,12 +54,8 @@ function buildTitleBlocks(document, page) {
     { label: 'Report date', value: date },
     { label: 'Contents', value: document.includeOverview ? '' : formatContentCounts(document) },
   ].filter((field) => field.value);
-  const widthPt = (page.contentWidthPt + CELL_GAP_PT) / Math.max(3, fields.length) - CELL_GAP_PT;
-  const cells = fields.map(({ label, value }) => ({
-    widthPt,
-    blocks: [createParagraph('FieldLabel', label), createParagraph('FieldValue', value)],
-  }));
-  return [createParagraph('Title', document.title), createRow('PlainRows', cells)];
+  const rows = fields.map((field) => buildFieldRow(field, 'FieldValue', page));
+  return [createParagraph('Title', document.title), ...rows];
 }
 
 function buildSummaryBlocks(document) {

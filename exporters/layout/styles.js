@@ -51,7 +51,7 @@ export const RUN_STYLES = {
 
 /** Styles of table rows. `rule` is drawn below the row. */
 export const ROW_STYLES = {
-  PlainRows: { paddingTopPt: 10, paddingBottomPt: 0 },
+  PhotoRows: { paddingTopPt: 10, paddingBottomPt: 0 },
   RuledRows: { paddingTopPt: 4, paddingBottomPt: 3, rule: { side: 'bottom', ...HAIRLINE } },
 };
 

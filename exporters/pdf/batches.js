@@ -1,7 +1,7 @@
 import { sumBy } from '../../utils/sumBy';
 import { listNodes } from '../layout/blocks';
 
-// One batch holds 30 photos, or about 40 pages of text.
+// One batch holds 30 photos, or about 30 pages of text.
 const MAX_BATCH_PHOTO_COUNT = 30;
 const MAX_BATCH_CHARACTER_COUNT = 150_000;
 // A short line or a table cell takes the space of about this many characters.
