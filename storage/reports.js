@@ -3,12 +3,6 @@ import { decodeThumbnailPhotos, THUMBNAIL_PHOTOS_JSON } from './thumbnailPhotos'
 
 const BOOLEAN_COLUMNS = ['includeTimestamps', 'includeSummary', 'aiOverview', 'kmz', 'gisBundle'];
 
-/** Returns every report, newest first. */
-export async function listReports(database) {
-  const rows = await database.getRows('SELECT * FROM reports ORDER BY createdAt DESC, rowid DESC');
-  return rows.map((row) => decodeBooleans(row, BOOLEAN_COLUMNS));
-}
-
 /**
  * Returns `{ id, title, createdAt, cardCount, activityCount, thumbnailPhotos }` for every report,
  * newest first. It reads no card.

@@ -18,6 +18,15 @@ textarea {
   outline: none;
 }
 
+/* On the web, gesture-handler disables touch scrolling of the draggable list. A phone scrolls it. */
+[aria-label='Report order'] {
+  touch-action: pan-y !important;
+}
+
+[data-testid^='drag-handle'] {
+  touch-action: none !important;
+}
+
 dialog {
   width: 280px;
   padding: 20px 0 0;

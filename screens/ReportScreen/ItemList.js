@@ -1,28 +1,25 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { getItemKey } from '../../models/reportItems';
 import { spacing } from '../../theme';
 import { ItemRow } from './ItemRow';
+import { useDragGesture } from './useDragGesture';
 
 // Each mounted row has animation worklets, so fewer than FlatList's default of 21 screens are kept.
 const WINDOW_SIZE = 7;
 const CELL_ANIMATIONS = { opacity: 1 };
 
-/** The gesture ignores horizontal movement, which belongs to the iOS back swipe. */
-function createDragGesture() {
-  return Gesture.Pan().activeOffsetY([-4, 4]);
-}
-
 /** The numbered, draggable `items` under `header`. */
 export function ItemList({ items, header, onAdd, onOpenItem, onMoveItem }) {
-  const [dragGesture] = useState(createDragGesture);
+  const { dragGesture, hasTouchEnded } = useDragGesture();
   const renderItem = useCallback(
-    ({ item, index }) => <ItemRow item={item} position={index + 1} onOpen={onOpenItem} />,
-    [onOpenItem],
+    ({ item, index }) => (
+      <ItemRow item={item} position={index + 1} hasTouchEnded={hasTouchEnded} onOpen={onOpenItem} />
+    ),
+    [hasTouchEnded, onOpenItem],
   );
 
   return (

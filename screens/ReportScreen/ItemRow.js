@@ -8,9 +8,18 @@ import { colors, sharedStyles, sizes, spacing } from '../../theme';
 import { ItemDescription } from './ItemDescription';
 
 /** A report item. Its handle starts a drag at once, and the rest of it after a long press. */
-export const ItemRow = memo(function DraggableRow({ item, position, onOpen }) {
-  const startDrag = useReorderableDrag();
+export const ItemRow = memo(function DraggableRow({ item, position, hasTouchEnded, onOpen }) {
+  const dragRow = useReorderableDrag();
   const isDragged = useIsActive();
+
+  function startDrag() {
+    // A busy JavaScript thread reports a press after the touch has ended. The list would then stay
+    // in its drag state, and the next swipe would move this row instead of scrolling.
+    if (!hasTouchEnded.get()) {
+      dragRow();
+    }
+  }
+
   return (
     <View style={[sharedStyles.panel, styles.row, isDragged && styles.draggedRow]}>
       <Touchable

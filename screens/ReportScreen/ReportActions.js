@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { sharedStyles } from '../../theme';
@@ -8,7 +8,12 @@ import { ActionButton } from './ActionButton';
 /** The builder's footer: Undo for `undoableChange`, then Summary, Settings and Export. */
 export function ReportActions({ reportId, undoableChange }) {
   const navigation = useNavigation();
-  const openScreen = (routeName) => navigation.navigate(routeName, { reportId });
+
+  function openScreen(routeName) {
+    Keyboard.dismiss();
+    navigation.navigate(routeName, { reportId });
+  }
+
   return (
     <>
       {undoableChange && (
