@@ -4,22 +4,26 @@ import { TextField } from './TextField';
 
 /**
  * A one-line field that passes its text, with spaces normalized, to `onSave` on every change. If it
- * `isRequired`, clearing it saves the `value` from before the edit.
+ * `isRequired`, clearing it saves the `value` from before the edit. `onSave` resolves to whether it
+ * succeeded, and a failed save is repeated on blur.
  */
 export function ReportTextField({ value, isRequired, onSave, ...fieldProps }) {
   const [text, setText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
+  const [isSaved, setIsSaved] = useState(true);
   const fallbackValue = isRequired ? previousValue : '';
 
-  function changeText(nextText) {
+  async function changeText(nextText) {
     setText(nextText);
-    onSave(normalizeSpaces(nextText) || fallbackValue);
+    setIsSaved(await onSave(normalizeSpaces(nextText) || fallbackValue));
   }
 
   function finishEditing() {
-    const savedValue = normalizeSpaces(text) || fallbackValue;
-    setText(savedValue);
-    setPreviousValue(savedValue);
+    const finalValue = normalizeSpaces(text) || fallbackValue;
+    setPreviousValue(finalValue);
+    if (finalValue !== text || !isSaved) {
+      changeText(finalValue);
+    }
   }
 
   return (
@@ -27,6 +31,7 @@ export function ReportTextField({ value, isRequired, onSave, ...fieldProps }) {
       value={text}
       maxLength={MAX_TITLE_LENGTH}
       hint={text.length >= MAX_TITLE_LENGTH && `Maximum ${MAX_TITLE_LENGTH} characters`}
+      error={!isSaved && 'This change is not saved'}
       placeholder={fallbackValue}
       returnKeyType="done"
       onChangeText={changeText}

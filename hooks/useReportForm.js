@@ -5,7 +5,8 @@ import { useFormQuery } from './useDataQuery';
 
 /**
  * Returns the `query` for `reportId`, the `report` with this screen's edits, and
- * `changeReport(changes)`, which shows and saves an edit at once. `report` is null if it was deleted.
+ * `changeReport(changes)`, which shows and saves an edit at once, and resolves to whether it was saved.
+ * `report` is null if it was deleted.
  */
 export function useReportForm(reportId) {
   const { database, backgroundErrors, dataChanges } = useRuntime();
@@ -17,10 +18,12 @@ export function useReportForm(reportId) {
     setEditedFields((previousFields) => ({ ...previousFields, ...changes }));
     try {
       await updateReport(database, reportId, changes);
+      return true;
     } catch (error) {
       backgroundErrors.emit(error);
       setEditedFields({});
       dataChanges.emit();
+      return false;
     }
   }
 
