@@ -33,8 +33,10 @@ export function mapItemPhotos(item, mapPhotos) {
  */
 export function getContentHash({ card, activity }) {
   const content = card ? getCardContent(card) : getActivityContent(activity);
+  // Given a string, uuid encodes it in a JavaScript loop.
+  const bytes = new TextEncoder().encode(JSON.stringify(content));
   // A version 5 UUID is a SHA-1 digest, and Hermes has no crypto API.
-  return createNameBasedUuid(JSON.stringify(content), HASH_NAMESPACE);
+  return createNameBasedUuid(bytes, HASH_NAMESPACE);
 }
 
 function getCardContent(card) {
