@@ -1,4 +1,5 @@
-import { UTCDate } from '@date-fns/utc';
+// Unlike the package's main entry, this one creates no Intl formatters at launch.
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
 const MS_PER_MINUTE = 60_000;
@@ -14,7 +15,7 @@ export function getUtcOffsetMinutes(date) {
  * zone is now. `pattern` is a date-fns format string.
  */
 export function formatCaptureTime(timestamp, utcOffsetMinutes, pattern) {
-  return format(new UTCDate(Date.parse(timestamp) + utcOffsetMinutes * MS_PER_MINUTE), pattern);
+  return format(new UTCDateMini(Date.parse(timestamp) + utcOffsetMinutes * MS_PER_MINUTE), pattern);
 }
 
 /** Returns the calendar date of `date` in the phone's time zone, as `YYYY-MM-DD`. */
