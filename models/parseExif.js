@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+
 const EXIF_DATE_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) (\d{2}:\d{2}:\d{2})/;
 const EXIF_OFFSET_PATTERN = /^[+-]\d{2}:\d{2}/;
 
@@ -20,9 +22,10 @@ function parseTakenAt({ DateTimeOriginal, OffsetTimeOriginal }) {
     return null;
   }
   const [, year, month, day, time] = match;
-  // Without an offset, Date parses the time in the phone's time zone.
+  // A time without an offset is in the phone's time zone.
   const offset = EXIF_OFFSET_PATTERN.exec(OffsetTimeOriginal)?.[0] ?? '';
-  const date = new Date(`${year}-${month}-${day}T${time}${offset}`);
+  // On Hermes, the Date constructor accepts 0000-00-00, which an unset camera clock writes.
+  const date = parseISO(`${year}-${month}-${day}T${time}${offset}`);
   return Number.isNaN(date.getTime()) ? null : date.toISOString();
 }
 
