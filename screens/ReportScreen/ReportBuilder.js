@@ -38,7 +38,7 @@ export function ReportBuilder({ report, changeReport, omissions }) {
 
   function removeOpenItem() {
     const remainingItems = items.filter((_, index) => index !== openIndex);
-    changeItems(remainingItems, 'Removed from this report');
+    changeItems(remainingItems, `Removed item ${openIndex + 1}`);
   }
 
   const header = (

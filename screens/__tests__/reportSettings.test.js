@@ -108,7 +108,8 @@ describe('Report Settings', () => {
     it('resets a switch to its saved value', async () => {
       await setSwitch('KMZ', true);
 
-      expect(screen.getByLabelText('KMZ')).not.toBeChecked();
+      // toBeChecked does not recognize the Android host switch.
+      expect(screen.UNSAFE_getByProps({ title: 'KMZ' }).props.value).toBe(false);
     });
 
     it('keeps typed text and marks it as not saved', async () => {
