@@ -13,7 +13,7 @@ import { listCardIds } from '../../storage/cardFilter';
 import { getCards } from '../../storage/cards';
 import { getDraft } from '../../storage/draft';
 import { getReportContent } from '../../storage/reportContent';
-import { listReports } from '../../storage/reports';
+import { listReportRows } from '../../storage/reports';
 import { getSearchPage } from '../../storage/search';
 import { getSettings } from '../../storage/settings';
 import { importPacket } from '../importPacket';
@@ -156,7 +156,7 @@ describe('the database of release 1.0.0', () => {
   });
 
   it('has its report', async () => {
-    const [{ id }] = await listReports(runtime.database);
+    const [{ id }] = await listReportRows(runtime.database);
 
     expect(await getReportContent(runtime.database, id)).toMatchObject({
       report: {
