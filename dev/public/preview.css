@@ -82,3 +82,8 @@ dialog button.cancel {
 dialog button.destructive {
   color: #b8262f;
 }
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
