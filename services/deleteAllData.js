@@ -24,16 +24,21 @@ export async function deleteAllData(runtime) {
   }
 }
 
-/** Rows go before files, so that a failure leaves no card without its photos. */
+/** Rows are deleted before files, so that a failure leaves no card without its photos. */
 async function deleteStoredData(runtime) {
   await deleteCacheFiles(runtime);
   await retryOnFullDisk(runtime.fileSystem, {
-    write: () => eraseDatabase(runtime.database),
+    write: () => eraseStores(runtime),
     // Deleting every row can need more space than the reserve file holds.
     freeSpace: () => deleteDocumentFiles(runtime),
   });
-  await runtime.keyValueStore.clear();
   await deleteDocumentFiles(runtime);
+}
+
+/** The database is erased last, so that a killed deletion never appears complete while labels remain. */
+async function eraseStores({ database, keyValueStore }) {
+  await keyValueStore.clear();
+  await eraseDatabase(database);
 }
 
 async function deleteCacheFiles(runtime) {

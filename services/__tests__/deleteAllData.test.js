@@ -125,6 +125,17 @@ describe('deleteAllData', () => {
     expect(await runtime.keyValueStore.getItem('groupLabel')).toBeNull();
   });
 
+  it('leaves no label if the process is killed after the rows are deleted', async () => {
+    await runtime.keyValueStore.setItem('groupLabel', 'Client');
+    // The only script outside the transaction is the VACUUM that follows it.
+    jest.spyOn(runtime.database, 'executeScript').mockReturnValue(new Promise(() => {}));
+
+    deleteAllData(runtime);
+    await waitForPendingCalls();
+
+    expect(await runtime.keyValueStore.getItem('groupLabel')).toBeNull();
+  });
+
   it('restores the default settings', async () => {
     const defaultSettings = await getSettings(runtime.database);
     await updateSettings(runtime.database, { autoAttachGps: false, inheritRadiusM: 50 });
