@@ -1,4 +1,3 @@
-import { assertPhotoCount } from '../models/photo';
 import { getDraft, insertDraftPhoto, updateDraft } from '../storage/draft';
 import { UserError } from '../utils/UserError';
 import { requestAutomaticFix } from './draftLocation';
@@ -6,8 +5,8 @@ import { addPickedPhotos, recoverCameraPhoto } from './pickedPhotos';
 
 /** Adds photos from `source`, 'camera' or 'library', to the draft. */
 export async function addDraftPhotos(runtime, source) {
-  const { cardId, photos } = await getDraft(runtime.database);
-  await addPickedPhotos(runtime, createPhotoOwner(cardId), { source, photoCount: photos.length });
+  const { cardId } = await getDraft(runtime.database);
+  await addPickedPhotos(runtime, createPhotoOwner(cardId), source);
   // Android suspends the GPS watch while a picker is open.
   await requestAutomaticFix(runtime);
 }
@@ -33,14 +32,13 @@ function createPhotoOwner(cardId) {
   return {
     setCameraLaunchTime: (database, cameraLaunchedAt) =>
       updateDraft(database, cardId, { cameraLaunchedAt }),
-    async insertPhoto(transaction, photo) {
-      const draft = await getDraft(transaction);
+    insertPhoto: insertDraftPhoto,
+    async getEntity(database) {
+      const draft = await getDraft(database);
       if (draft?.cardId !== cardId) {
         throw new UserError('The card was closed before the photo was added');
       }
-      // Some Android pickers ignore the selection limit.
-      assertPhotoCount(draft.photos.length + 1);
-      await insertDraftPhoto(transaction, draft, photo);
+      return draft;
     },
   };
 }

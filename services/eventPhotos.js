@@ -1,4 +1,3 @@
-import { assertPhotoCount } from '../models/photo';
 import {
   getEvent,
   insertEventPhoto,
@@ -13,8 +12,7 @@ import { addPickedPhotos, recoverCameraPhoto } from './pickedPhotos';
 
 /** Adds photos from `source`, 'camera' or 'library', to the event `eventId`. */
 export async function addEventPhotos(runtime, eventId, source) {
-  const { photos } = await getEvent(runtime.database, eventId);
-  await addPickedPhotos(runtime, createPhotoOwner(eventId), { source, photoCount: photos.length });
+  await addPickedPhotos(runtime, createPhotoOwner(eventId), source);
   // Android suspends the GPS watch while a picker is open.
   await requestEventFix(runtime, eventId);
 }
@@ -35,14 +33,13 @@ function createPhotoOwner(eventId) {
   return {
     setCameraLaunchTime: (database, cameraLaunchedAt) =>
       updateEvent(database, eventId, { cameraLaunchedAt }),
-    async insertPhoto(transaction, photo) {
-      const event = await getEvent(transaction, eventId);
+    insertPhoto: insertEventPhoto,
+    async getEntity(database) {
+      const event = await getEvent(database, eventId);
       if (!event) {
         throw new UserError('This activity was deleted');
       }
-      // Some Android pickers ignore the selection limit.
-      assertPhotoCount(event.photos.length + 1);
-      await insertEventPhoto(transaction, event, photo);
+      return event;
     },
   };
 }

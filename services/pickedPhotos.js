@@ -1,5 +1,6 @@
-// An `owner` is the draft or event that receives photos. It has two functions:
-// `insertPhoto(transaction, photo)` and `setCameraLaunchTime(database, cameraLaunchedAt)`.
+// An `owner` is the draft or event that receives photos. It has three functions:
+// `getEntity(database)`, which throws a UserError if the draft or event no longer exists,
+// `insertPhoto(database, entity, photo)` and `setCameraLaunchTime(database, cameraLaunchedAt)`.
 import { v4 as createUuid } from 'uuid';
 import { parseExif } from '../models/parseExif';
 import {
@@ -11,17 +12,20 @@ import {
 import { classifyWriteError } from '../utils/runWithSpaceCheck';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 import { UserError } from '../utils/UserError';
+import { confirmRetry, explainCameraDenial } from './cameraDialogs';
 import { convertPendingPhotos } from './convertPendingPhotos';
 
 /**
- * Adds photos from `source`, 'camera' or 'library', to an `owner` that holds `photoCount` photos, and
- * starts their conversion. Throws a UserError before the picker opens if no further photo fits.
+ * Adds photos from `source`, 'camera' or 'library', to `owner`, and starts their conversion. Throws
+ * a UserError before the picker opens if `owner` has MAX_PHOTO_COUNT photos.
  */
-export async function addPickedPhotos(runtime, owner, { source, photoCount }) {
-  assertPhotoCount(photoCount + 1);
+export async function addPickedPhotos(runtime, owner, source) {
   try {
+    await retryCameraRecovery(runtime, owner);
+    const { photos } = await owner.getEntity(runtime.database);
+    assertPhotoCount(photos.length + 1);
     if (source === 'library') {
-      await addLibraryPhotos(runtime, owner, MAX_PHOTO_COUNT - photoCount);
+      await addLibraryPhotos(runtime, owner, MAX_PHOTO_COUNT - photos.length);
     } else if (await runtime.imagePicker.requestCameraPermission()) {
       await addCameraPhoto(runtime, owner);
     } else {
@@ -42,12 +46,25 @@ export async function recoverCameraPhoto(runtime, owner, cameraLaunchedAt) {
   }
 }
 
+/** Repeats a recovery that failed at launch, before the camera overwrites `cameraLaunchedAt`. */
+async function retryCameraRecovery(runtime, owner) {
+  const { cameraLaunchedAt } = await owner.getEntity(runtime.database);
+  if (cameraLaunchedAt === null) {
+    return;
+  }
+  const [image] = await runtime.imagePicker.recoverCameraPhoto(cameraLaunchedAt);
+  if (image) {
+    await storeCameraImageWithRetry(runtime, owner, image, cameraLaunchedAt);
+  }
+  await owner.setCameraLaunchTime(runtime.database, null);
+}
+
 async function addLibraryPhotos({ database, fileSystem, imagePicker }, owner, selectionLimit) {
   for (const image of await imagePicker.pickPhotos(selectionLimit)) {
     const photo = buildPendingPhoto(image, new Date().toISOString());
     await writePhoto(fileSystem, photo.id, async (sourceUri) => {
       await fileSystem.moveFile(image.uri, sourceUri);
-      await database.runTransaction((transaction) => owner.insertPhoto(transaction, photo));
+      await database.runTransaction((transaction) => insertOwnerPhoto(transaction, owner, photo));
     });
   }
 }
@@ -87,11 +104,18 @@ async function storeCameraImage({ database, fileSystem }, owner, image, takenAt)
   await writePhoto(fileSystem, photo.id, async (sourceUri) => {
     await fileSystem.copyFile(image.uri, sourceUri);
     await database.runTransaction(async (transaction) => {
-      await owner.insertPhoto(transaction, photo);
+      await insertOwnerPhoto(transaction, owner, photo);
       await owner.setCameraLaunchTime(transaction, null);
     });
   });
   await tryDeleteEntry(fileSystem, image.uri);
+}
+
+async function insertOwnerPhoto(transaction, owner, photo) {
+  const entity = await owner.getEntity(transaction);
+  // Some Android pickers ignore the selection limit.
+  assertPhotoCount(entity.photos.length + 1);
+  await owner.insertPhoto(transaction, entity, photo);
 }
 
 function buildPendingPhoto(image, defaultTakenAt) {
@@ -117,35 +141,5 @@ async function writePhoto(fileSystem, photoId, write) {
     const classifiedError = classifyWriteError(fileSystem, error);
     await tryDeleteEntry(fileSystem, directoryUri);
     throw classifiedError;
-  }
-}
-
-async function confirmRetry({ dialogs }, error) {
-  const choice = await dialogs.showDialog({
-    title: 'The photo is not saved yet',
-    message:
-      error instanceof UserError
-        ? `${error.message}. Free some space on this phone, then try again.`
-        : 'Try again to keep it.',
-    buttons: [
-      { label: 'Discard photo', value: 'discard', style: 'destructive' },
-      { label: 'Try again', value: 'retry' },
-    ],
-  });
-  return choice !== 'discard';
-}
-
-async function explainCameraDenial({ dialogs, linking }) {
-  const shouldOpenSettings = await dialogs.showDialog({
-    title: 'Camera access is off',
-    message:
-      'To take photos, allow the camera in your phone’s settings. You can still add photos from your library.',
-    buttons: [
-      { label: 'Not now', value: false, style: 'cancel' },
-      { label: 'Open settings', value: true },
-    ],
-  });
-  if (shouldOpenSettings) {
-    await linking.openSystemSettings();
   }
 }
