@@ -1,3 +1,5 @@
+import { insertWord } from '../utils/insertWord';
+
 const REFERENCE_PATTERN = /\[ ?p ?(\d{1,6}) ?\]/gi;
 
 // A sentence ends at terminal punctuation, and keeps the references that directly follow it unless
@@ -38,11 +40,7 @@ export function getReferencingSpans(text, shortId) {
 
 /** Returns `text` with `[P<shortId>]` inserted at `offset`, separated from adjacent words. */
 export function insertPhotoReference(text, offset, shortId) {
-  const prefix = text.slice(0, offset);
-  const suffix = text.slice(offset);
-  const leadingSpace = /\S$/.test(prefix) ? ' ' : '';
-  const trailingSpace = /^[^\s.,;:!?)]/.test(suffix) ? ' ' : '';
-  return `${prefix}${leadingSpace}[P${shortId}]${trailingSpace}${suffix}`;
+  return insertWord(text, offset, `[P${shortId}]`);
 }
 
 /** Returns a photo's ID in a report, such as `C4-P3`. */

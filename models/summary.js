@@ -7,15 +7,17 @@ const MARKDOWN_PREFIX_PATTERN = /^(?:[-*+•–]|\d{1,2}[.)]|#{1,6})(?:\s+|$)/;
 const MARKDOWN_EMPHASIS_PATTERN = /\*\*|`/g;
 const MAX_NAMED_REFERENCE_COUNT = 5;
 
-/** Returns each line of `text` that is not blank as `{ text, isBullet }`, without its bullet marker. */
+/** Returns `line` as `{ text, isBullet }`, without its bullet marker. */
+export function parseSummaryLine(line) {
+  return { text: line.replace(BULLET_PATTERN, ''), isBullet: BULLET_PATTERN.test(line) };
+}
+
+/** Returns the result of parseSummaryLine for each line of `text` that is not blank. */
 export function splitIntoParagraphs(text) {
   return text
     .split('\n')
     .filter((line) => line.trim() !== '')
-    .map((line) => ({
-      text: line.replace(BULLET_PATTERN, ''),
-      isBullet: BULLET_PATTERN.test(line),
-    }));
+    .map(parseSummaryLine);
 }
 
 /** Returns 'bullets' if a line of `text` is a bullet, otherwise 'narrative'. */
@@ -52,11 +54,4 @@ export function normalizeModelOutput(output, style, references) {
   return style === 'bullets'
     ? lines.map((line) => (line.endsWith(':') ? line : `- ${line}`)).join('\n')
     : lines.join('\n\n');
-}
-
-/** Returns `text` with `reference` at `offset`, separated from adjacent words and photo IDs. */
-export function insertCitation(text, offset, reference) {
-  const prefix = text.slice(0, offset).replace(/[^\s([]$/, '$& ');
-  const suffix = text.slice(offset).replace(/^[^\s.,;:!?)\]]/, ' $&');
-  return `${prefix}${reference}${suffix}`;
 }

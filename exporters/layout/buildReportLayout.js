@@ -1,4 +1,5 @@
 import { formatCaptureTime } from '../../models/captureTime';
+import { parseSummaryLine } from '../../models/summary';
 import { splitByCitations } from '../../models/summaryCitations';
 import { createYielder } from '../../utils/createYielder';
 import { listDocumentPhotos } from '../buildReportDocument';
@@ -11,7 +12,6 @@ import { excerptText } from './excerptText';
 import { DATE_PATTERN, formatContentCounts } from './formatFields';
 import { getPageGeometry } from './getPageGeometry';
 
-const BULLET_PATTERN = /^\s*[-*•] +/;
 const UNASSIGNED_NAME = 'Not assigned';
 const STACKED_HEADING_SPACE_PT = 7;
 // The top margin holds two lines, also of full-width characters.
@@ -61,10 +61,11 @@ function buildTitleBlocks(document, page) {
 function buildSummaryBlocks(document) {
   const references = new Set(listDocumentPhotos(document).map((photo) => photo.reference));
   const paragraphs = buildTextParagraphs(document.summaryText, (line) => {
-    const runs = splitByCitations(line.replace(BULLET_PATTERN, '')).map(({ text, reference }) =>
+    const paragraph = parseSummaryLine(line);
+    const runs = splitByCitations(paragraph.text).map(({ text, reference }) =>
       references.has(reference) ? createPhotoLink(reference) : { text },
     );
-    return createParagraph(BULLET_PATTERN.test(line) ? 'ListBullet' : 'BodyText', runs);
+    return createParagraph(paragraph.isBullet ? 'ListBullet' : 'BodyText', runs);
   });
   return [createHeading('Heading1', 'Summary'), ...paragraphs];
 }

@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '../card';
-import { getSummaryError, insertCitation, normalizeModelOutput } from '../summary';
+import { getSummaryError, normalizeModelOutput } from '../summary';
 
 describe('normalizeModelOutput', () => {
   const references = new Set(['C1-P1']);
@@ -36,16 +36,5 @@ describe('getSummaryError', () => {
 
   it('refuses text over the length limit', () => {
     expect(getSummaryError('a'.repeat(MAX_TEXT_LENGTH + 1), photos)).toMatch(/^Maximum 50,000/);
-  });
-});
-
-describe('insertCitation', () => {
-  it.each([
-    ['', 0, 'C1-P1'],
-    ['Leak.', 4, 'Leak C1-P1.'],
-    ['Leak ()', 6, 'Leak (C1-P1)'],
-    ['C2-P1', 0, 'C1-P1 C2-P1'],
-  ])('inserts into %j at offset %i', (text, offset, expected) => {
-    expect(insertCitation(text, offset, 'C1-P1')).toBe(expected);
   });
 });

@@ -3,8 +3,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { insertCitation } from '../../models/summary';
 import { sharedStyles, spacing } from '../../theme';
+import { insertWord } from '../../utils/insertWord';
 import { CitationPicker } from './CitationPicker';
 import { SummaryFooter } from './SummaryFooter';
 
@@ -19,7 +19,7 @@ export function SummaryEditor({ form, items }) {
   }
 
   function citePhoto(photo) {
-    const text = insertCitation(form.text, cursorOffsetRef.current, photo.reference);
+    const text = insertWord(form.text, cursorOffsetRef.current, photo.reference);
     cursorOffsetRef.current += text.length - form.text.length;
     form.setText(text);
     setIsPickerOpen(false);
