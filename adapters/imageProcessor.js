@@ -1,13 +1,10 @@
 import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageDecodeError } from '../utils/ImageDecodeError';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 import { fileSystem } from './fileSystem';
 
 const JPEG_END_MARKER = [0xff, 0xd9];
-
-class ImageDecodeError extends Error {
-  name = 'ImageDecodeError';
-}
 
 // Both platforms detect the format from the content, and apply the EXIF orientation.
 async function decodeImage(sourceUri, maxEdgePx) {
@@ -18,7 +15,7 @@ async function decodeImage(sourceUri, maxEdgePx) {
   try {
     return await context.renderAsync();
   } catch (error) {
-    throw new ImageDecodeError(`Cannot decode the image: sourceUri=${sourceUri}`, { cause: error });
+    throw new ImageDecodeError(sourceUri, error);
   } finally {
     context.release();
   }

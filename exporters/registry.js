@@ -1,3 +1,4 @@
+import { isGeoFormat } from '../models/exportNotices';
 import { docxExporter } from './docx';
 import { gisExporter } from './gis';
 import { jsonExporter } from './json';
@@ -20,7 +21,7 @@ const MAPPING_FORMATS = { kmz: 'kmz', gisBundle: 'gis' };
 
 /** Returns the exporters that also run when `report` is exported in `format`. */
 export function listMappingExporters(format, report) {
-  if (Object.values(MAPPING_FORMATS).includes(format)) {
+  if (isGeoFormat(format)) {
     return [];
   }
   return Object.keys(MAPPING_FORMATS)

@@ -66,7 +66,7 @@ export function describeActivity(activity, now) {
   if (activity.state === 'idle') {
     return `${activity.title} has not started`;
   }
-  const verb = ['running', 'paused'].includes(activity.state) ? 'has run' : 'ran';
+  const verb = isFinished(activity) ? 'ran' : 'has run';
   const description = `${activity.title} ${verb} ${formatDuration(getElapsedSeconds(activity, now))}`;
   const pauseCount = activity.events.filter((event) => event.type === 'pause').length;
   return pauseCount === 0 ? description : `${description} with ${formatCount(pauseCount, 'pause')}`;

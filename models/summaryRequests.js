@@ -1,5 +1,5 @@
 // A request is `{ instructions, prompt, maxTokens }`, the argument of summarizer.generateSummary.
-import { estimateTokenCount, joinIntoChunks, splitIntoChunks } from './tokenBudget';
+import { estimateTokenCount, joinByTokenCount, splitByTokenCount } from './tokenBudget';
 
 // The model's limit for the instructions, prompt and output of one request together.
 const CONTEXT_TOKEN_COUNT = 4096;
@@ -43,12 +43,12 @@ export function buildReportRequests(document, style) {
 export function buildCombineRequests(partialSummaries, style) {
   // Any two sections must fit one prompt, even if the model ignored its length limit.
   const maxTokenCount = PROMPT_TOKEN_COUNT / 2 - estimateTokenCount(SECTION_SEPARATOR);
-  const sections = partialSummaries.map((text) => splitIntoChunks(text, maxTokenCount)[0]);
+  const sections = partialSummaries.map((text) => splitByTokenCount(text, maxTokenCount)[0]);
   return buildRequests(COMBINE_TASK, sections, style);
 }
 
 function buildRequests(task, sections, style) {
-  const prompts = joinIntoChunks(sections, SECTION_SEPARATOR, PROMPT_TOKEN_COUNT);
+  const prompts = joinByTokenCount(sections, SECTION_SEPARATOR, PROMPT_TOKEN_COUNT);
   const { maxTokens, maxWordCount } = prompts.length === 1 ? FINAL_OUTPUT : PARTIAL_OUTPUT;
   const lengthRule = `Use at most ${maxWordCount} words.`;
   const instructions = [task, STYLE_RULES[style], lengthRule, ...CONTENT_RULES].join('\n');
@@ -65,7 +65,7 @@ function buildItemSections(item, labels) {
   ]);
   const body = joinLines(isCard ? listCardLines(item) : listActivityLines(item));
   const maxTokenCount = PROMPT_TOKEN_COUNT - estimateTokenCount(`${heading}\n`);
-  return splitIntoChunks(body, maxTokenCount).map((chunk) => `${heading}\n${chunk}`);
+  return splitByTokenCount(body, maxTokenCount).map((chunk) => `${heading}\n${chunk}`);
 }
 
 function listCardLines({ tags, photos, text }) {

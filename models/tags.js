@@ -9,7 +9,7 @@ const TAG_SEPARATOR = /[,|\n\r，、،]/;
 const MAX_SUGGESTION_COUNT = 6;
 
 /** Returns `tags` followed by those of `addedTags` that it lacks, ignoring case. */
-export function mergeTags(tags, addedTags) {
+function mergeTags(tags, addedTags) {
   const tagsByKey = new Map();
   for (const tag of [...tags, ...addedTags]) {
     const key = getNameKey(tag);

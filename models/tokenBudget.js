@@ -19,7 +19,7 @@ export function estimateTokenCount(text) {
  * Joins consecutive `texts` with `separator` into chunks of at most `maxTokenCount` tokens. No text
  * may exceed that count alone.
  */
-export function joinIntoChunks(texts, separator, maxTokenCount) {
+export function joinByTokenCount(texts, separator, maxTokenCount) {
   // splitIntoVolumes only sums and compares byteCount, so any unit works.
   const items = texts.map((text) => ({ text, byteCount: estimateTokenCount(text + separator) }));
   return splitIntoVolumes(items, maxTokenCount).map((chunkItems) =>
@@ -28,8 +28,8 @@ export function joinIntoChunks(texts, separator, maxTokenCount) {
 }
 
 /** Splits `text` into one or more chunks of at most `maxTokenCount` tokens that concatenate to it. */
-export function splitIntoChunks(text, maxTokenCount) {
+export function splitByTokenCount(text, maxTokenCount) {
   return estimateTokenCount(text) <= maxTokenCount
     ? [text]
-    : joinIntoChunks(text.match(FRAGMENT_PATTERN), '', maxTokenCount);
+    : joinByTokenCount(text.match(FRAGMENT_PATTERN), '', maxTokenCount);
 }

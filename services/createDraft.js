@@ -57,7 +57,7 @@ export function createExistingCardDraft(runtime, cardId) {
 }
 
 /** Returns the previous card made on this phone if it is under 2 h old at `now`, otherwise null. */
-export async function getRecentCard(runtime, now) {
+async function getRecentCard(runtime, now) {
   const card = await getLatestCard(runtime.database, runtime.deviceId, now);
   return card && now.getTime() - Date.parse(card.createdAt) < MAX_DEFAULTS_AGE_MS ? card : null;
 }

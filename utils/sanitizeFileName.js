@@ -1,5 +1,6 @@
 import sanitize from 'sanitize-filename';
 import { replaceForbiddenCharacters } from './escapeXml';
+import { getUtf8ByteCount } from './getUtf8ByteCount';
 
 // File systems allow 255 bytes. The remainder is for a date, a volume number and the extension.
 const MAX_BYTE_COUNT = 180;
@@ -11,7 +12,7 @@ export function sanitizeFileName(text) {
     replacement: (match) => (match === '/' ? '-' : ' '),
   });
   const characters = Array.from(safeText.replace(/\s+/g, ' '));
-  while (new TextEncoder().encode(characters.join('')).length > MAX_BYTE_COUNT) {
+  while (getUtf8ByteCount(characters.join('')) > MAX_BYTE_COUNT) {
     characters.pop();
   }
   // A leading dot would hide the file.

@@ -100,7 +100,7 @@ export function buildActivity(overrides = {}) {
   };
 }
 
-export function buildReport(overrides = {}) {
+function buildReport(overrides = {}) {
   return {
     id: randomUUID(),
     title: 'Pump house inspection',

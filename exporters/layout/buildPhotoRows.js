@@ -1,4 +1,5 @@
 import { splitByCitations } from '../../models/summaryCitations';
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { sumBy } from '../../utils/sumBy';
 import { createParagraph, createRow, getMentionAnchor, getPhotoAnchor } from './blocks';
 import { getCaptionText } from './getCaptionText';
@@ -19,14 +20,11 @@ const PLACEHOLDER_ASPECT_RATIO = 4 / 3;
 
 /** Lays out `photos` of the card or activity `item` in rows, each photo above its caption. */
 export function buildPhotoRows(photos, item, { page, photosPerRow }) {
-  const rows = [];
-  for (let start = 0; start < photos.length; start += photosPerRow) {
-    const rowPhotos = photos.slice(start, start + photosPerRow);
+  return splitIntoChunks(photos, photosPerRow).map((rowPhotos) => {
     const sizes = getRowSizes(rowPhotos.map(getAspectRatio), page, photosPerRow);
     const cells = rowPhotos.map((photo, index) => buildCell(photo, item, sizes[index]));
-    rows.push(createRow('PhotoRows', cells));
-  }
-  return rows;
+    return createRow('PhotoRows', cells);
+  });
 }
 
 function getAspectRatio(photo) {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { estimateTokenCount, splitIntoChunks } from '../tokenBudget';
+import { estimateTokenCount, splitByTokenCount } from '../tokenBudget';
 
 const MAX_TOKEN_COUNT = 700;
 
@@ -13,14 +13,14 @@ describe('estimateTokenCount', () => {
   });
 });
 
-describe('splitIntoChunks', () => {
+describe('splitByTokenCount', () => {
   const longText = fc
     .array(fc.tuple(fc.constantFrom('a', ' ', '漏', '😀', '. ', '\n', '7', '-'), fc.nat(1500)))
     .map((runs) => runs.map(([text, count]) => text.repeat(count)).join(''));
 
   function assertForLongTexts(assertChunks) {
     fc.assert(
-      fc.property(longText, (text) => assertChunks(splitIntoChunks(text, MAX_TOKEN_COUNT), text)),
+      fc.property(longText, (text) => assertChunks(splitByTokenCount(text, MAX_TOKEN_COUNT), text)),
       { seed: 6 },
     );
   }
@@ -42,7 +42,7 @@ describe('splitIntoChunks', () => {
   });
 
   it('splits no photo ID', () => {
-    const chunks = splitIntoChunks('C12-P10 '.repeat(500), MAX_TOKEN_COUNT);
+    const chunks = splitByTokenCount('C12-P10 '.repeat(500), MAX_TOKEN_COUNT);
 
     expect(chunks.flatMap((chunk) => chunk.match(/C12-P10/g))).toHaveLength(500);
   });

@@ -13,7 +13,7 @@ export async function createBrowserDatabase() {
   let storedChunks = [...(await store.readEntries()).values()];
 
   async function storeChangedChunks(databaseBytes) {
-    const chunks = splitIntoChunks(databaseBytes);
+    const chunks = splitDatabaseBytes(databaseBytes);
     const changedEntries = [...chunks.entries()]
       .filter(([index, chunk]) => !areChunksEqual(chunk, storedChunks[index]))
       // Given a view instead of a copy, IndexedDB would store the view's whole buffer.
@@ -31,7 +31,7 @@ export async function createBrowserDatabase() {
 }
 
 /** Chunks are Int32Arrays, which take a quarter of the comparisons that bytes would. */
-function splitIntoChunks(bytes) {
+function splitDatabaseBytes(bytes) {
   const integers = new Int32Array(bytes.buffer);
   return Array.from({ length: Math.ceil(integers.length / CHUNK_LENGTH) }, (_, index) =>
     integers.subarray(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),

@@ -1,4 +1,4 @@
-import { createImageDecodeError } from '../shared/createImageDecodeError';
+import { ImageDecodeError } from '../../../utils/ImageDecodeError';
 import { encodeJpeg } from './encodeJpeg';
 
 export function createBrowserImageProcessor(fileSystem) {
@@ -7,7 +7,7 @@ export function createBrowserImageProcessor(fileSystem) {
       // createImageBitmap applies the EXIF orientation.
       return await createImageBitmap(new Blob([await fileSystem.readBytes(sourceUri)]));
     } catch (error) {
-      throw createImageDecodeError(sourceUri, error);
+      throw new ImageDecodeError(sourceUri, error);
     }
   }
 

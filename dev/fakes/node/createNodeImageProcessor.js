@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createImageDecodeError } from '../shared/createImageDecodeError';
+import { ImageDecodeError } from '../../../utils/ImageDecodeError';
 
 export function createNodeImageProcessor(fileSystem) {
   async function encodeJpeg({ sourceUri, maxEdgePx, quality }) {
@@ -10,7 +10,7 @@ export function createNodeImageProcessor(fileSystem) {
         .jpeg({ quality: Math.round(quality * 100) })
         .toBuffer({ resolveWithObject: true });
     } catch (error) {
-      throw createImageDecodeError(sourceUri, error);
+      throw new ImageDecodeError(sourceUri, error);
     }
   }
 
