@@ -1,10 +1,8 @@
 import { getTextLengthError } from './card';
-import { indexByReference, listCitedReferences, retainCitations } from './summaryCitations';
+import { indexByReference, listCitedReferences } from './summaryCitations';
 
 const BULLET_PATTERN = /^\s*[-*•] +/;
 
-const MARKDOWN_PREFIX_PATTERN = /^(?:[-*+•–]|\d{1,2}[.)]|#{1,6})(?:\s+|$)/;
-const MARKDOWN_EMPHASIS_PATTERN = /\*\*|`/g;
 const MAX_NAMED_REFERENCE_COUNT = 5;
 
 /** Returns `line` as `{ text, isBullet }`, without its bullet marker. */
@@ -38,20 +36,4 @@ export function getSummaryError(text, photos) {
   const names = unknownReferences.slice(0, MAX_NAMED_REFERENCE_COUNT).join(', ');
   const pronoun = unknownReferences.length === 1 ? 'it' : 'them';
   return `This report has no photo ${names}. Correct or remove ${pronoun}, then save.`;
-}
-
-/**
- * Converts the model's `output` to plain text in `style`, which cites only the Set `references`.
- * The model writes Markdown even when instructed not to.
- */
-export function normalizeModelOutput(output, style, references) {
-  const plainText = output
-    .replace(MARKDOWN_EMPHASIS_PATTERN, '')
-    .split('\n')
-    .map((line) => line.trim().replace(MARKDOWN_PREFIX_PATTERN, ''))
-    .join('\n');
-  const lines = retainCitations(plainText, references).split('\n').filter(Boolean);
-  return style === 'bullets'
-    ? lines.map((line) => (line.endsWith(':') ? line : `- ${line}`)).join('\n')
-    : lines.join('\n\n');
 }

@@ -40,35 +40,34 @@ export async function exportReport(
   const estimatedByteCount = sumBy(byteCounts, (byteCount) => byteCount);
   const skippedFormats = [];
 
-  const files = await runExportJob(
-    runtime,
-    { estimatedByteCount, signal },
-    async (outputDirectory) => {
-      const request = { document, options, adapters: runtime, outputDirectory, signal };
-      const writeMainFormat = hasSmallPhotos ? writeFormatWithSmallPhotos : writeFormat;
-      const writtenFiles = await writeMainFormat(exporter, {
-        ...request,
-        onProgress: onMainProgress,
-      });
-      for (const [index, mappingExporter] of mappingExporters.entries()) {
-        try {
-          writtenFiles.push(
-            ...(await writeFormat(mappingExporter, {
-              ...request,
-              onProgress: mappingProgressHandlers[index],
-            })),
-          );
-        } catch (error) {
-          // An exporter throws a UserError only to refuse a report, before it writes a file.
-          if (!(error instanceof UserError)) {
-            throw error;
-          }
-          skippedFormats.push({ format: mappingExporter.format, reason: error.message });
-        }
+  async function writeMappingFormat(mappingExporter, request) {
+    try {
+      return await writeFormat(mappingExporter, request);
+    } catch (error) {
+      // An exporter throws a UserError only to refuse a report, before it writes a file.
+      if (!(error instanceof UserError)) {
+        throw error;
       }
-      return writtenFiles;
-    },
-  );
+      skippedFormats.push({ format: mappingExporter.format, reason: error.message });
+      return [];
+    }
+  }
+
+  async function writeFiles(outputDirectory) {
+    const request = { document, options, adapters: runtime, outputDirectory, signal };
+    const writeMainFormat = hasSmallPhotos ? writeFormatWithSmallPhotos : writeFormat;
+    const writtenFiles = await writeMainFormat(exporter, {
+      ...request,
+      onProgress: onMainProgress,
+    });
+    for (const [index, mappingExporter] of mappingExporters.entries()) {
+      const mappingRequest = { ...request, onProgress: mappingProgressHandlers[index] };
+      writtenFiles.push(...(await writeMappingFormat(mappingExporter, mappingRequest)));
+    }
+    return writtenFiles;
+  }
+
+  const files = await runExportJob(runtime, { estimatedByteCount, signal }, writeFiles);
   onProgress?.(1);
   return { files, missingPhotoReferences: listMissingPhotoReferences(document), skippedFormats };
 }

@@ -1,5 +1,5 @@
 import { listDocumentPhotos } from '../exporters/buildReportDocument';
-import { normalizeModelOutput } from '../models/summary';
+import { normalizeModelOutput } from '../models/normalizeModelOutput';
 import { indexByReference, listCitedReferences } from '../models/summaryCitations';
 import { buildCombineRequests, buildReportRequests } from '../models/summaryRequests';
 import { rejectOnAbort } from '../utils/rejectOnAbort';

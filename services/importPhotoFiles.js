@@ -1,7 +1,7 @@
 import { readPhotoBytes } from '../exporters/packet/openPacketArchive';
 import { createDamageError, describePhoto } from '../exporters/packet/packetErrors';
 import { getPhotoDirectoryUri, getPhotoUri } from '../models/photo';
-import { writeReducedRenditions } from './convertPendingPhotos';
+import { writeReducedRenditions } from './photoRenditions';
 
 /** Verifies a packet's `photo`, writes its three renditions, and returns its `{ width, height }`. */
 export async function importPhotoFiles(runtime, photo, signal) {

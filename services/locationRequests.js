@@ -52,7 +52,7 @@ async function watchFixes(runtime, signal, { deadlineMs, storeFix, storeAccess }
   }
 
   let bestFix = null;
-  const stopWatch = await runtime.location.watchPosition((fix) => {
+  const stopWatch = runtime.location.watchPosition((fix) => {
     const isCurrent = fix.timestampMs >= requestedAtMs && fix.timestampMs <= deadlineMs;
     if (!signal.aborted && isCurrent && isMoreAccurate(fix, bestFix)) {
       const previousFix = bestFix;
