@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import path from 'node:path';
 import appConfig from '../../../app.config';
 import { PACKET_FILE_TYPE } from '../../../exporters/packet/packetFormat';
+import { listAttributeValues, listElements, parseXml } from '../../testing/parseXml';
 import { getAndroidPermissions, getLibraryDirectories } from './getAndroidPermissions';
 import { readTextFile } from './readTextFile';
-import { getAttributeValues, getElements, readXmlFile } from './readXmlFile';
 
 // docs/phone-checklist.md says what needs each one.
 const RELEASE_PERMISSIONS = [
@@ -26,19 +26,19 @@ export function createAndroidChecks(projectDirectory) {
   const mainDirectory = path.join(androidDirectory, 'app/src/main');
   const sourceDirectory = path.join(mainDirectory, 'java', ...appConfig.android.package.split('.'));
   const libraryDirectories = getLibraryDirectories(androidDirectory);
-  const manifest = readXmlFile(mainDirectory, 'AndroidManifest.xml');
+  const manifest = parseXml(readTextFile(mainDirectory, 'AndroidManifest.xml'));
 
   function getPermissions(buildType) {
     return getAndroidPermissions({ androidDirectory, libraryDirectories, buildType });
   }
 
   function findViewFilter(scheme) {
-    const [application] = getElements(manifest, 'application');
-    return getElements(application, 'intent-filter').find(
+    const [application] = listElements(manifest, 'application');
+    return listElements(application, 'intent-filter').find(
       (filter) =>
-        getAttributeValues(filter, 'action', 'android:name').includes(
+        listAttributeValues(filter, 'action', 'android:name').includes(
           'android.intent.action.VIEW',
-        ) && getAttributeValues(filter, 'data', 'android:scheme').includes(scheme),
+        ) && listAttributeValues(filter, 'data', 'android:scheme').includes(scheme),
     );
   }
 
@@ -56,7 +56,7 @@ export function createAndroidChecks(projectDirectory) {
       assert.ok(getPermissions('debug').includes('android.permission.INTERNET'));
     },
     'Android: backups are off'() {
-      assert.deepEqual(getAttributeValues(manifest, 'application', 'android:allowBackup'), [
+      assert.deepEqual(listAttributeValues(manifest, 'application', 'android:allowBackup'), [
         'false',
       ]);
     },
@@ -64,7 +64,7 @@ export function createAndroidChecks(projectDirectory) {
       assert.ok(findViewFilter('app'));
     },
     'Android: packets open the app'() {
-      assert.deepEqual(getAttributeValues(findViewFilter('content'), 'data', 'android:mimeType'), [
+      assert.deepEqual(listAttributeValues(findViewFilter('content'), 'data', 'android:mimeType'), [
         PACKET_FILE_TYPE.mimeType,
         'application/octet-stream',
         'application/zip',
@@ -75,7 +75,7 @@ export function createAndroidChecks(projectDirectory) {
       assert.match(source, /intent\.data = null.*super\.onCreate/s);
     },
     'Android: the widget has a receiver and a provider class'() {
-      assert.deepEqual(getAttributeValues(manifest, 'receiver', 'android:name'), [
+      assert.deepEqual(listAttributeValues(manifest, 'receiver', 'android:name'), [
         '.widget.CaptureWidget',
       ]);
       assert.match(readTextFile(sourceDirectory, 'widget/CaptureWidget.java'), /RNWidgetProvider/);

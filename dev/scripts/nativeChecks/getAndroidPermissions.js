@@ -2,8 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import launcherBadgePermissions from '../../../plugins/launcherBadgePermissions.json';
+import { listElements, parseXml } from '../../testing/parseXml';
 import { readTextFile } from './readTextFile';
-import { getElements, readXmlFile } from './readXmlFile';
 import { REPOSITORY_DIRECTORY, runPackageScript } from './runPackageScript';
 
 // The manifests of Maven artifacts are not in node_modules, so known permissions are listed here.
@@ -68,10 +68,10 @@ export function getAndroidPermissions({ androidDirectory, libraryDirectories, bu
     ['src/main/AndroidManifest.xml', `src/${buildType}/AndroidManifest.xml`],
   );
   const elements = manifestPaths
-    .map((manifestPath) => readXmlFile(manifestPath))
+    .map((manifestPath) => parseXml(readTextFile(manifestPath)))
     .flatMap((manifest) => [
-      ...getElements(manifest, 'uses-permission'),
-      ...getElements(manifest, 'uses-permission-sdk-23'),
+      ...listElements(manifest, 'uses-permission'),
+      ...listElements(manifest, 'uses-permission-sdk-23'),
     ]);
 
   const permissions = new Set(getMavenPermissions(libraryDirectories));
