@@ -10,6 +10,7 @@ import {
 import { exportEntities } from '../../dev/testing/exportEntities';
 import { listElements, parseXml } from '../../dev/testing/parseXml';
 import { readDocx } from '../../dev/testing/readDocx';
+import { readJsonFile } from '../../dev/testing/readJsonFile';
 import { readKmz } from '../../dev/testing/readKmz';
 import { readZipEntries } from '../../dev/testing/readZipEntries';
 import { EXPORTERS } from '../registry';
@@ -60,8 +61,7 @@ const TEXT_READERS = {
     ).textContent;
   },
   docx: async (uri) => (await readDocx(adapters.fileSystem, uri)).paragraphs.join(''),
-  json: async (uri) =>
-    JSON.parse(Buffer.from(await adapters.fileSystem.readBytes(uri))).cards[0].text,
+  json: async (uri) => (await readJsonFile(adapters.fileSystem, uri)).cards[0].text,
   kmz: async (uri) => (await readKmz(adapters.fileSystem, uri)).placemarks[0].data.text,
   async gis(uri) {
     const entries = await readZipEntries(adapters.fileSystem, uri);

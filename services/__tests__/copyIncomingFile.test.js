@@ -1,4 +1,5 @@
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import { writeInboxFile } from '../../dev/testing/packets';
 import { copyIncomingFile } from '../incomingFiles';
 
 const CONTENT = Uint8Array.of(1, 2, 3);
@@ -10,9 +11,7 @@ let sourceUri;
 beforeEach(async () => {
   ({ fileSystem } = await createTestRuntime());
   inboxUri = `${fileSystem.documentDirectory}Inbox/`;
-  sourceUri = `${inboxUri}notes.ctxpkt`;
-  await fileSystem.createDirectory(inboxUri);
-  await fileSystem.writeBytes(sourceUri, CONTENT);
+  sourceUri = await writeInboxFile({ fileSystem }, CONTENT);
 });
 
 function copyWithOverrides(overrides) {

@@ -1,11 +1,11 @@
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import { relaunchApp } from '../../dev/testing/relaunchApp';
 import { storeRunningActivity } from '../../dev/testing/storeEntities';
 import { waitForPendingCalls } from '../../dev/testing/trackPendingCalls';
 import { updateActivityTimer } from '../../storage/activities';
 import { createActivity, recordEvent } from '../activityTransitions';
 import { restoreCountdownNotifications } from '../countdownNotifications';
 import { deleteActivities } from '../deleteActivities';
-import { launchApp } from '../launchApp';
 
 const FIELDS = {
   title: 'Soak',
@@ -51,10 +51,8 @@ function deferPermissionPrompt() {
 }
 
 async function runLaunchTasks() {
-  const { launchTasks } = await launchApp(runtime.adapters, (error) => {
-    throw error;
-  });
-  await launchTasks;
+  const { errorMessages } = await relaunchApp(runtime.adapters);
+  expect(errorMessages).toEqual([]);
 }
 
 describe('the countdown notification', () => {

@@ -2,6 +2,7 @@ import { writeCacheFile } from '../../dev/fakes/shared/writeCacheFile';
 import { buildEvent, buildPhotos } from '../../dev/testing/builders';
 import { createTestRuntime, waitForPhotoTasks } from '../../dev/testing/createTestRuntime';
 import { listCacheFiles } from '../../dev/testing/listCacheFiles';
+import { listFiles } from '../../dev/testing/listFiles';
 import { writeInboxFile } from '../../dev/testing/packets';
 import { storeActivity, storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { waitForPendingCalls } from '../../dev/testing/trackPendingCalls';
@@ -28,7 +29,7 @@ function isMarkerInDatabaseFile() {
 }
 
 function listDocumentFiles() {
-  return listCacheFiles(runtime.fileSystem, runtime.fileSystem.documentDirectory);
+  return listFiles(runtime.fileSystem, runtime.fileSystem.documentDirectory);
 }
 
 describe('deleteAllData', () => {

@@ -1,7 +1,9 @@
 import { buildEvent, buildPhotos } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { listCacheFiles } from '../../dev/testing/listCacheFiles';
+import { readJsonFile } from '../../dev/testing/readJsonFile';
 import { readZipEntries } from '../../dev/testing/readZipEntries';
+import { storeCardSeries } from '../../dev/testing/storeCardSeries';
 import { storeActivity, storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { exportSchema } from '../../models/dataSchema';
 import { getPhotoDirectoryUri } from '../../models/photo';
@@ -15,9 +17,7 @@ beforeEach(async () => {
 
 async function exportJson() {
   const { files } = await exportAllData(runtime);
-  return exportSchema.parse(
-    JSON.parse(Buffer.from(await runtime.fileSystem.readBytes(files[0].uri))),
-  );
+  return exportSchema.parse(await readJsonFile(runtime.fileSystem, files[0].uri));
 }
 
 describe('exportAllData', () => {
@@ -38,11 +38,8 @@ describe('exportAllData', () => {
   });
 
   it('writes the cards of several batches, oldest first', async () => {
-    const expectedIds = [];
-    for (let index = 0; index < 450; index++) {
-      const createdAt = new Date(Date.UTC(2027, 2, 1, 0, -index)).toISOString();
-      expectedIds.unshift((await storeCard(runtime, { createdAt })).id);
-    }
+    const cards = await storeCardSeries(runtime, 450);
+    const expectedIds = cards.map((card) => card.id).reverse();
 
     expect((await exportJson()).cards.map((card) => card.id)).toEqual(expectedIds);
   });

@@ -27,9 +27,8 @@ describe('a second launch in the same process', () => {
     jest.spyOn(runtime.linking, 'getInitialUrl').mockRejectedValueOnce(new Error('No activity'));
     await expect(launchInSameProcess()).rejects.toThrow('No activity');
 
-    await (
-      await launchInSameProcess()
-    ).launchTasks;
+    const { launchTasks } = await launchInSameProcess();
+    await launchTasks;
 
     expect(openConnection).toHaveBeenCalledTimes(1);
   });

@@ -1,5 +1,6 @@
 import { buildPhotos } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import { readJsonFile } from '../../dev/testing/readJsonFile';
 import { readZipEntries } from '../../dev/testing/readZipEntries';
 import { storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { moveItem } from '../../models/reportItems';
@@ -71,9 +72,9 @@ describe('a summary that cites C3-P1, after card 3 moved to position 1', () => {
   });
 
   it('cites C1-P1 in the JSON', async () => {
-    const bytes = await runtime.fileSystem.readBytes(await exportFile('json'));
+    const { reports } = await readJsonFile(runtime.fileSystem, await exportFile('json'));
 
-    expect(JSON.parse(Buffer.from(bytes)).reports[0].summary.text).toBe('Seal leaks (C1-P1).');
+    expect(reports[0].summary.text).toBe('Seal leaks (C1-P1).');
   });
 
   it('cites C1-P1 in the HTML that is printed as the PDF', async () => {

@@ -1,18 +1,13 @@
+import { readCard } from '../../dev/testing/captureCard';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeCard } from '../../dev/testing/storeEntities';
 import { addTagsToCards, setGroupOfCards } from '../bulkCardActions';
-import { getCards } from '../cards';
 
 let runtime;
 
 beforeEach(async () => {
   runtime = await createTestRuntime();
 });
-
-async function reloadCard(card) {
-  const [storedCard] = await getCards(runtime.database, [card.id]);
-  return storedCard;
-}
 
 function buildTags(tagCount) {
   return Array.from({ length: tagCount }, (_, index) => `tag ${index}`);
@@ -34,7 +29,10 @@ describe('setGroupOfCards', () => {
 
     await setGroup(card, groupId);
 
-    expect(await reloadCard(card)).toMatchObject({ groupName: 'Harbor', subgroupName: null });
+    expect(await readCard(runtime, card.id)).toMatchObject({
+      groupName: 'Harbor',
+      subgroupName: null,
+    });
   });
 
   it('records the editing device', async () => {
@@ -42,7 +40,7 @@ describe('setGroupOfCards', () => {
 
     await setGroup(card, null);
 
-    expect(await reloadCard(card)).toMatchObject({ deviceId: runtime.deviceId });
+    expect(await readCard(runtime, card.id)).toMatchObject({ deviceId: runtime.deviceId });
   });
 
   it('keeps updatedAt of a card that is already in the group', async () => {
@@ -50,7 +48,7 @@ describe('setGroupOfCards', () => {
 
     await setGroup(card, card.groupId);
 
-    expect(await reloadCard(card)).toMatchObject({ updatedAt: card.updatedAt });
+    expect(await readCard(runtime, card.id)).toMatchObject({ updatedAt: card.updatedAt });
   });
 });
 
@@ -65,7 +63,7 @@ describe('addTagsToCards', () => {
 
     await addTags([card], ['urgent', 'LEAK', 'seal']);
 
-    expect((await reloadCard(card)).tags).toEqual(['pump', 'Leak', 'urgent', 'seal']);
+    expect((await readCard(runtime, card.id)).tags).toEqual(['pump', 'Leak', 'urgent', 'seal']);
   });
 
   it('records the editing device', async () => {
@@ -73,7 +71,7 @@ describe('addTagsToCards', () => {
 
     await addTags([card], ['leak']);
 
-    expect(await reloadCard(card)).toMatchObject({ deviceId: runtime.deviceId });
+    expect(await readCard(runtime, card.id)).toMatchObject({ deviceId: runtime.deviceId });
   });
 
   it('stops at 24 tags', async () => {
@@ -81,7 +79,7 @@ describe('addTagsToCards', () => {
 
     await addTags([card], ['leak', 'urgent']);
 
-    expect((await reloadCard(card)).tags).toEqual([...buildTags(23), 'leak']);
+    expect((await readCard(runtime, card.id)).tags).toEqual([...buildTags(23), 'leak']);
   });
 
   it('counts a card with 24 tags only if it lacks the new tag', async () => {
@@ -102,6 +100,6 @@ describe('addTagsToCards', () => {
 
     await expect(addTags([card], ['leak', 'urgent'])).rejects.toThrow('disk full');
 
-    expect(await reloadCard(card)).toEqual(card);
+    expect(await readCard(runtime, card.id)).toEqual(card);
   });
 });

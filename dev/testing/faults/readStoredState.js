@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { getPhotoUri, RENDITIONS } from '../../../models/photo';
 import { getReserveUri } from '../../../services/spaceReserve';
 import { listCacheFiles } from '../listCacheFiles';
+import { listFiles } from '../listFiles';
 
 const ID_OR_TIMESTAMP_PATTERN = /\w{8}(-\w{4}){3}-\w{12}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 
@@ -49,7 +50,7 @@ export async function assertIntegrity({ database, fileSystem }) {
 
 async function listAllFiles(fileSystem) {
   const uris = [
-    ...(await listCacheFiles(fileSystem, fileSystem.documentDirectory)),
+    ...(await listFiles(fileSystem, fileSystem.documentDirectory)),
     ...(await listCacheFiles(fileSystem)),
   ];
   return uris.filter((uri) => uri !== getReserveUri(fileSystem));

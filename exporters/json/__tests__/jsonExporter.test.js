@@ -1,6 +1,7 @@
 import { createNodeAdapters } from '../../../dev/fakes/createNodeAdapters';
 import { buildActivity, buildCard, buildEvent, buildPhotos } from '../../../dev/testing/builders';
 import { exportEntities } from '../../../dev/testing/exportEntities';
+import { readJsonFile } from '../../../dev/testing/readJsonFile';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { exportSchema } from '../../../models/dataSchema';
 import { jsonExporter } from '../index';
@@ -25,7 +26,7 @@ async function exportJson(documentOptions) {
     summary: { text: 'The seal leaks (C2-P1).' },
     ...documentOptions,
   });
-  return JSON.parse(Buffer.from(await adapters.fileSystem.readBytes(files[0].uri)));
+  return readJsonFile(adapters.fileSystem, files[0].uri);
 }
 
 async function exportZip(documentOptions) {

@@ -1,0 +1,3 @@
+export async function readJsonFile(fileSystem, uri) {
+  return JSON.parse(Buffer.from(await fileSystem.readBytes(uri)));
+}
