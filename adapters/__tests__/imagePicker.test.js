@@ -22,11 +22,18 @@ it('returns no photo when the camera is cancelled', async () => {
   expect(await imagePicker.takePhoto()).toEqual([]);
 });
 
-it('picks up to selectionLimit unmodified photos', async () => {
+it('returns the picked photos', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKER_RESULT);
 
   expect(await imagePicker.pickPhotos(5)).toEqual(EXPECTED_PHOTOS);
-  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+});
+
+it('requests up to selectionLimit unmodified photos', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(PICKER_RESULT);
+
+  await imagePicker.pickPhotos(5);
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 5, quality: 1 }),
   );
 });

@@ -30,8 +30,13 @@ beforeEach(() => {
   ImageManipulator.manipulate.mockReturnValue(context);
 });
 
-it('bounds both edges while decoding', async () => {
+it('returns the size of the saved image', async () => {
   expect(await imageProcessor.writeJpeg(REQUEST)).toEqual({ width: 400, height: 300 });
+});
+
+it('bounds both edges while decoding', async () => {
+  await imageProcessor.writeJpeg(REQUEST);
+
   expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(REQUEST.sourceUri, {
     maxWidth: 400,
     maxHeight: 400,

@@ -28,8 +28,11 @@ describe.each(EXPORTERS)('the contract of the $format exporter', (exporter) => {
     request = { reportId: report.id, format: exporter.format, options: { includePhotos: true } };
   });
 
-  it('is found by its format, with a label and a description', () => {
+  it('is found by its format', () => {
     expect(getExporter(exporter.format)).toBe(exporter);
+  });
+
+  it('has a label and a description', () => {
     expect(exporter).toMatchObject({ label: expect.any(String), description: expect.any(String) });
   });
 
@@ -55,7 +58,8 @@ describe.each(EXPORTERS)('the contract of the $format exporter', (exporter) => {
     const { files } = await exportReport(runtime, request);
 
     const ratio = formats[exporter.format].byteCount / files[0].byteCount;
-    expect(Math.abs(Math.log2(ratio))).toBeLessThan(1);
+    expect(ratio).toBeGreaterThan(0.5);
+    expect(ratio).toBeLessThan(2);
   });
 
   it('reports progress that never decreases and ends at 1', async () => {
@@ -64,7 +68,8 @@ describe.each(EXPORTERS)('the contract of the $format exporter', (exporter) => {
     await exportReport(runtime, { ...request, onProgress: (fraction) => fractions.push(fraction) });
 
     expect(fractions).toEqual(fractions.toSorted((left, right) => left - right));
-    expect([fractions[0] < 1, fractions.at(-1)]).toEqual([true, 1]);
+    expect(fractions[0]).toBeLessThan(1);
+    expect(fractions.at(-1)).toBe(1);
   });
 
   it('leaves no file when it is cancelled', async () => {
@@ -102,7 +107,8 @@ describe.each(EXPORTERS)('the contract of the $format exporter', (exporter) => {
 
     const { files, missingPhotoReferences } = await exportReport(runtime, request);
 
-    expect([files.length, missingPhotoReferences]).toEqual([1, ['C1-P2']]);
+    expect(files).toHaveLength(1);
+    expect(missingPhotoReferences).toEqual(['C1-P2']);
   });
 
   it('refuses a report with no cards, and writes no file', async () => {

@@ -54,6 +54,13 @@ describe('exportAllData', () => {
     const { cards, activities } = JSON.parse(entries['data.json']);
     const paths = [cards[0], activities[0].events[0]].map((owner) => owner.photos[0].file);
     expect(Object.keys(entries)).toEqual(['data.json', ...paths]);
+  });
+
+  it('leaves only the zip with includePhotos', async () => {
+    await storeCard(runtime, { photos: buildPhotos(1) });
+
+    const { files } = await exportAllData(runtime, { includePhotos: true });
+
     expect(await listCacheFiles(runtime.fileSystem)).toEqual([files[0].uri]);
   });
 

@@ -28,14 +28,22 @@ describe('estimatePacket', () => {
 });
 
 describe('exportPacket', () => {
-  it('leaves out and counts a photo whose file is missing', async () => {
+  it('omits a photo whose file is missing', async () => {
     const { fileSystem } = runtime;
     await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, card.photos[0].id));
 
-    const { files, missingPhotoCount } = await exportPacket(runtime, { cardIds: [card.id] });
+    const { files } = await exportPacket(runtime, { cardIds: [card.id] });
 
     const { items } = await openPacket(runtime, files[0].uri);
     expect(items[0].card.photos).toMatchObject([{ shortId: 2 }]);
+  });
+
+  it('counts a photo whose file is missing', async () => {
+    const { fileSystem } = runtime;
+    await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, card.photos[0].id));
+
+    const { missingPhotoCount } = await exportPacket(runtime, { cardIds: [card.id] });
+
     expect(missingPhotoCount).toBe(1);
   });
 

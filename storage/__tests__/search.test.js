@@ -99,14 +99,14 @@ describe('searching tags and names', () => {
     expect(await searchIds('basement roof')).toEqual([]);
   });
 
-  it('follows a rename', async () => {
+  it('matches only the new name of a renamed group', async () => {
     await renameGroup(runtime.database, card.groupId, 'Eastside');
 
     expect(await searchIds('eastside')).toEqual([card.id]);
     expect(await searchIds('oresund')).toEqual([]);
   });
 
-  it('follows bulk tagging', async () => {
+  it('matches a tag that addTagsToCards added', async () => {
     await addTagsToCards(runtime.database, [card.id], ['urgent'], runtime.deviceId);
 
     expect(await searchIds('urgent')).toEqual([card.id]);
@@ -175,6 +175,14 @@ describe('search paging', () => {
 
     const entries = [...firstPage.entries, ...lastPage.entries];
     expect(entries.map((entry) => entry.id)).toEqual(cards.map((card) => card.id));
+  });
+
+  it('has no nextCursor on the last page', async () => {
+    await storeCardSeries(runtime, 45);
+
+    const firstPage = await getPage('card');
+    const lastPage = await getPage('card', {}, firstPage.nextCursor);
+
     expect(lastPage.nextCursor).toBeNull();
   });
 });

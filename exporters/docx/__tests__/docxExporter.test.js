@@ -21,6 +21,11 @@ describe('docxExporter', () => {
       'Photo_C1_P1',
       'Text_C1_P1',
     ]);
+  });
+
+  it('has a bookmark for the card, its first reference and each photo', async () => {
+    const { body } = await exportDocx();
+
     expect(listAttributeValues(body, 'w:bookmarkStart', 'w:name')).toEqual([
       'Item_1',
       'Text_C1_P1',

@@ -137,7 +137,7 @@ describe('kmzExporter', () => {
     expect(placemark.paths).toEqual([]);
   });
 
-  it('says so and writes nothing when no card has GPS', async () => {
+  it('refuses a report without GPS before it writes a file', async () => {
     const { fileSystem } = adapters;
 
     await expect(exportKmz({ entities: [buildCard()] })).rejects.toThrow('No card in this report');
