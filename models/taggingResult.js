@@ -1,7 +1,7 @@
 import { formatCount } from '../utils/formatCount';
 import { MAX_TAG_COUNT } from './tags';
 
-/** Describes adding `tagCount` tags to `cardCount` cards, `fullCardCount` of which hit the tag limit. */
+/** Describes adding `tagCount` tags to `cardCount` cards, `fullCardCount` of which are at the tag limit. */
 export function describeTaggingResult({ cardCount, fullCardCount, tagCount }) {
   const summary = `Tagged ${formatCount(cardCount - fullCardCount, 'card')}`;
   if (fullCardCount === 0) {

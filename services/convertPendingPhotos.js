@@ -34,7 +34,7 @@ async function convertOrExcludePhoto(runtime, photo) {
   }
 }
 
-/** Each step can be repeated, so a conversion that the process did not survive resumes safely. */
+/** Each step is idempotent, so a conversion resumes safely after a process kill. */
 async function convertPhoto(runtime, photo) {
   const { database, fileSystem } = runtime;
   if (photo.status === 'pending') {

@@ -21,7 +21,7 @@ export async function openRuntime(adapters) {
     backgroundErrors: createEmitter(),
     /** Serializes the conversion and deletion of photo files. */
     enqueuePhotoTask: createSerialQueue(),
-    /** Prevents a cancellation from overtaking the scheduling call that precedes it. */
+    /** Serializes the scheduling and cancellation of notifications. */
     enqueueNotificationUpdate: createSerialQueue(),
     /** Camera photos that failed to decode. They are retried at the next launch. */
     undecodablePhotoIds: new Set(),

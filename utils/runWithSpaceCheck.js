@@ -1,6 +1,6 @@
 import { UserError } from './UserError';
 
-// Headroom for the database and its write-ahead log.
+// Free space for the database and its write-ahead log.
 const RESERVED_BYTES = 5_000_000;
 const DISK_FULL_MESSAGE = 'Not enough space';
 

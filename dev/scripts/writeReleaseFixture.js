@@ -52,13 +52,13 @@ async function advanceOneMinute() {
   mock.timers.tick(60_000);
 }
 
-async function exportEverything(runtime) {
+async function exportAllEntities(runtime) {
   const { files } = await exportPacket(runtime, await listEntityIds(runtime.database));
   return files[0].uri;
 }
 
 /** Imports a card with location off and an expired countdown from a second phone. */
-async function importColleagueItems(runtime) {
+async function importSecondDeviceItems(runtime) {
   const sender = await createRuntime();
   sender.location.setAccess(false);
   await openDraft(sender, null);
@@ -67,7 +67,7 @@ async function importColleagueItems(runtime) {
   await createActivity(sender, fields, { shouldStart: true });
   await advanceOneMinute();
   await expireCountdowns(sender);
-  await importPacket(runtime, await openPacket(runtime, await exportEverything(sender)));
+  await importPacket(runtime, await openPacket(runtime, await exportAllEntities(sender)));
   await sender.dispose();
 }
 
@@ -126,7 +126,7 @@ async function writeReport(runtime, cardId, activityId) {
 }
 
 /** Leaves a draft with a pending photo, and the camera open for the draft and for `eventId`. */
-async function leaveUnfinishedWork(runtime, eventId) {
+async function createPendingState(runtime, eventId) {
   const cardId = await openDraft(runtime, null);
   await updateDraft(runtime.database, cardId, { text: 'Unsaved', tags: ['roof'], tagInput: 'gut' });
   await refreshDraftLocation(runtime, cardId);
@@ -161,14 +161,14 @@ async function writeReleaseFixture() {
   const names = { groupName: 'Northside Water', subgroupName: 'Pump house' };
   const { groupId, subgroupId } = await resolveGroupIds(database, names);
 
-  await importColleagueItems(runtime);
+  await importSecondDeviceItems(runtime);
   const cardId = await captureCards(runtime, { groupId, subgroupId });
   const event = await recordStopwatch(runtime, { groupId, subgroupId });
   await advanceOneMinute();
   await writeReport(runtime, cardId, event.activityId);
-  const packetUri = await exportEverything(runtime);
+  const packetUri = await exportAllEntities(runtime);
   await updateSettings(database, { autoAttachGps: false, inheritRadiusM: 250 });
-  await leaveUnfinishedWork(runtime, event.id);
+  await createPendingState(runtime, event.id);
   cancelAllLocationRequests(runtime);
   await assertEveryColumnHasValue(database);
 

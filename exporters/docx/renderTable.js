@@ -50,7 +50,7 @@ function renderRow(row, gridEdges, createId) {
       columnCount > 1 && `<w:gridSpan w:val="${columnCount}"/>`,
       cell === cells.at(-1) && `<w:tcMar>${renderMargin('right', 0)}</w:tcMar>`,
       '</w:tcPr>',
-      // Word keeps a row with the next one if the row's paragraphs say so.
+      // Word keeps a row with the next one if the row's paragraphs have keepWithNext.
       ...cell.blocks.map((block) =>
         CELL_BLOCK_RENDERERS[block.type]({ ...block, keepWithNext }, createId),
       ),

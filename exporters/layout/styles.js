@@ -1,4 +1,4 @@
-// The look of PDF and DOCX reports. Each format generates its style sheet from these values.
+// The styles of PDF and DOCX reports. Each format generates its style sheet from these values.
 
 export const COLORS = {
   text: '1F2328',

@@ -47,7 +47,7 @@ describe('convertPendingPhotos', () => {
     expect(await sharp(path).metadata()).toMatchObject({ width: expectedWidth });
   });
 
-  it('finishes at the next launch after the process dies during conversion', async () => {
+  it('finishes at the next launch after the process is killed during conversion', async () => {
     const { writeJpeg } = runtime.imageProcessor;
     jest
       .spyOn(runtime.imageProcessor, 'writeJpeg')

@@ -1,5 +1,5 @@
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
-import { runWithEachFault } from '../../dev/testing/faults/runWithEachFault';
+import { assertRecoveryFromEachFault } from '../../dev/testing/faults/assertRecoveryFromEachFault';
 import { storeSiteVisit } from '../../dev/testing/faults/storeSiteVisit';
 import { EXPORTERS } from '../../exporters/registry';
 import { updateReport } from '../../storage/reports';
@@ -17,19 +17,19 @@ beforeEach(async () => {
 
 describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   /** The operation resolves to the file sizes, so an export that returns a partial file fails. */
-  function runExportWithEachFault(runExport, request) {
-    return runWithEachFault(source, mode, async (runtime) => {
+  function assertNoPartialExport(runExport, request) {
+    return assertRecoveryFromEachFault(source, mode, async (runtime) => {
       const { files } = await runExport(runtime, request);
       return files.map((file) => runtime.fileSystem.getFileSize(file.uri));
     });
   }
 
   it.each(EXPORTERS)('leaves no partial $format export', async ({ format }) => {
-    await runExportWithEachFault(exportReport, { reportId: visit.report.id, format });
+    await assertNoPartialExport(exportReport, { reportId: visit.report.id, format });
   });
 
   it('leaves no partial JSON export with photos', async () => {
-    await runExportWithEachFault(exportReport, {
+    await assertNoPartialExport(exportReport, {
       reportId: visit.report.id,
       format: 'json',
       options: { includePhotos: true },
@@ -39,11 +39,11 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   it('leaves no partial PDF export with Small photos and a KMZ', async () => {
     await updateReport(source.database, visit.report.id, { photoSize: 'small', kmz: true });
 
-    await runExportWithEachFault(exportReport, { reportId: visit.report.id, format: 'pdf' });
+    await assertNoPartialExport(exportReport, { reportId: visit.report.id, format: 'pdf' });
   });
 
   it('leaves no partial packet', async () => {
-    await runExportWithEachFault(exportPacket, {
+    await assertNoPartialExport(exportPacket, {
       cardIds: [visit.cards[0].id],
       activityIds: [visit.activity.id],
     });
@@ -52,7 +52,7 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   it.each([false, true])(
     'leaves no partial export of all data with includePhotos=%s',
     async (includePhotos) => {
-      await runExportWithEachFault(exportAllData, { includePhotos });
+      await assertNoPartialExport(exportAllData, { includePhotos });
     },
   );
 });

@@ -83,7 +83,7 @@ describe('the prompt', () => {
 });
 
 describe('the output', () => {
-  it('loses an ID that was not in the input', async () => {
+  it('omits an ID that was not in the input', async () => {
     setModelOutput(() => 'Leak (c1\u2011p1, C7-P1). Rust [C1–P2].');
 
     const summary = await summarizeEntities([await storeCard(runtime, { photos: buildPhotos(1) })]);
@@ -91,7 +91,7 @@ describe('the output', () => {
     expect(summary).toBe('Leak (C1-P1). Rust.');
   });
 
-  it('loses an ID from the card text that belongs to no photo', async () => {
+  it('omits an ID from the card text that belongs to no photo', async () => {
     setModelOutput(() => 'Leak (C4-P2).');
 
     expect(await summarizeEntities([await storeCard(runtime, { text: 'As C4-P2' })])).toBe('Leak.');
@@ -133,7 +133,7 @@ describe.each([
     expect(cardParts.join('')).toBe(card.text.trim());
   });
 
-  it('carries every card through several levels of combining', async () => {
+  it('retains every card across several levels of combining', async () => {
     setModelOutput(({ prompt }) => `${prompt.match(/<\d+>/g).join('')} ${sentence.repeat(50)}`);
 
     const summary = await summarizeEntities(await storeLongCards(60, sentence));
@@ -147,7 +147,7 @@ describe('generateReportSummary', () => {
     await expect(summarizeEntities([])).rejects.toThrow('This report has no cards');
   });
 
-  it('reports progress that rises to 1', async () => {
+  it('reports progress that increases to 1', async () => {
     const fractions = [];
 
     await summarizeEntities(await storeLongCards(30), {

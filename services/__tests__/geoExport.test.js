@@ -68,7 +68,7 @@ describe('KMZ export', () => {
     expect(formatGpsCoverage(await loadReportDocument(runtime, reportId))).toContain('4 volumes');
   });
 
-  it('writes unique entries for the same picture on two cards', async () => {
+  it('writes unique entries for the same image on two cards', async () => {
     const cards = [
       await storeCard(runtime, { ...DEVICE_LOCATION, photos: buildPhotos(1) }),
       await storeCard(runtime, { ...DEVICE_LOCATION, photos: buildPhotos(1) }),

@@ -89,7 +89,7 @@ describe('openPacket', () => {
     expect(fileSystem.readBytes).not.toHaveBeenCalled();
   });
 
-  it('says so when the file cannot be read', async () => {
+  it('refuses a file that cannot be read', async () => {
     const uri = `${runtime.fileSystem.cacheDirectory}missing.ctxpkt`;
 
     await expect(openPacket(runtime, uri)).rejects.toThrow('could not be read');

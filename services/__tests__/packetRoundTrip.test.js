@@ -94,7 +94,7 @@ function numberPhotos(photoFields, firstShortId) {
   );
 }
 
-async function storeAll(runtime, cards, activities) {
+async function storeEntities(runtime, cards, activities) {
   const entities = [];
   for (const fields of cards) {
     entities.push(await storeCard(runtime, { ...fields, photos: numberPhotos(fields.photos, 1) }));
@@ -109,7 +109,7 @@ async function storeAll(runtime, cards, activities) {
 }
 
 /** Returns all rows and full renditions, without the ids that each phone assigns itself. */
-async function readAll({ database, fileSystem }) {
+async function readEntitiesAndPhotos({ database, fileSystem }) {
   const { cardIds, activityIds } = await listEntityIds(database);
   const entities = [
     ...(await getCards(database, cardIds)),
@@ -126,17 +126,17 @@ async function readAll({ database, fileSystem }) {
 }
 
 describe('exportPacket followed by importPacket', () => {
-  it('loses nothing', async () => {
+  it('preserves every field and every full rendition', async () => {
     const property = fc.asyncProperty(
       fc.array(card, { minLength: 1, maxLength: 3 }),
       fc.array(activity, { maxLength: 2 }),
       async (cards, activities) => {
         const [sender, receiver] = [await createTestRuntime(), await createTestRuntime()];
-        const entities = await storeAll(sender, cards, activities);
+        const entities = await storeEntities(sender, cards, activities);
 
         await importPacket(receiver, await sendPacket(sender, receiver, entities));
 
-        expect(await readAll(receiver)).toEqual(await readAll(sender));
+        expect(await readEntitiesAndPhotos(receiver)).toEqual(await readEntitiesAndPhotos(sender));
       },
     );
 

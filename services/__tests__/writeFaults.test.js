@@ -1,7 +1,7 @@
 import { createSamplePhoto } from '../../dev/sampleData/createSamplePhoto';
 import { buildActivity, buildCard, buildEvent, buildPhotos } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
-import { runWithEachFault } from '../../dev/testing/faults/runWithEachFault';
+import { assertRecoveryFromEachFault } from '../../dev/testing/faults/assertRecoveryFromEachFault';
 import { storeSiteVisit } from '../../dev/testing/faults/storeSiteVisit';
 import {
   buildPacketJson,
@@ -52,7 +52,7 @@ async function openEditThatReplacesPhoto() {
 
 describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   it('never loses a camera photo of a draft', async () => {
-    const results = await runWithEachFault(source, mode, (runtime, fakes) => {
+    const results = await assertRecoveryFromEachFault(source, mode, (runtime, fakes) => {
       queuePhoto(fakes);
       return addDraftPhotos(runtime, 'camera');
     });
@@ -61,7 +61,7 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   });
 
   it('never loses a camera photo of an event', async () => {
-    const results = await runWithEachFault(source, mode, (runtime, fakes) => {
+    const results = await assertRecoveryFromEachFault(source, mode, (runtime, fakes) => {
       queuePhoto(fakes);
       return addEventPhotos(runtime, visit.activity.events[0].id, 'camera');
     });
@@ -70,42 +70,48 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   });
 
   it('adds a library photo atomically', async () => {
-    await runWithEachFault(source, mode, (runtime, fakes) => {
+    await assertRecoveryFromEachFault(source, mode, (runtime, fakes) => {
       queuePhoto(fakes);
       return addDraftPhotos(runtime, 'library');
     });
   });
 
   it('saves a new card atomically', async () => {
-    await runWithEachFault(source, mode, (runtime) => saveCard(runtime));
+    await assertRecoveryFromEachFault(source, mode, (runtime) => saveCard(runtime));
   });
 
   it('saves an edit that replaces a photo atomically', async () => {
     await openEditThatReplacesPhoto();
 
-    await runWithEachFault(source, mode, (runtime) => saveCard(runtime, { text: 'Repaired' }));
+    await assertRecoveryFromEachFault(source, mode, (runtime) =>
+      saveCard(runtime, { text: 'Repaired' }),
+    );
   });
 
   it('discards a draft atomically', async () => {
     await openEditThatReplacesPhoto();
 
-    await runWithEachFault(source, mode, (runtime) => discardDraft(runtime, visit.cards[0].id));
+    await assertRecoveryFromEachFault(source, mode, (runtime) =>
+      discardDraft(runtime, visit.cards[0].id),
+    );
   });
 
   it('deletes cards atomically', async () => {
     const cardIds = visit.cards.map((card) => card.id);
 
-    await runWithEachFault(source, mode, (runtime) => deleteCards(runtime, cardIds));
+    await assertRecoveryFromEachFault(source, mode, (runtime) => deleteCards(runtime, cardIds));
   });
 
   it('deletes a card and its draft atomically', async () => {
     await openEditThatReplacesPhoto();
 
-    await runWithEachFault(source, mode, (runtime) => deleteCards(runtime, [visit.cards[0].id]));
+    await assertRecoveryFromEachFault(source, mode, (runtime) =>
+      deleteCards(runtime, [visit.cards[0].id]),
+    );
   });
 
   it('deletes an activity atomically', async () => {
-    await runWithEachFault(source, mode, (runtime) =>
+    await assertRecoveryFromEachFault(source, mode, (runtime) =>
       deleteActivities(runtime, [visit.activity.id]),
     );
   });
@@ -120,13 +126,13 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
     ]);
     const bytes = await zipFiles(await createPacketFiles(json));
 
-    await runWithEachFault(source, mode, async (runtime, fakes) => {
+    await assertRecoveryFromEachFault(source, mode, async (runtime, fakes) => {
       const uri = await copyIncomingFile(runtime, await writeInboxFile(fakes, bytes));
       await importPacket(runtime, await openPacket(runtime, uri));
     });
   });
 
   it('deletes all rows and photos atomically', async () => {
-    await runWithEachFault(source, mode, (runtime) => deleteAllData(runtime));
+    await assertRecoveryFromEachFault(source, mode, (runtime) => deleteAllData(runtime));
   });
 });

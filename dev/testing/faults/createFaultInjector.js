@@ -1,10 +1,18 @@
 import { setTimeout as waitForTimer } from 'node:timers/promises';
 import { writeCacheFile } from '../../fakes/shared/writeCacheFile';
 
+const DATABASE_WRITE_NAMES = ['executeScript', 'runStatement'];
 const WRITE_FUNCTION_NAMES = [
-  ...['executeScript', 'runStatement'],
-  ...['createDirectory', 'deleteEntry', 'copyFile', 'moveFile', 'writeBytes'],
-  ...['writeJpeg', 'renderPdf', 'setItem', 'clear'],
+  ...DATABASE_WRITE_NAMES,
+  'createDirectory',
+  'deleteEntry',
+  'copyFile',
+  'moveFile',
+  'writeBytes',
+  'writeJpeg',
+  'renderPdf',
+  'setItem',
+  'clear',
 ];
 const PARTIAL_BYTES = new Uint8Array([0xff, 0xd8]);
 
@@ -25,7 +33,9 @@ export function createFaultInjector(fakes) {
 
   /** Records a write, and returns whether it is the one that fails. */
   function recordWrite(name) {
-    return writeNames.push(name) - 1 === fault?.writeIndex;
+    const writeIndex = writeNames.length;
+    writeNames.push(name);
+    return writeIndex === fault?.writeIndex;
   }
 
   function failWrite() {
@@ -95,7 +105,11 @@ export function createFaultInjector(fakes) {
       },
       fileSystem: {
         ...wrapAsyncFunctions(asyncFileSystem),
-        ...{ documentDirectory, cacheDirectory, getAvailableBytes, getFileSize, openWriter },
+        documentDirectory,
+        cacheDirectory,
+        getAvailableBytes,
+        getFileSize,
+        openWriter,
       },
       imagePicker: wrapAsyncFunctions(fakes.imagePicker),
       imageProcessor: wrapAsyncFunctions(fakes.imageProcessor),
@@ -134,7 +148,7 @@ export function createFaultInjector(fakes) {
 }
 
 function describeWrite(name, [sql]) {
-  const isDatabaseWrite = ['executeScript', 'runStatement'].includes(name);
+  const isDatabaseWrite = DATABASE_WRITE_NAMES.includes(name);
   return isDatabaseWrite ? sql.trim().split(/\s+/, 3).join(' ') : name;
 }
 

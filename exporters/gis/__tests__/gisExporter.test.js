@@ -69,7 +69,7 @@ describe('gisExporter', () => {
     expect(fileNames).toEqual(['nonspatial.csv']);
   });
 
-  it('places a site at the centroid of its device fixes', async () => {
+  it('writes a site as the centroid of its device fixes', async () => {
     const bundle = await exportBundle([
       buildSiteCard({ lat: 10, lon: 20 }),
       buildSiteCard({ lat: 12, lon: 24 }),
@@ -80,7 +80,7 @@ describe('gisExporter', () => {
     expect(readCoordinates(bundle, 'sites.geojson')).toEqual([[22, 11]]);
   });
 
-  it('places a site that spans the antimeridian beside it', async () => {
+  it('computes the centroid of a site that spans the antimeridian', async () => {
     const bundle = await exportBundle([179.5, -178.5].map((lon) => buildSiteCard({ lat: 0, lon })));
 
     expect(readCoordinates(bundle, 'sites.geojson')).toEqual([[-179.5, 0]]);

@@ -16,28 +16,34 @@ import { assertIntegrity, maskNewValues, readStoredState } from './readStoredSta
  * `operation` resolved, both its value and the data must be those of the run without a fault.
  * Returns `{ writeName, isApplied }` for each run.
  */
-export async function runWithEachFault(source, mode, operation) {
+export async function assertRecoveryFromEachFault(source, mode, operation) {
   await waitForPendingCalls();
   const initialState = await readStoredState(source);
   const runOnCopy = async (runOperation, fault) => {
     const run = await runAndRelaunch(source, runOperation, fault);
     return { ...run, state: maskNewValues(run.state, initialState) };
   };
-  const before = await runOnCopy(async () => {}, null);
-  const after = await runOnCopy(operation, null);
-  expect(before.state).toEqual(maskNewValues(initialState, initialState));
-  expect(after.outcome).toEqual({ status: 'fulfilled', value: after.outcome.value });
+  const idleRun = await runOnCopy(async () => {}, null);
+  const successfulRun = await runOnCopy(operation, null);
+  expect(idleRun.state).toEqual(maskNewValues(initialState, initialState));
+  expect(successfulRun.outcome).toEqual({
+    status: 'fulfilled',
+    value: successfulRun.outcome.value,
+  });
 
   const results = [];
-  for (const [writeIndex, writeName] of after.writeNames.entries()) {
+  for (const [writeIndex, writeName] of successfulRun.writeNames.entries()) {
     try {
       const { outcome, state, writeNames } = await runOnCopy(operation, { mode, writeIndex });
-      const isApplied = JSON.stringify(state) === JSON.stringify(after.state);
+      const isApplied = JSON.stringify(state) === JSON.stringify(successfulRun.state);
       expect(writeNames.length).toBeGreaterThan(writeIndex);
       if (outcome?.status === 'fulfilled') {
-        expect({ outcome, state }).toEqual({ outcome: after.outcome, state: after.state });
+        expect({ outcome, state }).toEqual({
+          outcome: successfulRun.outcome,
+          state: successfulRun.state,
+        });
       } else if (!isApplied) {
-        expect(state).toEqual(before.state);
+        expect(state).toEqual(idleRun.state);
       }
       results.push({ writeName, isApplied });
     } catch (error) {
