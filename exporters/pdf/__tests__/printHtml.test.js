@@ -11,7 +11,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jobResolvers = [];
   adapters = {
-    fileSystem: { readBytes: async () => PDF_BYTES, deleteEntry: jest.fn() },
+    fileSystem: { readBytes: async () => PDF_BYTES, deleteEntry: jest.fn(async () => {}) },
     pdfRenderer: { renderPdf: () => new Promise((resolve) => jobResolvers.push(resolve)) },
   };
 });
