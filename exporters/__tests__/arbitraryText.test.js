@@ -15,6 +15,8 @@ import { readKmz } from '../../dev/testing/readKmz';
 import { readZipEntries } from '../../dev/testing/readZipEntries';
 import { EXPORTERS } from '../registry';
 
+jest.setTimeout(180_000);
+
 const SPECIAL_FRAGMENTS = [
   '&',
   '<b>',

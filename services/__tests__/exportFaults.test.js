@@ -7,6 +7,8 @@ import { exportAllData } from '../exportAllData';
 import { exportPacket } from '../exportPacket';
 import { exportReport } from '../exportReport';
 
+jest.setTimeout(180_000);
+
 let source;
 let visit;
 

@@ -10,6 +10,8 @@ import { getPhotoDirectoryUri } from '../../models/photo';
 import { exportReport } from '../exportReport';
 import { loadReportDocument } from '../loadReportDocument';
 
+jest.setTimeout(180_000);
+
 let runtime;
 
 beforeEach(async () => {

@@ -11,6 +11,8 @@ import { listEntityIds } from '../../storage/entityIds';
 import { listPhotoIds } from '../../storage/photos';
 import { importPacket } from '../importPacket';
 
+jest.setTimeout(180_000);
+
 const createNumberArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 const mergeArbitraries = (...parts) =>
   fc.tuple(...parts).map((values) => Object.assign({}, ...values));

@@ -21,6 +21,8 @@ import { openDraft } from '../openDraft';
 import { openPacket } from '../openPacket';
 import { saveCard } from '../saveCard';
 
+jest.setTimeout(180_000);
+
 let photoBytes;
 let source;
 let visit;

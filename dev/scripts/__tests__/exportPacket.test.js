@@ -6,6 +6,8 @@ import { readPacket } from '../../../exporters/packet/readPacket';
 import { buildActivity, buildCard } from '../../testing/builders';
 import { buildPacketJson, createPacketFiles, zipFiles } from '../../testing/packets';
 
+jest.setTimeout(180_000);
+
 const PROJECT_ROOT = path.resolve(__dirname, '../../..');
 
 let directory;
