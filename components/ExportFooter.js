@@ -1,5 +1,5 @@
 import { Button } from './Button';
-import { ExportProgress } from './ExportProgress';
+import { JobProgress } from './JobProgress';
 import { Notice } from './Notice';
 
 /**
@@ -7,14 +7,14 @@ import { Notice } from './Notice';
  * last error above the button that starts it. Other props go to that Button.
  */
 export function ExportFooter({ exportJob, ...buttonProps }) {
-  const { isRunning, percent, errorMessage, startExport, cancelExport } = exportJob;
+  const { isRunning, percent, errorMessage, startAction, cancelAction } = exportJob;
   if (isRunning) {
-    return <ExportProgress percent={percent} onCancel={cancelExport} />;
+    return <JobProgress title="Exporting…" percent={percent} onCancel={cancelAction} />;
   }
   return (
     <>
       {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-      <Button icon="share-outline" onPress={startExport} {...buttonProps} />
+      <Button icon="share-outline" onPress={startAction} {...buttonProps} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
+import { useShareFile } from '../hooks/useShareFile';
 import { colors, sharedStyles, spacing, typography } from '../theme';
 import { formatCount } from '../utils/formatCount';
 import { formatFileSize } from '../utils/formatFileSize';
@@ -10,7 +11,7 @@ import { Section } from './Section';
 /** Lists exported `files`, each with its size, Preview and Share. */
 export function ExportResults({ files }) {
   const [previewFile] = useAction(({ sharing }, file) => sharing.previewFile(file));
-  const [shareFile] = useAction(({ sharing }, file) => sharing.shareFile(file));
+  const shareFile = useShareFile();
   return (
     <Section
       title="Ready to share"

@@ -1,14 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { classifyWriteError } from '../utils/runWithSpaceCheck';
-import { UserError } from '../utils/UserError';
+import { getFailureMessage } from './getFailureMessage';
 
 export function showSuccessToast(message) {
   showToast('success', message);
-}
-
-export function showErrorToast(message) {
-  showToast('error', message);
 }
 
 /** Shows the user's message for `error`, and logs it if it is unexpected. Ignores a cancellation. */
@@ -17,12 +13,7 @@ export function reportError(fileSystem, error) {
     return;
   }
   const classifiedError = classifyWriteError(fileSystem, error);
-  if (classifiedError instanceof UserError) {
-    showErrorToast(classifiedError.message);
-  } else {
-    console.error(error);
-    showErrorToast('That didn’t work. Please try again.');
-  }
+  showToast('error', getFailureMessage(classifiedError, 'That didn’t work. Please try again.'));
 }
 
 function showToast(type, message) {

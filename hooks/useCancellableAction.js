@@ -13,6 +13,7 @@ export function useCancellableAction(action) {
   const [startAction, isRunning] = useAction((runtime, ...args) => {
     controllerRef.current = new AbortController();
     setPercent(0);
+    // Whole percents limit an action to about 100 renders, however often it reports.
     const onProgress = (fraction) => setPercent(Math.floor(fraction * 100));
     return action(runtime, { onProgress, signal: controllerRef.current.signal }, ...args);
   });

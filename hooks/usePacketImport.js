@@ -1,25 +1,14 @@
-import { useState } from 'react';
 import { importPacket } from '../services/importPacket';
-import { getFailureMessage } from './getFailureMessage';
-import { useCancellableAction } from './useCancellableAction';
+import { useCancellableJob } from './useCancellableJob';
 
 const FAILURE_MESSAGE = 'The import didn’t finish, and nothing was added. Please try again.';
 
 /**
- * Returns `{ startImport, cancelImport, isRunning, percent, errorMessage }`. `startImport(itemIds)`
- * imports those items of `packet`, or all by default, and passes the result to `onImported`.
+ * Returns a job whose `startAction(itemIds)` imports those items of `packet`, or all by default,
+ * and passes the result to `onImported`.
  */
 export function usePacketImport(packet, onImported) {
-  const [errorMessage, setErrorMessage] = useState(null);
-  const { startAction, cancelAction, ...progress } = useCancellableAction(
-    async (runtime, { onProgress, signal }, itemIds) => {
-      setErrorMessage(null);
-      try {
-        onImported(await importPacket(runtime, packet, { itemIds, onProgress, signal }));
-      } catch (error) {
-        setErrorMessage(signal.aborted ? null : getFailureMessage(error, FAILURE_MESSAGE));
-      }
-    },
-  );
-  return { ...progress, errorMessage, startImport: startAction, cancelImport: cancelAction };
+  return useCancellableJob(async (runtime, options, itemIds) => {
+    onImported(await importPacket(runtime, packet, { ...options, itemIds }));
+  }, FAILURE_MESSAGE);
 }

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ExportProgress } from '../../components/ExportProgress';
+import { JobProgress } from '../../components/JobProgress';
 import { Notice } from '../../components/Notice';
 import { sharedStyles } from '../../theme';
 
 /** The controls of `importJob`, a result of usePacketImport. */
 export function ImportFooter({ importJob, canImport, selectedIds }) {
   const navigation = useNavigation();
-  const { startImport, cancelImport, isRunning, percent, errorMessage } = importJob;
+  const { startAction, cancelAction, isRunning, percent, errorMessage } = importJob;
   const hasSelection = selectedIds.length > 0;
 
   if (isRunning) {
-    return <ExportProgress title="Importing…" percent={percent} onCancel={cancelImport} />;
+    return <JobProgress title="Importing…" percent={percent} onCancel={cancelAction} />;
   }
   if (!canImport) {
     return (
@@ -32,13 +32,13 @@ export function ImportFooter({ importJob, canImport, selectedIds }) {
           variant={hasSelection ? 'primary' : 'secondary'}
           disabled={!hasSelection}
           style={styles.button}
-          onPress={() => startImport(selectedIds)}
+          onPress={() => startAction(selectedIds)}
         />
         <Button
           title="Import all"
           variant={hasSelection ? 'secondary' : 'primary'}
           style={styles.button}
-          onPress={startImport}
+          onPress={startAction}
         />
       </View>
     </>

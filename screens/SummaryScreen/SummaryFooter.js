@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ExportProgress } from '../../components/ExportProgress';
+import { JobProgress } from '../../components/JobProgress';
 import { Section } from '../../components/Section';
 import { sharedStyles } from '../../theme';
 
@@ -8,7 +8,7 @@ import { sharedStyles } from '../../theme';
 export function SummaryFooter({ form, children }) {
   const { isRunning, percent, cancelAction } = form.generation;
   if (isRunning) {
-    return <ExportProgress title="Generating…" percent={percent} onCancel={cancelAction} />;
+    return <JobProgress title="Generating…" percent={percent} onCancel={cancelAction} />;
   }
   return (
     <>

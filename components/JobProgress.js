@@ -4,7 +4,7 @@ import { colors, sharedStyles, spacing, typography } from '../theme';
 import { Button } from './Button';
 
 /** A progress bar at `percent`, from 0 to 100, with a Cancel button. */
-export function ExportProgress({ title = 'Exporting…', percent, onCancel }) {
+export function JobProgress({ title, percent, onCancel }) {
   return (
     <View style={styles.row}>
       <View
