@@ -8,14 +8,15 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Section } from './Section';
 
-/** Lists exported `files`, each with its size, Preview and Share. */
-export function ExportResults({ files }) {
+/** Lists exported `files`, each with its size, Share and, if `canPreview`, Preview. */
+export function ExportResults({ files, hint, canPreview = true }) {
   const [previewFile] = useAction(({ sharing }, file) => sharing.previewFile(file));
   const shareFile = useShareFile();
   return (
     <Section
       title="Ready to share"
       detail={files.length > 1 && `${formatCount(files.length, 'file')}, one at a time`}
+      hint={hint}
     >
       {files.map((file) => (
         <View key={file.uri} style={[sharedStyles.panel, styles.file]}>
@@ -27,14 +28,16 @@ export function ExportResults({ files }) {
             </View>
           </View>
           <View style={sharedStyles.wrappingRow}>
-            <Button
-              title="Preview"
-              label={`Preview ${file.name}`}
-              icon="eye-outline"
-              variant="secondary"
-              style={styles.button}
-              onPress={() => previewFile(file)}
-            />
+            {canPreview && (
+              <Button
+                title="Preview"
+                label={`Preview ${file.name}`}
+                icon="eye-outline"
+                variant="secondary"
+                style={styles.button}
+                onPress={() => previewFile(file)}
+              />
+            )}
             <Button
               title="Share"
               label={`Share ${file.name}`}
