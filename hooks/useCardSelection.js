@@ -6,32 +6,35 @@ import { countCards } from '../storage/bulkCardActions';
 import { listCardIds } from '../storage/cardFilter';
 import { useAction } from './useAction';
 import { useDataQuery } from './useDataQuery';
+import { useSelection } from './useSelection';
 
-/**
- * Returns the state and the stable actions of multi-select. `selectedIds` is a Set of card ids, or null
- * outside multi-select.
- */
+/** Returns the state and the stable actions of the Timeline's multi-select. */
 export function useCardSelection() {
-  const [selectedIds, setSelectedIds] = useState(null);
-  const isSelecting = selectedIds !== null;
+  const [isSelecting, setIsSelecting] = useState(false);
+  const { selectedItems, isItemSelected, setItemsSelected, replaceSelection } = useSelection();
   const cardCountQuery = useDataQuery(['cardCount'], ({ database }) => countCards(database), {
     enabled: isSelecting,
   });
 
-  const selectNone = useCallback(() => setSelectedIds(new Set()), []);
-  const endSelection = useCallback(() => setSelectedIds(null), []);
+  const startSelection = useCallback(() => setIsSelecting(true), []);
+  const selectNone = useCallback(() => replaceSelection([]), [replaceSelection]);
 
-  const setCardsSelected = useCallback((cardIds, isSelected) => {
-    setSelectedIds((previousIds) => {
-      const ids = new Set(previousIds);
-      cardIds.forEach((id) => (isSelected ? ids.add(id) : ids.delete(id)));
-      return ids;
-    });
-  }, []);
+  const endSelection = useCallback(() => {
+    setIsSelecting(false);
+    selectNone();
+  }, [selectNone]);
+
+  const setCardsSelected = useCallback(
+    (cardIds, isSelected) => {
+      setIsSelecting(true);
+      setItemsSelected(cardIds, isSelected);
+    },
+    [setItemsSelected],
+  );
 
   // Both read the ids from the database, so that they cover rows that are not loaded.
   const [selectAll] = useAction(async ({ database }) => {
-    setSelectedIds(new Set(await listCardIds(database, EMPTY_FILTER)));
+    setCardsSelected(await listCardIds(database, EMPTY_FILTER), true);
   });
   const [setDaySelected] = useAction(async ({ database }, localDate, isSelected) => {
     const filter = { ...EMPTY_FILTER, startDate: localDate, endDate: localDate };
@@ -52,13 +55,15 @@ export function useCardSelection() {
   );
 
   return {
-    selectedIds,
+    selectedIds: selectedItems,
+    isCardSelected: isItemSelected,
     isSelecting,
-    isAllSelected: isSelecting && selectedIds.size >= cardCountQuery.data,
+    isAllSelected: isSelecting && selectedItems.length >= cardCountQuery.data,
     setCardsSelected,
     setDaySelected,
     selectAll,
     selectNone,
+    startSelection,
     endSelection,
   };
 }

@@ -16,7 +16,7 @@ function getEmptyMessage({ itemType, filter }) {
     : 'No card outside this report matches these filters.';
 }
 
-/** Lists the result of listAddableItems for `request`. `selection` is from useItemSelection. */
+/** Lists the result of listAddableItems for `request`. `selection` is from useSelection. */
 export function AddableItemList({ request, selection, header }) {
   const query = useAddableItemsQuery(request);
   const { items = [], entities = [] } = query.data ?? {};

@@ -6,9 +6,9 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showSuccessToast } from '../../hooks/toasts';
 import { useAction } from '../../hooks/useAction';
-import { useItemSelection } from '../../hooks/useItemSelection';
+import { useSelection } from '../../hooks/useSelection';
 import { EMPTY_FILTER } from '../../models/cardFilter';
-import { describeAddition, describeItems } from '../../models/reportItems';
+import { describeAddition, describeItems, getItemKey } from '../../models/reportItems';
 import { addReportItems } from '../../services/addReportItems';
 import { spacing } from '../../theme';
 import { AddableItemList } from './AddableItemList';
@@ -23,7 +23,7 @@ export function AddReportItemsScreen({ navigation, route }) {
   const { reportId } = route.params;
   const [itemType, setItemType] = useState('card');
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const selection = useItemSelection();
+  const selection = useSelection({ getKey: getItemKey });
   const { selectedItems } = selection;
 
   const [addSelectedItems] = useAction(async (runtime) => {

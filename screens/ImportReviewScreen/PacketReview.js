@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { SectionList, StyleSheet, Text } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useItemSelection } from '../../hooks/useItemSelection';
+import { useSelection } from '../../hooks/useSelection';
 import { usePacketImport } from '../../hooks/usePacketImport';
 import { listItemPhotos } from '../../models/packetItem';
-import { countItems, formatItemCounts } from '../../models/reportItems';
+import { countItems, formatItemCounts, getItemKey } from '../../models/reportItems';
 import { sharedStyles, spacing, typography } from '../../theme';
 import { ImportFooter } from './ImportFooter';
 import { PacketItemRow } from './PacketItemRow';
@@ -22,7 +22,7 @@ const SECTIONS = [
 ];
 
 export function PacketReview({ packet, onImported }) {
-  const { selectedItems, isItemSelected, setItemsSelected } = useItemSelection();
+  const { selectedItems, isItemSelected, setItemsSelected } = useSelection({ getKey: getItemKey });
   const importJob = usePacketImport(packet, onImported);
   const sections = useMemo(() => buildSections(packet.items), [packet]);
   const heading = useMemo(() => describePacket(packet.items), [packet]);

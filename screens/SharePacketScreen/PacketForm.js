@@ -5,6 +5,7 @@ import { ExportFooter } from '../../components/ExportFooter';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { usePacketExport } from '../../hooks/usePacketExport';
+import { useSelection } from '../../hooks/useSelection';
 import { proposeActivityIds } from '../../models/proposeActivityIds';
 import { sharedStyles, spacing } from '../../theme';
 import { PacketFiles } from './PacketFiles';
@@ -14,14 +15,9 @@ export function PacketForm({ activities, cardIds, initialActivityIds }) {
   const [proposedIds] = useState(() =>
     proposeActivityIds(activities, { cardIds, activityIds: initialActivityIds }),
   );
-  const [activityIds, setActivityIds] = useState(proposedIds);
+  const selection = useSelection({ initialItems: proposedIds });
+  const { selectedItems: activityIds, isItemSelected, setItemsSelected } = selection;
   const { estimate, exportJob } = usePacketExport({ cardIds, activityIds });
-
-  function toggleActivity({ id }) {
-    setActivityIds((ids) =>
-      ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id],
-    );
-  }
 
   if (exportJob.result) {
     return <PacketFiles files={exportJob.result.files} />;
@@ -53,9 +49,9 @@ export function PacketForm({ activities, cardIds, initialActivityIds }) {
         renderItem={({ item: activity }) => (
           <ActivityRow
             activity={activity}
-            isChecked={activityIds.includes(activity.id)}
+            isChecked={isItemSelected(activity.id)}
             disabled={exportJob.isRunning}
-            onPress={() => toggleActivity(activity)}
+            onPress={() => setItemsSelected([activity.id], !isItemSelected(activity.id))}
           />
         )}
       />

@@ -14,7 +14,7 @@ import { TimelineEntryRow } from './TimelineEntryRow';
 const RENDER_WINDOW_SIZE = 9;
 
 export function TimelineList({ rows, entriesById, selection, onChangeVisibleIndex, onEndReached }) {
-  const { selectedIds, setCardsSelected, setDaySelected } = selection;
+  const { isSelecting, isCardSelected, setCardsSelected, setDaySelected } = selection;
   const openEntry = useOpenEntry();
   const cardRows = useMemo(() => rows.filter((row) => row.type === 'card'), [rows]);
   const cardRowsByDate = useMemo(() => groupByKey(cardRows, (row) => row.localDate), [cardRows]);
@@ -28,12 +28,12 @@ export function TimelineList({ rows, entriesById, selection, onChangeVisibleInde
   );
 
   function renderDayHeader(localDate) {
-    const selectableRows = selectedIds && cardRowsByDate.get(localDate);
+    const selectableRows = isSelecting ? cardRowsByDate.get(localDate) : undefined;
     return (
       <DayHeader
         localDate={localDate}
         currentDate={currentDate}
-        isSelected={selectableRows?.every((row) => selectedIds.has(row.id))}
+        isSelected={selectableRows?.every((row) => isCardSelected(row.id))}
         onSetSelected={setDaySelected}
       />
     );
@@ -45,7 +45,7 @@ export function TimelineList({ rows, entriesById, selection, onChangeVisibleInde
         {row.localDate !== rows[index - 1]?.localDate && renderDayHeader(row.localDate)}
         <TimelineEntryRow
           loadedEntry={entriesById[row.id]}
-          isSelected={selectedIds?.has(row.id)}
+          isSelected={isSelecting ? isCardSelected(row.id) : undefined}
           onOpen={openEntry}
           onSetSelected={setCardsSelected}
         />

@@ -28,7 +28,7 @@ export function TimelineScreen() {
         )}
       </QueryView>
       {selection.isSelecting ? (
-        <SelectionActions cardIds={[...selection.selectedIds]} onDone={selection.endSelection} />
+        <SelectionActions cardIds={selection.selectedIds} onDone={selection.endSelection} />
       ) : (
         <NewCardButton onPress={() => openCardEditor(null)} />
       )}

@@ -7,21 +7,22 @@ import { formatCount } from '../../utils/formatCount';
 /** Shows the controls of `selection` in the header, and hides the tab bar during multi-select. */
 export function useSelectionHeader(selection, canSelect) {
   const navigation = useNavigation();
-  const { selectedIds, isAllSelected, selectAll, selectNone, endSelection } = selection;
+  const { isSelecting, selectedIds, isAllSelected } = selection;
+  const { startSelection, selectAll, selectNone, endSelection } = selection;
 
   useLayoutEffect(() => {
-    if (selectedIds === null) {
+    if (!isSelecting) {
       navigation.setOptions({
         headerTitle: undefined,
         headerTitleAlign: undefined,
         headerLeft: undefined,
-        headerRight: () => canSelect && <HeaderButton title="Select" onPress={selectNone} />,
+        headerRight: () => canSelect && <HeaderButton title="Select" onPress={startSelection} />,
         tabBarStyle: undefined,
       });
       return;
     }
     navigation.setOptions({
-      headerTitle: formatCount(selectedIds.size, 'selected', 'selected'),
+      headerTitle: formatCount(selectedIds.length, 'selected', 'selected'),
       headerTitleAlign: 'left',
       headerLeft: () => <IconButton icon="close" label="Cancel selection" onPress={endSelection} />,
       headerRight: () =>
@@ -32,5 +33,15 @@ export function useSelectionHeader(selection, canSelect) {
         ),
       tabBarStyle: { display: 'none' },
     });
-  }, [navigation, canSelect, selectedIds, isAllSelected, selectAll, selectNone, endSelection]);
+  }, [
+    navigation,
+    canSelect,
+    isSelecting,
+    selectedIds,
+    isAllSelected,
+    startSelection,
+    selectAll,
+    selectNone,
+    endSelection,
+  ]);
 }
