@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { showSuccessToast } from '../hooks/toasts';
 import { useAction } from '../hooks/useAction';
+import { useUnmountToast } from '../hooks/useUnmountToast';
 import { describeAddition } from '../models/reportItems';
 import { addReportItems } from '../services/addReportItems';
 import { createReport } from '../services/createReport';
@@ -17,23 +16,13 @@ import { ReportList } from './ReportList';
  */
 export function ReportPicker({ cardIds, onAdded, onClose }) {
   const navigation = useNavigation();
-  const toastMessageRef = useRef(null);
-
-  // A toast shown earlier would close with the modal's own ToastHost.
-  useEffect(
-    () => () => {
-      if (toastMessageRef.current) {
-        showSuccessToast(toastMessageRef.current);
-      }
-    },
-    [],
-  );
+  const scheduleToast = useUnmountToast();
 
   const [addCards] = useAction(async (runtime, report) => {
     const items = cardIds.map((itemId) => ({ itemType: 'card', itemId }));
     if (report) {
       const addedItems = await addReportItems(runtime, report.id, items);
-      toastMessageRef.current = describeAddition(addedItems, items.length);
+      scheduleToast(describeAddition(addedItems, items.length));
     } else {
       navigation.navigate('Report', { reportId: await createReport(runtime, items) });
     }

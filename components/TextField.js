@@ -2,11 +2,21 @@ import { TextInput } from 'react-native';
 import { colors, sharedStyles, typography } from '../theme';
 import { Section } from './Section';
 
-/** A text input under `title`, with its `error` and `hint`. `label` defaults to `title`. */
-export function TextField({ title, label = title, hint, error, style, inputStyle, ...inputProps }) {
+/** A text input in a Section. `label` defaults to `title`. Other props go to `InputComponent`. */
+export function TextField({
+  title,
+  label = title,
+  detail,
+  hint,
+  error,
+  style,
+  inputStyle,
+  InputComponent = TextInput,
+  ...inputProps
+}) {
   return (
-    <Section title={title} hint={hint} error={error} style={style}>
-      <TextInput
+    <Section title={title} detail={detail} hint={hint} error={error} style={style}>
+      <InputComponent
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -1,8 +1,7 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useRuntime } from '../contexts/RuntimeContext';
 import { listAddableItems } from '../services/addReportItems';
 import { getActivities } from '../storage/activities';
 import { getCards } from '../storage/cards';
+import { usePagedQuery } from './usePagedQuery';
 
 const PAGE_SIZE = 40;
 const ENTITY_LOADERS = { card: getCards, activity: getActivities };
@@ -13,25 +12,19 @@ const selectData = ({ pages }) => ({
 });
 
 /**
- * Returns the infinite query for listAddableItems. Its `data` has all `items`, and the `entities`,
- * cards or activities, of the pages loaded so far.
+ * Returns `[query, loadNextPage]` for listAddableItems. The query's data has all `items`, and the
+ * `entities`, cards or activities, of the pages loaded so far.
  */
 export function useAddableItemsQuery(request) {
-  const runtime = useRuntime();
-
-  async function loadPage({ pageParam }) {
-    const remainingItems = pageParam ?? (await listAddableItems(runtime, request));
+  async function loadPage(runtime, cursor) {
+    const remainingItems = cursor ?? (await listAddableItems(runtime, request));
     const ids = remainingItems.slice(0, PAGE_SIZE).map((item) => item.itemId);
     const entities = await ENTITY_LOADERS[request.itemType](runtime.database, ids);
-    return { remainingItems, entities };
+    const nextCursor = remainingItems.length > PAGE_SIZE ? remainingItems.slice(PAGE_SIZE) : null;
+    return { remainingItems, entities, nextCursor };
   }
 
-  return useInfiniteQuery({
-    queryKey: ['addableItems', request],
-    queryFn: loadPage,
-    initialPageParam: null,
-    getNextPageParam: ({ remainingItems }) =>
-      remainingItems.length > PAGE_SIZE ? remainingItems.slice(PAGE_SIZE) : null,
+  return usePagedQuery(['addableItems', request], loadPage, {
     select: selectData,
     // Comparing 20,000 items with their previous version would cost more than rendering.
     structuralSharing: false,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhotoStrip } from '../../components/PhotoStrip';
 import { PhotoViewer } from '../../components/PhotoViewer';
-import { Section } from '../../components/Section';
+import { TextField } from '../../components/TextField';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useAction } from '../../hooks/useAction';
 import { useEventNote } from '../../hooks/useEventNote';
@@ -12,7 +12,6 @@ import { formatCaptureTime } from '../../models/captureTime';
 import { formatCoordinates } from '../../models/location';
 import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
 import { addEventPhotos, deleteEventPhoto } from '../../services/eventPhotos';
-import { colors, sharedStyles, typography } from '../../theme';
 import { Sheet } from './Sheet';
 
 const DISCARD_NOTE_DIALOG = {
@@ -50,18 +49,18 @@ export function EventSheet({ event, onClose }) {
         confirmClose={confirmClose}
         onClose={onClose}
       >
-        <Section title="Note" detail="Optional" error={errorMessage}>
-          <BottomSheetTextInput
-            aria-label="Event note"
-            multiline
-            placeholder="Readings, conditions, reason…"
-            placeholderTextColor={colors.textSecondary}
-            textAlignVertical="top"
-            value={note}
-            onChangeText={changeNote}
-            style={[sharedStyles.panel, sharedStyles.field, typography.body, styles.note]}
-          />
-        </Section>
+        <TextField
+          InputComponent={BottomSheetTextInput}
+          title="Note"
+          label="Event note"
+          detail="Optional"
+          multiline
+          placeholder="Readings, conditions, reason…"
+          value={note}
+          error={errorMessage}
+          onChangeText={changeNote}
+          inputStyle={styles.note}
+        />
         <PhotoStrip
           photos={event.photos}
           onAdd={addPhotos}

@@ -18,7 +18,7 @@ function getEmptyMessage({ itemType, filter }) {
 
 /** Lists the result of listAddableItems for `request`. `selection` is from useSelection. */
 export function AddableItemList({ request, selection, header }) {
-  const query = useAddableItemsQuery(request);
+  const [query, loadNextPage] = useAddableItemsQuery(request);
   const { items = [], entities = [] } = query.data ?? {};
   const { itemType } = request;
 
@@ -38,7 +38,7 @@ export function AddableItemList({ request, selection, header }) {
       aria-label="Items to add"
       data={entities}
       renderItem={renderEntity}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadNextPage}
       contentContainerStyle={sharedStyles.listContent}
       ListHeaderComponent={
         <>

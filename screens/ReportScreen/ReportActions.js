@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { sharedStyles } from '../../theme';
-import { ActionButton } from './ActionButton';
 
 /** The builder's footer: Undo for `undoableChange`, then Summary, Settings and Export. */
 export function ReportActions({ reportId, undoableChange }) {
