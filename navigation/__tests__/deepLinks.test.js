@@ -17,6 +17,7 @@ import {
   renderApp,
   restartApp,
 } from '../../dev/testing/renderApp';
+import { openStoredReport } from '../../dev/testing/reportSteps';
 import { storeCard } from '../../dev/testing/storeEntities';
 import { getCards } from '../../storage/cards';
 
@@ -96,6 +97,18 @@ describe('a link on another tab', () => {
     await pressBack();
 
     expect(await screen.findByText('No cards yet — tap + to capture.')).toBeVisible();
+  });
+});
+
+describe('a link while a modal is open', () => {
+  it('closes the sheet of a report item', async () => {
+    await openStoredReport(runtime, [await storeCard(runtime, { text: 'Pump' })]);
+    await pressControl('Pump');
+    await screen.findByText('Remove from report');
+
+    await emitUrl('app://capture?mode=compose');
+
+    expect(screen.queryByText('Remove from report', { includeHiddenElements: true })).toBeNull();
   });
 });
 

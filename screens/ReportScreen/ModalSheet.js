@@ -1,20 +1,15 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
+import { NativeModal } from '../../components/NativeModal';
 import { colors, sharedStyles, spacing } from '../../theme';
 
 /** A modal at the bottom edge, as tall as `header` and `children`. It is open while it is mounted. */
 export function ModalSheet({ header, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView aria-modal behavior="padding" style={styles.backdrop}>
+    <NativeModal transparent style={styles.backdrop} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
         <Pressable
           accessible={false}
           style={[sharedStyles.fill, { minHeight: insets.top }]}
@@ -33,7 +28,7 @@ export function ModalSheet({ header, onClose, children }) {
           {children}
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </NativeModal>
   );
 }
 
