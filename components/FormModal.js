@@ -1,14 +1,11 @@
-import { ScrollView } from 'react-native';
-import { sharedStyles } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { ModalScreen } from './ModalScreen';
 
-/** A ModalScreen whose `children` scroll, and whose buttons take the first tap while the keyboard is open. */
+/** A ModalScreen whose `children` are in a FormScrollView. */
 export function FormModal({ title, onClose, children }) {
   return (
     <ModalScreen title={title} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={sharedStyles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView>{children}</FormScrollView>
     </ModalScreen>
   );
 }

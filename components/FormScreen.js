@@ -1,14 +1,11 @@
-import { ScrollView } from 'react-native';
-import { sharedStyles } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 
-/** A Screen whose `children` scroll, and whose buttons take the first tap while the keyboard is open. */
+/** A Screen whose `children` are in a FormScrollView. */
 export function FormScreen({ footer, children }) {
   return (
     <Screen footer={footer}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={sharedStyles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView>{children}</FormScrollView>
     </Screen>
   );
 }

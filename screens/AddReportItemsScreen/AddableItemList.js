@@ -39,6 +39,8 @@ export function AddableItemList({ request, selection, header }) {
       data={entities}
       renderItem={renderEntity}
       onEndReached={loadNextPage}
+      // Touches in the filter pickers pass through this list, which would consume the first tap.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={sharedStyles.listContent}
       ListHeaderComponent={
         <>
