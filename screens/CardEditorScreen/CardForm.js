@@ -6,6 +6,7 @@ import { GroupFields } from '../../components/GroupFields';
 import { PhotoStrip } from '../../components/PhotoStrip';
 import { PhotoViewer } from '../../components/PhotoViewer';
 import { TagInput } from '../../components/TagInput';
+import { useCursorInsertion } from '../../hooks/useCursorInsertion';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { insertPhotoReference } from '../../models/photoReferences';
 import { CardTextField } from './CardTextField';
@@ -18,7 +19,7 @@ export function CardForm({ draft: storedDraft, mode }) {
     useDraftForm(storedDraft);
   const [openPhotoId, setOpenPhotoId] = useState(null);
   const inputRef = useRef(null);
-  const cursorOffsetRef = useRef(draft.text.length);
+  const { setCursorOffset, insertAtCursor } = useCursorInsertion(draft.text, insertPhotoReference);
 
   const title = draft.isNew ? 'New card' : 'Edit card';
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -41,9 +42,7 @@ export function CardForm({ draft: storedDraft, mode }) {
   const closePhoto = () => setOpenPhotoId(null);
 
   function insertReference() {
-    const text = insertPhotoReference(draft.text, cursorOffsetRef.current, viewedPhoto.shortId);
-    cursorOffsetRef.current += text.length - draft.text.length;
-    changeFields({ text });
+    changeFields({ text: insertAtCursor(viewedPhoto.shortId) });
     closePhoto();
   }
 
@@ -61,9 +60,7 @@ export function CardForm({ draft: storedDraft, mode }) {
         inputRef={inputRef}
         autoFocus={draft.isNew && mode !== 'camera'}
         onChangeText={(text) => changeFields({ text })}
-        onMoveCursor={(offset) => {
-          cursorOffsetRef.current = offset;
-        }}
+        onMoveCursor={setCursorOffset}
         onOpenPhoto={openPhoto}
       />
       <PhotoStrip photos={draft.photos} onAdd={addPhotos} onOpen={openPhoto} />

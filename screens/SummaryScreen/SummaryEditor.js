@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { useCursorInsertion } from '../../hooks/useCursorInsertion';
 import { sharedStyles, spacing } from '../../theme';
 import { insertWord } from '../../utils/insertWord';
 import { CitationPicker } from './CitationPicker';
@@ -11,7 +12,7 @@ import { SummaryFooter } from './SummaryFooter';
 /** The text field fills the space above the keyboard and scrolls itself, so the cursor stays visible. */
 export function SummaryEditor({ form, items }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const cursorOffsetRef = useRef(form.text.length);
+  const { setCursorOffset, insertAtCursor } = useCursorInsertion(form.text, insertWord);
 
   function openPicker() {
     Keyboard.dismiss();
@@ -19,9 +20,7 @@ export function SummaryEditor({ form, items }) {
   }
 
   function citePhoto(photo) {
-    const text = insertWord(form.text, cursorOffsetRef.current, photo.reference);
-    cursorOffsetRef.current += text.length - form.text.length;
-    form.setText(text);
+    form.setText(insertAtCursor(photo.reference));
     setIsPickerOpen(false);
   }
 
@@ -48,9 +47,7 @@ export function SummaryEditor({ form, items }) {
         autoFocus
         value={form.text}
         onChangeText={form.setText}
-        onSelectionChange={({ nativeEvent }) => {
-          cursorOffsetRef.current = nativeEvent.selection.end;
-        }}
+        onSelectionChange={({ nativeEvent }) => setCursorOffset(nativeEvent.selection.end)}
         style={styles.field}
         inputStyle={sharedStyles.fill}
       />

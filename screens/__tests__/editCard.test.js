@@ -108,6 +108,16 @@ describe('photo references', () => {
     expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Seal [P2] leaks');
   });
 
+  it('appends a reference if no cursor position was reported', async () => {
+    await openStoredCard({ text: 'Seal', photos: buildPhotos(1) });
+    await enterText('Card text', 'Seal leaks');
+    await pressControl('Open photo P1');
+
+    await pressControl('Insert reference');
+
+    expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Seal leaks [P1]');
+  });
+
   it('flags a reference to a removed photo', async () => {
     await openStoredCard({ text: 'Seal leaks [P1]', photos: buildPhotos(1) });
     await pressControl('Open photo P1');
