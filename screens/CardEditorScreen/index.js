@@ -6,7 +6,7 @@ import { CardForm } from './CardForm';
 export function CardEditorScreen({ route }) {
   const { cardId, mode } = route.params;
   const query = useDraftQuery(cardId);
-  // The draft is deleted, or replaced, just before the screen closes or gets its next cardId.
+  // A link replaces the draft just before the screen gets its next cardId.
   return (
     <QueryView query={query}>
       {(draft) => draft?.cardId === cardId && <CardForm key={cardId} draft={draft} mode={mode} />}

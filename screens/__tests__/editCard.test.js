@@ -1,14 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPhotos, DEVICE_LOCATION } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import {
   enterText,
+  flushUpdates,
   pressBack,
   pressControl,
   renderApp,
   restartApp,
 } from '../../dev/testing/renderApp';
 import { storeCard } from '../../dev/testing/storeEntities';
+import { saveCard } from '../../services/saveCard';
 
 let runtime;
 
@@ -71,6 +73,17 @@ describe('editing a card', () => {
     await pressControl('Delete card');
 
     expect(await screen.findByText('No cards yet — tap + to capture.')).toBeVisible();
+  });
+
+  it('keeps its content between the deletion of the draft and the end of the screen', async () => {
+    await openStoredCard({ text: 'Original' });
+    await screen.findByLabelText('Card text');
+
+    await saveCard(runtime);
+    await act(async () => runtime.dataChanges.emit());
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Original');
   });
 
   it('restores the text and the photo after a kill while the camera is open', async () => {
