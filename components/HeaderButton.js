@@ -1,9 +1,9 @@
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { sizes, spacing, typography } from '../theme';
 import { Touchable } from './Touchable';
 
-// The content height of a native iOS header.
-const BUTTON_HEIGHT = 36;
+// The content of a native iOS header is 36 points high.
+const BUTTON_HEIGHT = Platform.select({ ios: 36, default: sizes.touchTarget });
 
 /** A text button for `headerLeft` or `headerRight`. */
 export function HeaderButton({ title, label = title, ...touchableProps }) {

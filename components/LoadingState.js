@@ -4,7 +4,7 @@ import { colors, sharedStyles } from '../theme';
 export function LoadingState() {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       size="large"
       color={colors.accent}
       style={sharedStyles.fill}

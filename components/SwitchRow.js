@@ -8,9 +8,15 @@ export function SwitchRow({ title, subtitle, value, onValueChange }) {
       title={title}
       titleLineCount={2}
       subtitle={subtitle}
+      // The row enlarges the touch target. Screen readers and keyboards use the Switch.
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onValueChange(!value)}
       trailing={
         <Switch
-          aria-label={title}
+          // Unlike View, Switch does not convert aria-label to its native prop.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onValueChange}
           trackColor={{ true: colors.primary, false: colors.textSecondary }}

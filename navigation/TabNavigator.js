@@ -20,6 +20,8 @@ const TABS = [
 const TAB_OPTIONS = {
   headerTitleStyle: { fontWeight: '700' },
   tabBarInactiveTintColor: colors.textSecondary,
+  // The bar has a fixed height, which would clip scaled labels on Android.
+  tabBarAllowFontScaling: false,
   tabBarIconStyle: { height: 24 },
   tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
 };

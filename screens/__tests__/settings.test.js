@@ -91,6 +91,13 @@ describe('GPS settings', () => {
     expect(await getSettings(runtime.database)).toMatchObject({ autoAttachGps: false });
   });
 
+  it('toggles Auto-Attach GPS on a press of its row', async () => {
+    fireEvent.press(await screen.findByText('Auto-Attach GPS'));
+    await flushUpdates();
+
+    expect(await getSettings(runtime.database)).toMatchObject({ autoAttachGps: false });
+  });
+
   it('shows the saved radius', async () => {
     await saveRadius('1200');
 
