@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { captureCard, downloadSharedFile, openTab, pressButton } from './steps';
+import { captureCard, downloadSharedFile, openTab, pressButton, selectCard } from './steps';
 
 const START_TIME = new Date('2027-03-01T10:00:00Z');
 
@@ -15,7 +15,7 @@ async function sharePacket(page) {
   await expect(page.getByLabel('Event note')).toBeAttached();
   await page.reload();
 
-  await page.getByText('Seal leaks').click({ delay: 800 });
+  await selectCard(page, 'Seal leaks');
   await pressButton(page, 'Share packet');
   await expect(page.getByText('1 card · 1 activity · 1 photo')).toBeVisible();
   return downloadSharedFile(page, 'Share');

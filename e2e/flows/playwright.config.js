@@ -4,6 +4,13 @@ import { getChromiumLaunchOptions } from '../../dev/fakes/node/getChromiumLaunch
 const port = process.env.E2E_PORT ?? '8082';
 const baseURL = `http://localhost:${port}`;
 
+/** Returns a time zone in which the current hour is 12, so that no flow runs across midnight. */
+function getNoonTimeZone() {
+  // In an Etc/GMT name, a positive number is the hours behind UTC.
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 export default defineConfig({
   testMatch: '*.spec.js',
   forbidOnly: Boolean(process.env.CI),
@@ -15,6 +22,7 @@ export default defineConfig({
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
+    timezoneId: getNoonTimeZone(),
     hasTouch: true,
     isMobile: true,
     actionTimeout: 30_000,

@@ -1,8 +1,7 @@
-import fs from 'node:fs/promises';
 import JSZip from 'jszip';
 import { readPdfText } from '../../dev/testing/readPdfText';
 import { expect, test } from './fixtures';
-import { captureCard, openTab, pressButton } from './steps';
+import { captureCard, downloadExport, dragItem, openTab, pressButton } from './steps';
 
 /** Captures one card with one photo for each of `titles`, and opens a new report of them. */
 async function openNewReport(page, titles) {
@@ -13,26 +12,6 @@ async function openNewReport(page, titles) {
   await openTab(page, 'Reports');
   await pressButton(page, 'New report');
   await expect(page.getByTestId('item-title')).toHaveText(titles);
-}
-
-/** Exports the open report in the format named `label`, and returns the downloaded bytes. */
-async function downloadExport(page, label) {
-  await pressButton(page, 'Export');
-  await page.getByRole('radio', { name: new RegExp(`^${label}`) }).click();
-  const downloadEvent = page.waitForEvent('download', { timeout: 90_000 });
-  await pressButton(page, `Export ${label}`);
-  const download = await downloadEvent;
-  return fs.readFile(await download.path());
-}
-
-async function dragItem(page, fromPosition, toPosition) {
-  const target = await page.getByTestId(`drag-handle-${toPosition}`).boundingBox();
-  await page.getByTestId(`drag-handle-${fromPosition}`).hover();
-  await page.mouse.down();
-  // The list stops scrolling once the drag has started.
-  await expect(page.getByLabel('Report order')).toHaveCSS('overflow-y', 'hidden');
-  await page.mouse.move(target.x, target.y + target.height / 3, { steps: 20 });
-  await page.mouse.up();
 }
 
 test('acceptance check 3: a downloaded PDF uses the renamed Group label', async ({ page }) => {

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import { expect, test } from './fixtures';
-import { captureCard, openTab, pressButton } from './steps';
+import { captureCard, downloadSharedFile, openTab, pressButton } from './steps';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -17,12 +17,9 @@ test('a new label applies on another tab at once', async ({ page }) => {
 });
 
 test('Export all data as JSON shares the cards', async ({ page }) => {
-  const downloadEvent = page.waitForEvent('download');
+  const jsonPath = await downloadSharedFile(page, 'Export all data as JSON');
 
-  await pressButton(page, 'Export all data as JSON');
-
-  const download = await downloadEvent;
-  const data = JSON.parse(await fs.readFile(await download.path(), 'utf8'));
+  const data = JSON.parse(await fs.readFile(jsonPath, 'utf8'));
   expect(data.cards).toMatchObject([{ text: 'Seal leaks' }]);
 });
 

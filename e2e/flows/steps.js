@@ -1,4 +1,7 @@
+import fs from 'node:fs/promises';
 import { expect } from './fixtures';
+
+const EXPORT_TIMEOUT_MS = 90_000;
 
 export async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).click();
@@ -27,6 +30,34 @@ export async function takePhotos(page, photoCount) {
 
 /** Presses the button `name`, and returns the path of the file that reaches the share sheet. */
 export async function downloadSharedFile(page, name) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: EXPORT_TIMEOUT_MS }),
+    pressButton(page, name),
+  ]);
   return download.path();
+}
+
+/** Exports the open report in the format named `label`, and returns the downloaded bytes. */
+export async function downloadExport(page, label) {
+  await pressButton(page, 'Export');
+  await page.getByRole('radio', { name: new RegExp(`^${label}`) }).click();
+  return fs.readFile(await downloadSharedFile(page, `Export ${label}`));
+}
+
+export async function dragItem(page, fromPosition, toPosition) {
+  const target = await page.getByTestId(`drag-handle-${toPosition}`).boundingBox();
+  await page.getByTestId(`drag-handle-${fromPosition}`).hover();
+  await page.mouse.down();
+  // The list stops scrolling once the drag has started.
+  await expect(page.getByLabel('Report order')).toHaveCSS('overflow-y', 'hidden');
+  await page.mouse.move(target.x, target.y + target.height / 3, { steps: 20 });
+  await page.mouse.up();
+}
+
+/** Starts multi-select with a long press, which lasts until the app has recognized it. */
+export async function selectCard(page, title) {
+  await page.getByText(title, { exact: true }).hover();
+  await page.mouse.down();
+  await expect(page.getByText('1 selected')).toBeVisible();
+  await page.mouse.up();
 }

@@ -1,20 +1,11 @@
-import fs from 'node:fs/promises';
 import { expect, test } from './fixtures';
-import { downloadSharedFile, openTab, pressButton } from './steps';
+import { downloadExport, dragItem, openTab, pressButton } from './steps';
 
 async function openSampleSummary(page, query = '') {
   await page.goto(`/?sample=1${query}`);
   await openTab(page, 'Reports');
   await pressButton(page, /annual inspection/);
   await pressButton(page, 'Summary');
-}
-
-async function dragReportItem(page, fromPosition, toPosition) {
-  const target = await page.getByTestId(`drag-handle-${toPosition}`).boundingBox();
-  await page.getByTestId(`drag-handle-${fromPosition}`).hover();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 4, { steps: 40 });
-  await page.mouse.up();
 }
 
 test('a generated summary is saved, and its chip opens the photo', async ({ page }) => {
@@ -38,12 +29,9 @@ test('a citation of C3-P1 is exported as C1-P1 after card 3 is dragged to positi
   await pressButton(page, /^C3-P1/);
   await pressButton(page, 'Save');
 
-  await dragReportItem(page, 3, 1);
+  await dragItem(page, 3, 1);
   await expect(page.getByRole('button', { name: /^1\b.*Inlet valve/ })).toBeVisible();
-  await pressButton(page, 'Export');
-  await page.getByRole('radio', { name: /^JSON/ }).click();
-  const jsonPath = await downloadSharedFile(page, 'Export JSON');
 
-  const { reports } = JSON.parse(await fs.readFile(jsonPath, 'utf8'));
+  const { reports } = JSON.parse(await downloadExport(page, 'JSON'));
   expect(reports[0].summary.text).toBe('The inlet valve is sound C1-P1');
 });

@@ -1,7 +1,5 @@
 import { expect, test } from './fixtures';
-import { pressButton } from './steps';
-
-const LONG_PRESS_MS = 800;
+import { pressButton, selectCard } from './steps';
 
 // "Card 1" is the newest of 300 cards, which fill more than one page.
 const INSERT_CARDS_SQL = `
@@ -41,7 +39,7 @@ test('an edit beyond the first page shows at the same scroll position', async ({
 });
 
 test('Select all and Delete also remove the cards that are not loaded', async ({ page }) => {
-  await page.getByText('Card 2', { exact: true }).click({ delay: LONG_PRESS_MS });
+  await selectCard(page, 'Card 2');
   await pressButton(page, 'Select all');
   await expect(page.getByText('300 selected')).toBeVisible();
 
