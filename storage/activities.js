@@ -1,5 +1,5 @@
 import { getEventsByActivityId, insertEvent } from './activityEvents';
-import { insertRow, updateRows } from './rows';
+import { insertRow, selectIds, updateRows } from './rows';
 import { getRowsWithGroupNames } from './rowsWithGroupNames';
 import { indexText } from './searchIndex';
 
@@ -19,11 +19,8 @@ export async function getActivity(database, id) {
 }
 
 /** Returns the ids of all activities, newest first. */
-export async function listActivityIds(database) {
-  const rows = await database.getRows(
-    'SELECT id FROM activities ORDER BY createdAt DESC, rowid DESC',
-  );
-  return rows.map((row) => row.id);
+export function listActivityIds(database) {
+  return selectIds(database, 'SELECT id FROM activities ORDER BY createdAt DESC, rowid DESC');
 }
 
 /** Returns all unfinished activities and the newest `finishedLimit` finished ones, newest first. */
@@ -48,8 +45,9 @@ export function listRunningCountdowns(database) {
 }
 
 /** Returns the ids of the countdowns that have an event at most `durationSec` before `now`. */
-export async function listRecentCountdownIds(database, now) {
-  const rows = await database.getRows(
+export function listRecentCountdownIds(database, now) {
+  return selectIds(
+    database,
     `SELECT id FROM activities
      WHERE kind = 'countdown' AND EXISTS (
        SELECT 1 FROM activity_events
@@ -57,7 +55,6 @@ export async function listRecentCountdownIds(database, now) {
      )`,
     [now.toISOString()],
   );
-  return rows.map((row) => row.id);
 }
 
 /** Inserts `activity` with its events. Their photos are inserted separately, with insertPhoto. */
@@ -90,7 +87,8 @@ export function updateActivityTimer(database, id, { state, accumulatedSec, lastS
 /** Deletes the activities `ids` and all rows that depend on them. Returns the ids of their photos. */
 export function deleteActivityRows(database, ids) {
   return database.runTransaction(async (transaction) => {
-    const photos = await transaction.getRows(
+    const photoIds = await selectIds(
+      transaction,
       `SELECT photos.id FROM activity_events JOIN photos ON photos.eventId = activity_events.id
        WHERE activityId IN (SELECT value FROM json_each(?))`,
       [ids],
@@ -99,14 +97,14 @@ export function deleteActivityRows(database, ids) {
       'DELETE FROM activities WHERE id IN (SELECT value FROM json_each(?))',
       [ids],
     );
-    return photos.map((photo) => photo.id);
+    return photoIds;
   });
 }
 
 /** Returns one consistent snapshot of the activities whose ids the query `idSql` selects. */
 function selectActivities(database, idSql, params) {
   return database.runTransaction(async (transaction) => {
-    const ids = (await transaction.getRows(idSql, params)).map((row) => row.id);
+    const ids = await selectIds(transaction, idSql, params);
     return ids.length > 0 ? getActivities(transaction, ids) : [];
   });
 }

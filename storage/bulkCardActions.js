@@ -1,5 +1,6 @@
 import { getNameKey } from '../models/names';
 import { MAX_TAG_COUNT } from '../models/tags';
+import { selectIds } from './rows';
 
 // Holds for a card whose id is in the array ?1 and that lacks a tag key of the array ?2.
 const LACKS_TAG = `id IN (SELECT value FROM json_each(?1))
@@ -15,12 +16,12 @@ export async function countCards(database) {
 }
 
 /** Returns the ids of the cards that exist among `cardIds`, oldest first. */
-export async function sortCardIds(database, cardIds) {
-  const rows = await database.getRows(
+export function sortCardIds(database, cardIds) {
+  return selectIds(
+    database,
     'SELECT id FROM cards WHERE id IN (SELECT value FROM json_each(?)) ORDER BY createdAt, rowid',
     [cardIds],
   );
-  return rows.map((row) => row.id);
 }
 
 /** Sets the group and subgroup of the cards `cardIds`, as an edit by the device `deviceId`. */

@@ -1,15 +1,12 @@
 import { normalizeDateRange } from '../models/cardFilter';
 import { getNameKey } from '../models/names';
 import { joinWithAnd } from './conditions';
+import { selectIds } from './rows';
 
 /** Returns the ids of the cards that pass `filter`, oldest first. */
-export async function listCardIds(database, filter) {
+export function listCardIds(database, filter) {
   const { sql, params } = buildFilterCondition(filter);
-  const rows = await database.getRows(
-    `SELECT id FROM cards WHERE ${sql} ORDER BY createdAt, rowid`,
-    params,
-  );
-  return rows.map((row) => row.id);
+  return selectIds(database, `SELECT id FROM cards WHERE ${sql} ORDER BY createdAt, rowid`, params);
 }
 
 /** Returns the condition for `filter` on a row with `id`, `groupId`, `subgroupId` and `localDate`. */

@@ -1,7 +1,7 @@
 import { pickLocation } from '../models/location';
 import { applyInheritedLocations } from './inheritedLocations';
 import { getPhotosByOwnerId } from './photos';
-import { insertRows, updateRows } from './rows';
+import { insertRows, selectIds, updateRows } from './rows';
 import { getRowsWithGroupNames } from './rowsWithGroupNames';
 import { indexNewCards, indexText } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
@@ -80,7 +80,8 @@ export function updateCardLocation(database, id, changes) {
 /** Deletes the cards `ids` and all rows that depend on them. Returns the ids of their photos. */
 export function deleteCardRows(database, ids) {
   return database.runTransaction(async (transaction) => {
-    const photos = await transaction.getRows(
+    const photoIds = await selectIds(
+      transaction,
       'SELECT id FROM photos WHERE cardId IN (SELECT value FROM json_each(?))',
       [ids],
     );
@@ -88,6 +89,6 @@ export function deleteCardRows(database, ids) {
       'DELETE FROM cards WHERE id IN (SELECT value FROM json_each(?))',
       [ids],
     );
-    return photos.map((photo) => photo.id);
+    return photoIds;
   });
 }

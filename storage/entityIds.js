@@ -1,3 +1,5 @@
+import { selectIds } from './rows';
+
 /** Returns `{ cardIds, activityIds, reportIds }` of everything stored, each oldest first. */
 export function listEntityIds(database) {
   return database.runTransaction(async (transaction) => ({
@@ -7,7 +9,6 @@ export function listEntityIds(database) {
   }));
 }
 
-async function listIds(database, table) {
-  const rows = await database.getRows(`SELECT id FROM ${table} ORDER BY createdAt, id`);
-  return rows.map((row) => row.id);
+function listIds(database, table) {
+  return selectIds(database, `SELECT id FROM ${table} ORDER BY createdAt, id`);
 }

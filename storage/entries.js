@@ -5,6 +5,11 @@ import { getActivities } from './activities';
 import { getCards } from './cards';
 import { joinWithAnd } from './conditions';
 
+export const CARD_ROWS = `
+  SELECT 'card' AS type, id, NULL AS activityId, localDate, createdAt AS timestamp,
+    groupId, subgroupId
+  FROM cards`;
+
 /**
  * Returns `{ rows, nextCursor }`: the next `pageSize` rows of all `sources` after `cursor`, newest
  * first. A source is `{ sql, condition }`: a SELECT of rows, and an optional condition on its columns.

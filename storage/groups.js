@@ -38,6 +38,13 @@ export async function findOrCreateSubgroup(database, groupId, nameInput) {
   ]);
 }
 
+/** Returns the `{ groupId, subgroupId }` of the two names, creating them if needed. Each may be null. */
+export async function findOrCreateGroupIds(database, { groupName, subgroupName }) {
+  const group = groupName && (await findOrCreateGroup(database, groupName));
+  const subgroup = subgroupName && (await findOrCreateSubgroup(database, group.id, subgroupName));
+  return { groupId: group?.id ?? null, subgroupId: subgroup?.id ?? null };
+}
+
 /** Renames the group `id`. Throws a UserError if another group has that name, ignoring case. */
 export function renameGroup(database, id, nameInput) {
   return renameRow(database, 'groups', id, nameInput);

@@ -2,7 +2,7 @@ import { groupByKey } from '../utils/groupByKey';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { insertActivity } from './activities';
 import { insertCards } from './cards';
-import { findOrCreateGroup, findOrCreateSubgroup } from './groups';
+import { findOrCreateGroupIds } from './groups';
 import { insertPhotos } from './photos';
 import { insertRows } from './rows';
 
@@ -73,12 +73,6 @@ function createGroupIdResolver(database) {
     }
     return groupIdsByNames.get(key);
   };
-}
-
-async function findOrCreateGroupIds(database, { groupName, subgroupName }) {
-  const group = groupName && (await findOrCreateGroup(database, groupName));
-  const subgroup = subgroupName && (await findOrCreateSubgroup(database, group.id, subgroupName));
-  return { groupId: group?.id ?? null, subgroupId: subgroup?.id ?? null };
 }
 
 function listPhotosWithOwner({ card, activity }) {

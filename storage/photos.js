@@ -1,5 +1,5 @@
 import { groupByKey } from '../utils/groupByKey';
-import { decodeBooleans, insertRows, updateRows } from './rows';
+import { decodeBooleans, insertRows, selectIds, updateRows } from './rows';
 
 /** Inserts `photo`, which names its owner in exactly one of `cardId`, `eventId` and `draftCardId`. */
 export function insertPhoto(database, photo) {
@@ -44,9 +44,8 @@ export async function getPhotosByOwnerId(database, ownerColumn, ownerIds) {
   return new Map(ownerIds.map((id) => [id, photosByOwnerId.get(id) ?? []]));
 }
 
-export async function listPhotoIds(database) {
-  const rows = await database.getRows('SELECT id FROM photos');
-  return rows.map((row) => row.id);
+export function listPhotoIds(database) {
+  return selectIds(database, 'SELECT id FROM photos');
 }
 
 /** Returns the oldest photo whose picked file is still on disk, other than `excludedIds`, or null. */

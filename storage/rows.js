@@ -4,6 +4,12 @@ import { splitIntoChunks } from '../utils/splitIntoChunks';
 // SQLite's limit for one statement.
 const MAX_PARAMETER_COUNT = 32_766;
 
+/** Returns the `id` column of the rows that `sql` selects. */
+export async function selectIds(database, sql, params) {
+  const rows = await database.getRows(sql, params);
+  return rows.map((row) => row.id);
+}
+
 export function insertRow(database, table, row) {
   return insertRows(database, table, [row]);
 }

@@ -1,16 +1,11 @@
 import { foldSearchText } from '../models/searchText';
 import { buildFilterCondition } from './cardFilter';
 import { joinWithAnd, joinWithOr } from './conditions';
-import { getRowPage, loadEntries } from './entries';
+import { CARD_ROWS, getRowPage, loadEntries } from './entries';
 import { buildTextCondition } from './searchIndex';
 import { listTagKeys } from './tags';
 
 const PAGE_SIZE = 30;
-
-const CARD_ROWS = `
-  SELECT 'card' AS type, id, NULL AS activityId, localDate, createdAt AS timestamp,
-    groupId, subgroupId
-  FROM cards`;
 
 // An activity is dated by its first event. Before that it has no UTC offset of its own.
 const ACTIVITY_ROWS = `

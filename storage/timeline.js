@@ -1,10 +1,7 @@
-import { getRowPage } from './entries';
+import { CARD_ROWS, getRowPage } from './entries';
 
 // A page has no content, so it is cheap to read again after every change.
 const PAGE_SIZE = 200;
-
-const CARD_ROWS = `
-  SELECT 'card' AS type, id, NULL AS activityId, localDate, createdAt AS timestamp FROM cards`;
 
 const EVENT_ROWS = `
   SELECT 'event' AS type, id, activityId, localDate, at AS timestamp FROM activity_events`;

@@ -23,6 +23,7 @@ import { getDraft, updateDraft } from '../../storage/draft';
 import { listEntityIds } from '../../storage/entityIds';
 import { updateReport } from '../../storage/reports';
 import { updateSettings } from '../../storage/settings';
+import { listTableNames } from '../../storage/tableNames';
 import { createNodeAdapters } from '../fakes/createNodeAdapters';
 import { createSamplePhoto } from '../sampleData/createSamplePhoto';
 import { resolveGroupIds } from '../sampleData/resolveGroupIds';
@@ -141,14 +142,12 @@ async function createPendingState(runtime, eventId) {
 }
 
 async function assertEveryColumnHasValue(database) {
-  const columns = await database.getRows(
-    `SELECT tables.name AS tableName, columns.name AS columnName
-     FROM pragma_table_list AS tables, pragma_table_info(tables.name) AS columns
-     WHERE tables.type = 'table' AND tables.name NOT LIKE 'sqlite%'`,
-  );
-  for (const { tableName, columnName } of columns) {
-    if (!(await database.getRow(`SELECT 1 FROM ${tableName} WHERE ${columnName} IS NOT NULL`))) {
-      throw new Error(`No row has a value: tableName=${tableName}, columnName=${columnName}`);
+  for (const tableName of await listTableNames(database)) {
+    const columns = await database.getRows('SELECT name FROM pragma_table_info(?)', [tableName]);
+    for (const { name: columnName } of columns) {
+      if (!(await database.getRow(`SELECT 1 FROM ${tableName} WHERE ${columnName} IS NOT NULL`))) {
+        throw new Error(`No row has a value: tableName=${tableName}, columnName=${columnName}`);
+      }
     }
   }
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getPhotoUri, RENDITIONS } from '../../../models/photo';
 import { getReserveUri } from '../../../services/spaceReserve';
+import { listTableNames } from '../../../storage/tableNames';
 import { listCacheFiles } from '../listCacheFiles';
 import { listFiles } from '../listFiles';
 
@@ -8,11 +9,8 @@ const ID_OR_TIMESTAMP_PATTERN = /\w{8}(-\w{4}){3}-\w{12}|\d{4}-\d\d-\d\dT[\d:.]+
 
 /** Returns the rows of every table, a hash of every file, and the scheduled notification ids. */
 export async function readStoredState({ database, fileSystem, notifications }) {
-  const tables = await database.getRows(
-    "SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
-  );
   const rows = {};
-  for (const { name } of tables) {
+  for (const name of await listTableNames(database)) {
     rows[name] = await database.getRows(`SELECT * FROM ${name}`);
   }
   const files = [];
