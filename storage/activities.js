@@ -1,7 +1,7 @@
 import { getEventsByActivityId, insertEvent } from './activityEvents';
 import { insertRow, selectIds, updateRows } from './rows';
 import { getRowsWithGroupNames } from './rowsWithGroupNames';
-import { indexText } from './searchIndex';
+import { indexTexts } from './searchIndex';
 
 /** Returns the activities that exist among `ids`, in that order, each with its events. */
 export async function getActivities(database, ids) {
@@ -73,7 +73,7 @@ export function insertActivity(database, activity) {
       createdAt: activity.createdAt,
       nextShortId: activity.nextShortId,
     });
-    await indexText(transaction, 'activityId', activity.id, activity.title);
+    await indexTexts(transaction, 'activityId', [{ id: activity.id, text: activity.title }]);
     for (const [eventIndex, event] of activity.events.entries()) {
       await insertEvent(transaction, { ...event, activityId: activity.id, eventIndex });
     }

@@ -1,7 +1,7 @@
 import { groupByKey } from '../utils/groupByKey';
 import { getPhotosByOwnerId, insertPhoto } from './photos';
 import { insertRow, updateRows } from './rows';
-import { indexText } from './searchIndex';
+import { indexTexts } from './searchIndex';
 
 /** Returns a Map from activity id to its events with their photos, in the order they happened. */
 export async function getEventsByActivityId(database, activityIds) {
@@ -37,7 +37,7 @@ export function insertEvent(database, event) {
   return database.runTransaction(async (transaction) => {
     const row = { id, activityId, eventIndex, type, at, utcOffsetMinutes, note, lat, lon };
     await insertRow(transaction, 'activity_events', row);
-    await indexText(transaction, 'eventId', id, note ?? '');
+    await indexTexts(transaction, 'eventId', [{ id, text: note ?? '' }]);
   });
 }
 
@@ -49,7 +49,7 @@ export function updateEvent(database, id, changes) {
 export function updateEventNote(database, id, note) {
   return database.runTransaction(async (transaction) => {
     await updateRows(transaction, 'activity_events', { id }, { note });
-    await indexText(transaction, 'eventId', id, note ?? '');
+    await indexTexts(transaction, 'eventId', [{ id, text: note ?? '' }]);
   });
 }
 

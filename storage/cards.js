@@ -3,7 +3,7 @@ import { applyInheritedLocations } from './inheritedLocations';
 import { getPhotosByOwnerId } from './photos';
 import { insertRows, selectIds, updateRows } from './rows';
 import { getRowsWithGroupNames } from './rowsWithGroupNames';
-import { indexNewCards, indexText } from './searchIndex';
+import { indexTexts } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
 
 /** Returns the cards that exist among `ids`, in that order, with GPS inheritance applied. */
@@ -57,7 +57,7 @@ export function insertCards(database, cards) {
   return database.runTransaction(async (transaction) => {
     await insertRows(transaction, 'cards', rows);
     await replaceTags(transaction, cards);
-    await indexNewCards(transaction, cards);
+    await indexTexts(transaction, 'cardId', cards);
   });
 }
 
@@ -68,7 +68,7 @@ export function updateCardContent(database, card) {
     const changes = { text, groupId, subgroupId, nextShortId, updatedAt, deviceId };
     await updateRows(transaction, 'cards', { id }, changes);
     await replaceTags(transaction, [card]);
-    await indexText(transaction, 'cardId', id, text);
+    await indexTexts(transaction, 'cardId', [card]);
   });
 }
 

@@ -1,24 +1,19 @@
 import { foldSearchText } from '../models/searchText';
-import { insertRows } from './rows';
 
 const TRIGRAM_LENGTH = 3;
 
 /**
- * Indexes `text` for the row `ownerId`. `ownerColumn` is 'cardId', 'activityId' or 'eventId'.
+ * Indexes each `{ id, text }` of `owners`. `ownerColumn` is 'cardId', 'activityId' or 'eventId'.
  * Deleting the owner removes the entry by cascade.
  */
-export async function indexText(database, ownerColumn, ownerId, text) {
+export async function indexTexts(database, ownerColumn, owners) {
+  // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
   await database.runStatement(
-    `INSERT INTO search_documents (${ownerColumn}, foldedText) VALUES (?, ?)
+    `INSERT INTO search_documents (${ownerColumn}, foldedText)
+     SELECT value ->> 0, value ->> 1 FROM json_each(?) WHERE TRUE
      ON CONFLICT (${ownerColumn}) DO UPDATE SET foldedText = excluded.foldedText`,
-    [ownerId, foldSearchText(text)],
+    [owners.map(({ id, text }) => [id, foldSearchText(text)])],
   );
-}
-
-/** Like indexText, for `cards` that have no entry yet. */
-export function indexNewCards(database, cards) {
-  const rows = cards.map((card) => ({ cardId: card.id, foldedText: foldSearchText(card.text) }));
-  return insertRows(database, 'search_documents', rows);
 }
 
 /**
