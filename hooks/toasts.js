@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { classifyWriteError } from '../utils/runWithSpaceCheck';
+import { classifyWriteError } from '../utils/diskSpace';
 import { getFailureMessage } from './getFailureMessage';
 
 export function showSuccessToast(message) {

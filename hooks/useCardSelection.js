@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { EMPTY_FILTER } from '../models/cardFilter';
-import { countCards } from '../storage/bulkCardActions';
+import { countCards } from '../storage/cardCounts';
 import { listCardIds } from '../storage/cardFilter';
 import { useAction } from './useAction';
 import { useDataQuery } from './useDataQuery';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { launchApp } from '../services/launchApp';
-import { classifyWriteError } from '../utils/runWithSpaceCheck';
+import { classifyWriteError } from '../utils/diskSpace';
 import { reportError } from './toasts';
 
 /** Runs launchApp. Returns its result, or `error`, once it has settled, and `retryLaunch`. */

@@ -1,4 +1,5 @@
 import { CITATION_SOURCE, replaceOrRemoveCitations } from './citationRemoval';
+import { listItemPhotos } from './item';
 import { formatReportPhotoId } from './photoReferences';
 
 const CITATION_PATTERN = new RegExp(`(${CITATION_SOURCE})`, 'gi');
@@ -29,10 +30,10 @@ export function listCitedReferences(text) {
 
 /** Returns the photos of the report items `items`, each with its current `reference`. */
 export function listReportPhotos(items) {
-  return items.flatMap(({ sortOrder, card, activity }) =>
-    (card?.photos ?? activity.events.flatMap((event) => event.photos)).map((photo) => ({
+  return items.flatMap((item) =>
+    listItemPhotos(item).map((photo) => ({
       ...photo,
-      reference: formatReportPhotoId(sortOrder, photo.shortId),
+      reference: formatReportPhotoId(item.sortOrder, photo.shortId),
     })),
   );
 }

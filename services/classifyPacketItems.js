@@ -1,4 +1,4 @@
-import { getContentHash } from '../models/packetItem';
+import { getContentHash } from '../models/contentHash';
 import { getImportsBySourceId } from '../storage/importedItems';
 import { mapWithYields } from '../utils/mapWithYields';
 import { loadPacketItems } from './loadPacketItems';

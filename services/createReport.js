@@ -2,11 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import { getLocalDate } from '../models/captureTime';
 import { sortItemsByTime } from '../models/reportItems';
 import { proposeItems, proposeTitle } from '../models/reportProposal';
-import {
-  countOtherDayCards,
-  getItemSummaries,
-  listDayItemSummaries,
-} from '../storage/itemSummaries';
+import { countOtherDayCards } from '../storage/cardCounts';
+import { getItemSummaries, listDayItemSummaries } from '../storage/itemSummaries';
 import { appendReportItems } from '../storage/reportItems';
 import { getReportDefaults, insertReport } from '../storage/reports';
 

@@ -1,6 +1,6 @@
 import { getPhotoRootUri } from '../models/photo';
 import { eraseDatabase } from '../storage/eraseDatabase';
-import { retryOnFullDisk } from '../utils/runWithSpaceCheck';
+import { retryOnFullDisk } from '../utils/diskSpace';
 import { restoreCountdownNotifications } from './countdownNotifications';
 import { deleteInboxFiles } from './incomingFiles';
 import { cancelAllLocationRequests } from './locationRequests';

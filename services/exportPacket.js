@@ -2,7 +2,7 @@ import { buildPacketVolumes } from '../exporters/packet/buildPacketVolumes';
 import { PACKET_FILE_TYPE } from '../exporters/packet/packetFormat';
 import { writeZipVolumes } from '../exporters/writeZipVolumes';
 import { getLocalDate } from '../models/captureTime';
-import { listItemPhotos } from '../models/packetItem';
+import { listItemPhotos } from '../models/item';
 import { getLabels } from '../storage/labelStore';
 import { rejectOnAbort } from '../utils/rejectOnAbort';
 import { sumBy } from '../utils/sumBy';

@@ -1,11 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { isRunningCountdown } from '../models/activityState';
-import { getContentHash, listItemPhotos, mapItemPhotos } from '../models/packetItem';
+import { getContentHash } from '../models/contentHash';
+import { listItemPhotos, mapItemPhotos } from '../models/item';
 import { getPhotoDirectoryUri } from '../models/photo';
 import { findUsedIds, insertImportedItems } from '../storage/importedItems';
 import { createYielder } from '../utils/createYielder';
+import { runWithSpaceCheck } from '../utils/diskSpace';
 import { mapWithYields } from '../utils/mapWithYields';
-import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
 import { splitProgress } from '../utils/splitProgress';
 import { sumBy } from '../utils/sumBy';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';

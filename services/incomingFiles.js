@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { assertPacketSize } from '../exporters/packet/packetErrors';
-import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
+import { runWithSpaceCheck } from '../utils/diskSpace';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 
 const INCOMING_DIRECTORY_NAME = 'incoming';

@@ -1,5 +1,5 @@
 import { attachPhotoEntries } from '../exporters/packet/buildPacketVolumes';
-import { createActivityItem, createCardItem, listItemPhotos } from '../models/packetItem';
+import { createActivityItem, createCardItem, listItemPhotos } from '../models/item';
 import { getActivities } from '../storage/activities';
 import { getCards } from '../storage/cards';
 import { mapWithYields } from '../utils/mapWithYields';

@@ -1,5 +1,5 @@
 import { getPhotoUri, RENDITIONS } from '../models/photo';
-import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
+import { runWithSpaceCheck } from '../utils/diskSpace';
 
 // An upper estimate for the three renditions of one photo.
 const RENDITIONS_BYTE_COUNT = 8_000_000;

@@ -9,7 +9,7 @@ import {
   getPhotoUri,
   MAX_PHOTO_COUNT,
 } from '../models/photo';
-import { classifyWriteError } from '../utils/runWithSpaceCheck';
+import { classifyWriteError } from '../utils/diskSpace';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 import { UserError } from '../utils/UserError';
 import { confirmRetry, explainCameraDenial } from './cameraDialogs';

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { runWithSpaceCheck } from '../utils/runWithSpaceCheck';
+import { runWithSpaceCheck } from '../utils/diskSpace';
 import { throwIfAborted } from '../utils/throwIfAborted';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 

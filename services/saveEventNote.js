@@ -1,6 +1,6 @@
 import { getTextLengthError } from '../models/card';
 import { updateEventNote } from '../storage/activityEvents';
-import { classifyWriteError } from '../utils/runWithSpaceCheck';
+import { classifyWriteError } from '../utils/diskSpace';
 import { UserError } from '../utils/UserError';
 
 /** Stores `text` as typed as the note of `eventId`. Blank `text` removes the note. */

@@ -1,5 +1,5 @@
 // SQLite needs free space even to delete rows. The reserve file holds that space for a full disk.
-import { hasSpace, retryOnFullDisk } from '../utils/runWithSpaceCheck';
+import { hasSpace, retryOnFullDisk } from '../utils/diskSpace';
 
 const RESERVE_BYTE_COUNT = 2_000_000;
 

@@ -10,11 +10,6 @@ const LACKS_TAG = `id IN (SELECT value FROM json_each(?1))
 
 const IS_UNDER_TAG_LIMIT = `(SELECT count(*) FROM card_tags WHERE cardId = cards.id) < ${MAX_TAG_COUNT}`;
 
-export async function countCards(database) {
-  const { cardCount } = await database.getRow('SELECT count(*) AS cardCount FROM cards');
-  return cardCount;
-}
-
 /** Returns the ids of the cards that exist among `cardIds`, oldest first. */
 export function sortCardIds(database, cardIds) {
   return selectIds(

@@ -60,11 +60,3 @@ export async function listDayItemSummaries(database, localDate) {
   );
   return getItemSummaries(database, items);
 }
-
-export async function countOtherDayCards(database, localDate) {
-  const { cardCount } = await database.getRow(
-    'SELECT count(*) AS cardCount FROM cards WHERE localDate <> ?',
-    [localDate],
-  );
-  return cardCount;
-}

@@ -1,6 +1,6 @@
-import { formatCaptureTime } from '../../models/captureTime';
 import { formatCoordinates, formatLocationDetails } from '../../models/location';
 import { escapeXml } from '../../utils/escapeXml';
+import { formatTime } from '../layout/formatFields';
 
 const HEADING_STYLE = 'text-align:left;vertical-align:top;padding-right:12px';
 
@@ -38,10 +38,6 @@ function listDetails({ groupName, subgroupName, tags, createdAt, updatedAt, loca
     ['Position', formatCoordinates(location)],
     ['GPS', formatLocationDetails(location)],
   ].filter(([, value]) => value);
-}
-
-function formatTime({ utc, utcOffsetMinutes }) {
-  return formatCaptureTime(utc, utcOffsetMinutes, 'd MMM yyyy, HH:mm');
 }
 
 function renderPhoto(photo) {

@@ -21,10 +21,15 @@ export function formatContentCounts(document) {
   ].join(', ');
 }
 
+/** Returns "1 Mar 2027, 10:05". */
+export function formatTime({ utc, utcOffsetMinutes }) {
+  return formatCaptureTime(utc, utcOffsetMinutes, `${DATE_PATTERN}, HH:mm`);
+}
+
 /** Returns "1 Mar 2027, 10:05 · 43.073500, -89.383800 · ±5 m". Either argument may be null. */
 export function formatTimeAndLocation(time, location) {
   return [
-    time && formatCaptureTime(time.utc, time.utcOffsetMinutes, `${DATE_PATTERN}, HH:mm`),
+    time && formatTime(time),
     location && formatCoordinates(location),
     location && formatLocationDetails(location),
   ]

@@ -1,4 +1,4 @@
-import { listItemPhotos, mapItemPhotos } from '../../models/packetItem';
+import { listItemPhotos, mapItemPhotos } from '../../models/item';
 import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { MAX_VOLUME_BYTE_COUNT, splitIntoVolumes } from '../../utils/splitIntoVolumes';

@@ -1,6 +1,6 @@
 /* global require */
+import { createActivityItem, createCardItem, listItemPhotos } from '../../models/item';
 import { NO_LOCATION } from '../../models/location';
-import { createActivityItem, createCardItem, listItemPhotos } from '../../models/packetItem';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { sumBy } from '../../utils/sumBy';
 import { openPacketArchive, readPacketJsonBytes } from './openPacketArchive';

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { usePacketImport } from '../../hooks/usePacketImport';
 import { useSelection } from '../../hooks/useSelection';
-import { listItemPhotos } from '../../models/packetItem';
+import { listItemPhotos } from '../../models/item';
 import { countItems, formatItemCounts, getItemKey } from '../../models/reportItems';
 import { sharedStyles, spacing, typography } from '../../theme';
 import { ImportFooter } from './ImportFooter';

@@ -4,7 +4,7 @@ import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { enterText, openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { storeCard } from '../../dev/testing/storeEntities';
 import { getPhotoDirectoryUri } from '../../models/photo';
-import { countCards } from '../../storage/bulkCardActions';
+import { countCards } from '../../storage/cardCounts';
 
 let runtime;
 let card;

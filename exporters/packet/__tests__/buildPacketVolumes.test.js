@@ -1,5 +1,5 @@
 import { buildCard, buildPhotos } from '../../../dev/testing/builders';
-import { createCardItem } from '../../../models/packetItem';
+import { createCardItem } from '../../../models/item';
 import { getZipByteCount } from '../../../utils/writeZip';
 import { attachPhotoEntries, buildPacketVolumes } from '../buildPacketVolumes';
 

@@ -1,30 +1,8 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { getNameKey } from './names';
 
-// An item is `{ itemType, itemId }` with its `card` or its `activity`, as in a report.
-
 // imported_items stores content hashes, so neither this value nor the hashed fields may change.
 const HASH_NAMESPACE = '3f6c1d0e-7a52-4b89-9c34-e1b8a5d27f60';
-
-export function createCardItem(card) {
-  return { itemType: 'card', itemId: card.id, card };
-}
-
-export function createActivityItem(activity) {
-  return { itemType: 'activity', itemId: activity.id, activity };
-}
-
-export function listItemPhotos({ card, activity }) {
-  return card ? card.photos : activity.events.flatMap((event) => event.photos);
-}
-
-/** Returns a copy of `item` with `mapPhotos(photos)` as the photos of its card or of each event. */
-export function mapItemPhotos(item, mapPhotos) {
-  const mapOwner = (owner) => ({ ...owner, photos: mapPhotos(owner.photos) });
-  return item.card
-    ? { ...item, card: mapOwner(item.card) }
-    : { ...item, activity: { ...item.activity, events: item.activity.events.map(mapOwner) } };
-}
 
 /**
  * Returns a hash that is equal for two items with the same content. Content excludes ids,
