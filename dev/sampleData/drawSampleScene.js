@@ -1,24 +1,17 @@
+import { createRandom } from './createRandom';
 import { SCENE_DEFINITIONS } from './sceneParts';
 import { SCENES } from './scenes';
 
 const SCENE_NAMES = Object.keys(SCENES);
-
-/** Returns a linear congruential generator of integers from `min` to `max`, inclusive. */
-function createRandomSource(seed) {
-  // The multiplication gives consecutive seeds unrelated first values.
-  let state = Math.imul(seed, 0x9e3779b1);
-  return function getRandom(min, max) {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return min + Math.floor((state / 2 ** 32) * (max - min + 1));
-  };
-}
+// Gives consecutive seeds unrelated first values.
+const SEED_MULTIPLIER = 1_000_003;
 
 /**
  * Returns the SVG text of a site photo. The integer `seed` varies its details and framing, and
  * selects the scene unless `sceneName`, a key of SCENES, is given.
  */
 export function drawSampleScene({ seed, sceneName, width, height }) {
-  const getRandom = createRandomSource(seed);
+  const getRandom = createRandom((seed + 1) * SEED_MULTIPLIER).getInteger;
   const drawScene = SCENES[sceneName ?? SCENE_NAMES.at(seed % SCENE_NAMES.length)];
   const scene = drawScene(getRandom);
   // The view box is smaller than the scene, so that rotation exposes no edge.
