@@ -1,13 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { Modal, View } from 'react-native';
+import { useBlurListener } from '../hooks/useBlurListener';
 import { ToastHost } from './ToastHost';
 
-/** An edge-to-edge modal with its own toasts. It is open while it is mounted. */
+/**
+ * An edge-to-edge modal with its own toasts. It is open while it is mounted. Do not nest two: if both
+ * unmount together, iOS dismisses only the inner one.
+ */
 export function NativeModal({ transparent, style, onClose, children }) {
-  const navigation = useNavigation();
   // A native modal would cover the screen that a deep link opens.
-  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+  useBlurListener(onClose);
 
   return (
     <Modal

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FilterChip } from './FilterChip';
-import { OptionPicker } from './OptionPicker';
+import { ModalScreen } from './ModalScreen';
+import { OptionList } from './OptionList';
 
 /** A filter on one of `options`, each `{ id, name }`. `onChange` receives its id, or null. */
 export function OptionFilter({ title, value, icon, options, onChange }) {
@@ -21,14 +22,15 @@ export function OptionFilter({ title, value, icon, options, onChange }) {
         onClear={() => onChange(null)}
       />
       {isOpen && (
-        <OptionPicker
-          title={title}
-          options={options}
-          selectedId={null}
-          emptyOptionName="Any"
-          onSelect={selectOption}
-          onClose={() => setIsOpen(false)}
-        />
+        <ModalScreen title={title} onClose={() => setIsOpen(false)}>
+          <OptionList
+            title={title}
+            options={options}
+            selectedId={null}
+            emptyOptionName="Any"
+            onSelect={selectOption}
+          />
+        </ModalScreen>
       )}
     </>
   );

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { listReportItemSummaries } from '../storage/itemSummaries';
 import { replaceReportItems } from '../storage/reportItems';
+import { useBlurListener } from './useBlurListener';
 import { useDataQuery } from './useDataQuery';
 
 /** Returns the query for the item summaries of `reportId`, in report order. */
@@ -20,7 +20,6 @@ export function useReportItemsQuery(reportId) {
  */
 export function useReportItems(reportId) {
   const { database, backgroundErrors, dataChanges } = useRuntime();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const query = useReportItemsQuery(reportId);
   // A dropped row must not return to its old index while the write or an older read is pending.
@@ -29,7 +28,7 @@ export function useReportItems(reportId) {
   const items = unsavedItems ?? query.data;
 
   // Another screen can add or delete items, which restoring an older list would reverse.
-  useEffect(() => navigation.addListener('blur', () => setUndoableChange(null)), [navigation]);
+  useBlurListener(() => setUndoableChange(null));
 
   async function changeItems(nextItems, message) {
     setUnsavedItems(nextItems);

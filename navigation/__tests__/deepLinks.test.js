@@ -101,6 +101,19 @@ describe('a link on another tab', () => {
 });
 
 describe('a link while a modal is open', () => {
+  it('closes Set group while it lists the groups', async () => {
+    await storeCard(runtime);
+    await renderApp(runtime);
+    await pressControl('Select');
+    await pressControl('Select all');
+    await pressControl('Set group');
+    await pressControl('Group: None');
+
+    await emitUrl('app://capture?mode=compose');
+
+    expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('closes the sheet of a report item', async () => {
     await openStoredReport(runtime, [await storeCard(runtime, { text: 'Pump' })]);
     await pressControl('Pump');

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { Button } from '../../components/Button';
-import { FormModal } from '../../components/FormModal';
-import { GroupFields } from '../../components/GroupFields';
+import { FormScrollView } from '../../components/FormScrollView';
+import { GroupOptionList } from '../../components/GroupOptionList';
+import { GroupSelectFields } from '../../components/GroupSelectFields';
+import { ModalScreen } from '../../components/ModalScreen';
 import { useAction } from '../../hooks/useAction';
+import { useBlurListener } from '../../hooks/useBlurListener';
 import { useLabels } from '../../hooks/useLabels';
 import { useUnmountToast } from '../../hooks/useUnmountToast';
 import { setGroupOfCards } from '../../storage/bulkCardActions';
@@ -15,8 +18,10 @@ const NO_GROUP = { groupId: null, subgroupId: null };
 export function SetGroupModal({ title, cardIds, onDone, onClose }) {
   const labels = useLabels();
   const scheduleToast = useUnmountToast();
-  const [chosenIds, setChosenIds] = useState(NO_GROUP);
+  const [selectedIds, setSelectedIds] = useState(NO_GROUP);
+  const [openLevel, setOpenLevel] = useState(null);
   const countText = formatCount(cardIds.length, 'card');
+  useBlurListener(onClose);
 
   const [applyGroup, isApplying] = useAction(async ({ database, deviceId }, groupIds) => {
     await setGroupOfCards(database, cardIds, groupIds, deviceId);
@@ -24,23 +29,38 @@ export function SetGroupModal({ title, cardIds, onDone, onClose }) {
     onDone();
   });
 
+  function selectIds(groupIds) {
+    setSelectedIds(groupIds);
+    setOpenLevel(null);
+  }
+
+  // The list replaces the form in the same native modal, because NativeModal cannot be nested.
+  if (openLevel) {
+    return (
+      <ModalScreen title={labels[openLevel]} onClose={() => setOpenLevel(null)}>
+        <GroupOptionList level={openLevel} {...selectedIds} onSelect={selectIds} />
+      </ModalScreen>
+    );
+  }
   return (
-    <FormModal title={title} onClose={onClose}>
-      <GroupFields {...chosenIds} onChange={setChosenIds} />
-      <Text style={typography.caption}>
-        This replaces the {labels.group} and {labels.subgroup} of every selected card.
-      </Text>
-      <Button
-        title={`Apply to ${countText}`}
-        disabled={chosenIds.groupId === null || isApplying}
-        onPress={() => applyGroup(chosenIds)}
-      />
-      <Button
-        title={`Clear ${labels.group} and ${labels.subgroup}`}
-        variant="danger"
-        disabled={isApplying}
-        onPress={() => applyGroup(NO_GROUP)}
-      />
-    </FormModal>
+    <ModalScreen title={title} onClose={onClose}>
+      <FormScrollView>
+        <GroupSelectFields {...selectedIds} onOpen={setOpenLevel} />
+        <Text style={typography.caption}>
+          This replaces the {labels.group} and {labels.subgroup} of every selected card.
+        </Text>
+        <Button
+          title={`Apply to ${countText}`}
+          disabled={selectedIds.groupId === null || isApplying}
+          onPress={() => applyGroup(selectedIds)}
+        />
+        <Button
+          title={`Clear ${labels.group} and ${labels.subgroup}`}
+          variant="danger"
+          disabled={isApplying}
+          onPress={() => applyGroup(NO_GROUP)}
+        />
+      </FormScrollView>
+    </ModalScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { enterText, flushUpdates, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { storeCardSeries } from '../../dev/testing/storeCardSeries';
@@ -133,6 +133,14 @@ describe('actions on the selection', () => {
 
     const cards = await getCards(runtime.database, cardIds);
     expect(cards.map((card) => card.groupName)).toEqual(['Harbor', null, 'Harbor']);
+  });
+
+  it('lists the groups without a second native modal', async () => {
+    await pressControl('Set group');
+
+    await pressControl('Group: None');
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 
   it('says how many cards already had 24 tags', async () => {

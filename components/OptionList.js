@@ -5,21 +5,19 @@ import { sharedStyles, spacing } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-import { ModalScreen } from './ModalScreen';
 import { TextField } from './TextField';
 
 /**
- * A modal list of `options`, each `{ id, name }`, with a filter box. `onSelect(id)` receives null for
+ * A list of `options`, each `{ id, name }`, with a filter box. `onSelect(id)` receives null for
  * the row named `emptyOptionName`. With `onCreate(name)`, a name that is not listed can be created.
  */
-export function OptionPicker({
+export function OptionList({
   title,
   options,
   selectedId,
   emptyOptionName = 'None',
   onSelect,
   onCreate,
-  onClose,
 }) {
   const [input, setInput] = useState('');
   const name = normalizeSpaces(input);
@@ -37,7 +35,7 @@ export function OptionPicker({
   }
 
   return (
-    <ModalScreen title={title} onClose={onClose}>
+    <>
       <View style={styles.filter}>
         <TextField
           label={`${title} name`}
@@ -70,7 +68,7 @@ export function OptionPicker({
           />
         )}
       />
-    </ModalScreen>
+    </>
   );
 }
 
