@@ -19,6 +19,10 @@ export function useDragGesture() {
         .onTouchesUp(() => {
           'worklet';
           hasTouchEnded.set(true);
+        })
+        .onTouchesCancelled(() => {
+          'worklet';
+          hasTouchEnded.set(true);
         }),
     [hasTouchEnded],
   );
