@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { ActivityRow } from '../../components/ActivityRow';
-import { CardRow } from '../../components/CardRow';
+import { EntityRow } from '../../components/EntityRow';
 
 /** A checkbox row for `entity`, a card or an activity. `onChange` is `setItemsSelected`. */
 export const AddableItemRow = memo(function CheckboxRow({
@@ -9,13 +8,12 @@ export const AddableItemRow = memo(function CheckboxRow({
   isSelected,
   onChange,
 }) {
-  const rowProps = {
-    isChecked: isSelected,
-    onPress: () => onChange([{ itemType, itemId: entity.id }], !isSelected),
-  };
-  return itemType === 'card' ? (
-    <CardRow card={entity} timePattern="d MMM yyyy, HH:mm" {...rowProps} />
-  ) : (
-    <ActivityRow activity={entity} {...rowProps} />
+  return (
+    <EntityRow
+      itemType={itemType}
+      entity={entity}
+      isChecked={isSelected}
+      onPress={() => onChange([{ itemType, itemId: entity.id }], !isSelected)}
+    />
   );
 });

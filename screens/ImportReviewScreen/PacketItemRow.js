@@ -1,5 +1,4 @@
-import { ActivityRow } from '../../components/ActivityRow';
-import { CardRow } from '../../components/CardRow';
+import { EntityRow } from '../../components/EntityRow';
 
 const STATUS_LABELS = {
   conflict: 'Conflict · imports as a copy',
@@ -12,9 +11,5 @@ export function PacketItemRow({ item, ...checkboxProps }) {
     subtitle: STATUS_LABELS[item.status],
     ...(item.status !== 'duplicate' && checkboxProps),
   };
-  return item.card ? (
-    <CardRow card={item.card} timePattern="d MMM yyyy, HH:mm" {...rowProps} />
-  ) : (
-    <ActivityRow activity={item.activity} {...rowProps} />
-  );
+  return <EntityRow itemType={item.itemType} entity={item.card ?? item.activity} {...rowProps} />;
 }

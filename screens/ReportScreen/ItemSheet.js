@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { useOpenCardEditor } from '../../hooks/useOpenCardEditor';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { sharedStyles, spacing } from '../../theme';
 import { ItemDescription } from './ItemDescription';
 import { ModalSheet } from './ModalSheet';
@@ -9,16 +8,11 @@ import { PositionField } from './PositionField';
 
 /** The actions on `item`. Each one closes the sheet. `onMove` receives the new position, from 1. */
 export function ItemSheet({ item, position, itemCount, onMove, onRemove, onClose }) {
-  const navigation = useNavigation();
-  const openCardEditor = useOpenCardEditor();
+  const openEntry = useOpenEntry();
 
   function openItem() {
     onClose();
-    if (item.itemType === 'card') {
-      openCardEditor(item.itemId);
-    } else {
-      navigation.navigate('Activity', { activityId: item.itemId });
-    }
+    openEntry({ type: item.itemType, id: item.itemId, activityId: item.itemId });
   }
 
   function moveItem(nextPosition) {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ReportPicker } from '../../components/ReportPicker';
 import { showSuccessToast } from '../../hooks/toasts';
 import { useAction } from '../../hooks/useAction';
 import { useLabels } from '../../hooks/useLabels';
@@ -12,6 +11,7 @@ import { colors } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { ActionBar } from './ActionBar';
 import { AddTagsModal } from './AddTagsModal';
+import { ReportPicker } from './ReportPicker';
 import { SetGroupModal } from './SetGroupModal';
 
 /** The actions on the selected `cardIds`. `onDone` is called after one has changed stored data. */
@@ -19,7 +19,7 @@ export function SelectionActions({ cardIds, onDone }) {
   const navigation = useNavigation();
   const labels = useLabels();
   const [modal, setModal] = useState(null);
-  const modalProps = { cardIds: modal?.cardIds, onClose: () => setModal(null) };
+  const modalProps = { cardIds: modal?.cardIds, onDone, onClose: () => setModal(null) };
   // The user's own label keeps its letter case.
   const groupActionTitle = `Set ${labels.group === DEFAULT_LABELS.group ? 'group' : labels.group}`;
 
@@ -56,11 +56,9 @@ export function SelectionActions({ cardIds, onDone }) {
   return (
     <>
       <ActionBar actions={actions} disabled={cardIds.length === 0 || isDeleting} />
-      {modal?.name === 'group' && (
-        <SetGroupModal title={groupActionTitle} onDone={onDone} {...modalProps} />
-      )}
-      {modal?.name === 'tags' && <AddTagsModal onDone={onDone} {...modalProps} />}
-      {modal?.name === 'report' && <ReportPicker onAdded={onDone} {...modalProps} />}
+      {modal?.name === 'group' && <SetGroupModal title={groupActionTitle} {...modalProps} />}
+      {modal?.name === 'tags' && <AddTagsModal {...modalProps} />}
+      {modal?.name === 'report' && <ReportPicker {...modalProps} />}
     </>
   );
 }

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useAction } from '../hooks/useAction';
-import { useUnmountToast } from '../hooks/useUnmountToast';
-import { describeAddition } from '../models/reportItems';
-import { addReportItems } from '../services/addReportItems';
-import { createReport } from '../services/createReport';
-import { spacing } from '../theme';
-import { Button } from './Button';
-import { ModalScreen } from './ModalScreen';
-import { ReportList } from './ReportList';
+import { Button } from '../../components/Button';
+import { ModalScreen } from '../../components/ModalScreen';
+import { ReportList } from '../../components/ReportList';
+import { useAction } from '../../hooks/useAction';
+import { useUnmountToast } from '../../hooks/useUnmountToast';
+import { describeAddition } from '../../models/reportItems';
+import { addReportItems } from '../../services/addReportItems';
+import { createReport } from '../../services/createReport';
+import { spacing } from '../../theme';
 
 /**
  * A modal that adds `cardIds` to an existing report and confirms that in a toast, or to a new report
- * and opens it. `onAdded` and `onClose` must unmount it.
+ * and opens it. `onDone` and `onClose` must unmount it.
  */
-export function ReportPicker({ cardIds, onAdded, onClose }) {
+export function ReportPicker({ cardIds, onDone, onClose }) {
   const navigation = useNavigation();
   const scheduleToast = useUnmountToast();
 
@@ -26,7 +26,7 @@ export function ReportPicker({ cardIds, onAdded, onClose }) {
     } else {
       navigation.navigate('Report', { reportId: await createReport(runtime, items) });
     }
-    onAdded();
+    onDone();
   });
 
   return (
