@@ -167,16 +167,22 @@ describe('the alert notice', () => {
     expect(runtime.linking.getSettingsOpenCount()).toBe(1);
   });
 
-  it('is replaced by a notification on the return from granting permission', async () => {
-    runtime.notifications.setPermission({ isGranted: false });
-    await openCountdown();
-    await screen.findByText(/there will be no alert/);
+  describe('after the permission is granted in the system settings', () => {
+    beforeEach(async () => {
+      runtime.notifications.setPermission({ isGranted: false });
+      await openCountdown();
+      await screen.findByText(/there will be no alert/);
+      runtime.notifications.setPermission({ isGranted: true });
+      await returnToForeground();
+    });
 
-    runtime.notifications.setPermission({ isGranted: true });
-    await returnToForeground();
+    it('is hidden', () => {
+      expect(screen.queryByText(/there will be no alert/)).not.toBeOnTheScreen();
+    });
 
-    expect(screen.queryByText(/there will be no alert/)).not.toBeOnTheScreen();
-    expect(runtime.notifications.getScheduledNotifications()).toHaveLength(1);
+    it('is replaced by a scheduled notification', () => {
+      expect(runtime.notifications.getScheduledNotifications()).toHaveLength(1);
+    });
   });
 
   it('warns of a late alert until exact alarms are allowed', async () => {

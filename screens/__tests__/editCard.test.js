@@ -15,6 +15,7 @@ import { saveCard } from '../../services/saveCard';
 let runtime;
 
 beforeEach(async () => {
+  jest.setSystemTime(new Date(2027, 2, 2, 12));
   runtime = await createTestRuntime();
 });
 

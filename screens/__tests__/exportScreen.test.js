@@ -180,9 +180,11 @@ describe('a geo-export', () => {
       await exportFormat('KMZ');
     });
 
-    it('is followed by an advisory that links to Settings', async () => {
+    it('is followed by an advisory', () => {
       expect(screen.getByText(ADVISORY_PATTERN)).toBeVisible();
+    });
 
+    it('links to Settings', async () => {
       await pressControl('Open Settings');
 
       expect(await screen.findByLabelText('Auto-Attach GPS')).toBeVisible();

@@ -63,19 +63,30 @@ async function listCardTexts() {
 }
 
 describe('reviewing a packet', () => {
-  it('marks and explains a conflict', async () => {
+  it('marks a conflict', async () => {
     await openMixedPacket();
 
     expect(await screen.findByRole('checkbox', { name: 'Seal, edited' })).toHaveTextContent(
       /Conflict/,
     );
-    expect(screen.getByText(/adds a copy and keeps yours/)).toBeVisible();
   });
 
-  it('marks a duplicate, which cannot be selected', async () => {
+  it('explains a conflict', async () => {
+    await openMixedPacket();
+
+    expect(await screen.findByText(/adds a copy and keeps yours/)).toBeVisible();
+  });
+
+  it('marks a duplicate', async () => {
     await openMixedPacket();
 
     expect(await screen.findByText('Duplicate · skipped')).toBeVisible();
+  });
+
+  it('offers no checkbox for a duplicate', async () => {
+    await openMixedPacket();
+    await screen.findByText('Duplicate · skipped');
+
     expect(screen.queryByRole('checkbox', { name: 'Gauge' })).not.toBeOnTheScreen();
   });
 

@@ -40,11 +40,16 @@ async function sharePacket() {
 }
 
 describe('a packet of cards', () => {
-  it('shows its size and content before it is written', async () => {
+  it('shows its size before it is written', async () => {
     await openFromTimeline(await storeLargeCard(runtime, 10_000_000));
 
     expect(await screen.findByText('10.0 MB')).toBeVisible();
-    expect(screen.getByText('1 card · 2 photos')).toBeVisible();
+  });
+
+  it('shows its content before it is written', async () => {
+    await openFromTimeline(await storeCard(runtime, { photos: buildPhotos(2) }));
+
+    expect(await screen.findByText('1 card · 2 photos')).toBeVisible();
   });
 
   it('includes the running activities by default, and no others', async () => {
