@@ -56,6 +56,14 @@ describe('editing a card', () => {
     expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Unsaved');
   });
 
+  it('blocks the iOS back swipe while there are unsaved changes', async () => {
+    await openStoredCard();
+
+    await enterText('Card text', 'Unsaved');
+
+    expect(screen.UNSAFE_queryAllByProps({ preventNativeDismiss: true })).not.toHaveLength(0);
+  });
+
   it('does not restore discarded changes at the next launch', async () => {
     await openStoredCard({ text: 'Original' });
     await enterText('Card text', 'Unsaved');

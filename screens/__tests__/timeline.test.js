@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { buildEvent } from '../../dev/testing/builders';
+import { buildEvent, DEVICE_LOCATION } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import {
   advanceTime,
@@ -49,6 +49,24 @@ describe('Timeline rows', () => {
     await renderApp(runtime);
 
     expect(await screen.findAllByText('Yesterday, 1 March 2027')).toHaveLength(1);
+  });
+
+  it('marks a position that is inherited from an earlier card', async () => {
+    const groupNames = { groupName: 'Northside', subgroupName: 'Pump house' };
+    await storeCard(runtime, {
+      ...groupNames,
+      ...DEVICE_LOCATION,
+      createdAt: '2027-03-01T16:00:00.000Z',
+    });
+    await storeCard(runtime, {
+      ...groupNames,
+      text: 'Valve',
+      createdAt: '2027-03-01T16:30:00.000Z',
+    });
+
+    await renderApp(runtime);
+
+    expect(await screen.findByRole('button', { name: 'Valve' })).toHaveTextContent(/GPS inherited/);
   });
 
   it('opens the activity of an event', async () => {
