@@ -6,7 +6,7 @@ import { createProposedReport } from '../services/createReport';
 
 export function ReportsScreen({ navigation }) {
   const [openNewReport] = useAction(async (runtime) => {
-    // The second tap of a double tap can arrive while the new report's screen slides in.
+    // The second tap of a double tap can arrive during the transition to the new report.
     if (navigation.isFocused()) {
       navigation.navigate('Report', await createProposedReport(runtime));
     }

@@ -18,7 +18,7 @@ function saveRadius({ database }, input) {
 
 export function GpsSection({ settings }) {
   const [isEditingRadius, setIsEditingRadius] = useState(false);
-  // A native Switch snaps back unless its value changes in the same render as the gesture.
+  // A native Switch reverts unless its value changes in the same render as the gesture.
   const [switchValue, setSwitchValue] = useState(null);
 
   const [changeAutoAttachGps] = useAction(async ({ database }, isEnabled) => {
