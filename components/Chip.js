@@ -2,9 +2,9 @@ import { StyleSheet, Text } from 'react-native';
 import { colors, sizes, spacing } from '../theme';
 
 /** A small read-only label, such as a group name in a row. */
-export function Chip({ title }) {
+export function Chip({ title, style }) {
   return (
-    <Text style={styles.chip} numberOfLines={1}>
+    <Text style={[styles.chip, style]} numberOfLines={1}>
       {title}
     </Text>
   );

@@ -10,9 +10,13 @@ export function GroupChips({ item }) {
   return (
     <View style={styles.chips}>
       <Chip title={item.groupName} />
-      {item.subgroupName !== null && <Chip title={item.subgroupName} />}
+      {item.subgroupName !== null && <Chip title={item.subgroupName} style={styles.subgroup} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { ...sharedStyles.row, gap: spacing.xs } });
+const styles = StyleSheet.create({
+  chips: { ...sharedStyles.row, gap: spacing.xs },
+  // The subgroup tells adjacent rows apart, so the group name is truncated first.
+  subgroup: { flexShrink: 0, maxWidth: '60%' },
+});

@@ -18,7 +18,7 @@ export function Notice({ message, tone = 'info', children }) {
           {message}
         </Text>
       </View>
-      {children}
+      {Boolean(children) && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }
@@ -33,4 +33,5 @@ const styles = StyleSheet.create({
   },
   message: { ...sharedStyles.row, flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   text: { flexShrink: 1 },
+  buttons: { ...sharedStyles.wrappingRow, flexShrink: 1, justifyContent: 'flex-end', gap: 0 },
 });
