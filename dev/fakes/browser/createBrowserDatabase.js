@@ -19,6 +19,9 @@ export async function createBrowserDatabase() {
       // Given a view instead of a copy, IndexedDB would store the view's whole buffer.
       .map(([index, chunk]) => [index, chunk.slice()]);
     await store.writeEntries(changedEntries);
+    if (chunks.length < storedChunks.length) {
+      await store.deleteEntries([...storedChunks.keys()].slice(chunks.length));
+    }
     storedChunks = chunks;
   }
 
