@@ -31,7 +31,7 @@ export function TextEditModal({ title, fieldTitle, initialText, onSave, onClose,
   }
 
   return (
-    <FormModal title={title} onClose={onClose}>
+    <FormModal title={title} hasChanges={text !== initialText} onClose={onClose}>
       <TextField
         title={fieldTitle}
         value={text}

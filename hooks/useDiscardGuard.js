@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { confirmDestructiveAction } from '../services/confirmDestructiveAction';
+import { confirmDiscardingChanges } from '../services/confirmDestructiveAction';
 import { useAction } from './useAction';
 
 /**
@@ -15,13 +15,7 @@ export function useDiscardGuard(hasChanges, onDiscard) {
   const isLeavingRef = useRef(false);
 
   const [confirmDiscard] = useAction(async (runtime, navigationAction) => {
-    const isConfirmed = await confirmDestructiveAction(runtime, {
-      title: 'Discard your changes?',
-      message: 'They have not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
-    if (isConfirmed) {
+    if (await confirmDiscardingChanges(runtime)) {
       await onDiscard?.();
       navigation.dispatch(navigationAction);
     }

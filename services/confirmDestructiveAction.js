@@ -13,3 +13,12 @@ export async function confirmDestructiveAction(
   });
   return choice === true;
 }
+
+export function confirmDiscardingChanges(runtime) {
+  return confirmDestructiveAction(runtime, {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  });
+}

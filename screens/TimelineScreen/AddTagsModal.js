@@ -14,6 +14,7 @@ export function AddTagsModal({ cardIds, onDone, onClose }) {
   const scheduleToast = useUnmountToast();
   const [fields, setFields] = useState({ tags: [], tagInput: '' });
   const cardCount = cardIds.length;
+  const hasChanges = fields.tags.length > 0 || fields.tagInput.trim() !== '';
 
   const [applyTags, isApplying] = useAction(async ({ database, deviceId }) => {
     const tags = appendTags(fields.tags, fields.tagInput);
@@ -26,7 +27,7 @@ export function AddTagsModal({ cardIds, onDone, onClose }) {
   });
 
   return (
-    <FormModal title="Add tags" onClose={onClose}>
+    <FormModal title="Add tags" hasChanges={hasChanges} onClose={onClose}>
       <TagInput {...fields} onChange={setFields} />
       <Button
         title={`Tag ${formatCount(cardCount, 'card')}`}

@@ -104,6 +104,16 @@ describe('GPS settings', () => {
     expect(await screen.findByText('Inherit radius: 1,200 m')).toBeVisible();
   });
 
+  it('asks before Close discards a typed radius', async () => {
+    await pressControl('Inherit radius: 500 m');
+    await enterText('Radius in meters', '1200');
+    runtime.dialogs.queueButtonPress('Keep editing');
+
+    await pressControl('Close');
+
+    expect(screen.getByLabelText('Radius in meters')).toHaveDisplayValue('1200');
+  });
+
   it('refuses text as the radius, with the allowed range', async () => {
     await saveRadius('far');
 
