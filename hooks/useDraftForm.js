@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../contexts/RuntimeContext';
-import { hasUnsavedChanges } from '../models/draft';
+import { isDisposable } from '../models/draft';
 import { confirmDestructiveAction } from '../services/confirmDestructiveAction';
 import { deleteCards } from '../services/deleteCards';
 import { discardDraft } from '../services/discardDraft';
@@ -31,7 +31,7 @@ export function useDraftForm(storedDraft) {
   const [addPhotos, isAddingPhotos] = useAction(addDraftPhotos);
   const [removePhoto] = useAction(removeDraftPhoto);
 
-  const hasChanges = hasUnsavedChanges(draft) || isAddingPhotos;
+  const hasChanges = !isDisposable(draft) || isAddingPhotos;
   const leaveScreen = useDiscardGuard(hasChanges, () => discardDraft(runtime, cardId));
   useEffect(
     () =>

@@ -1,7 +1,7 @@
 import { getDistanceMeters } from './location';
 
 /** Returns whether discarding `draft` would lose user input. */
-export function hasUnsavedChanges(draft) {
+function hasUnsavedChanges(draft) {
   if (!draft.isNew) {
     return draft.isEdited;
   }

@@ -1,7 +1,8 @@
 import { getDraft, insertDraftPhoto, updateDraft } from '../storage/draft';
 import { UserError } from '../utils/UserError';
+import { convertPendingPhotos } from './convertPendingPhotos';
 import { requestAutomaticFix } from './draftLocation';
-import { addPickedPhotos, recoverCameraPhoto } from './pickedPhotos';
+import { addPickedPhotos, recoverCameraPhoto, retryCameraRecovery } from './pickedPhotos';
 
 /** Adds photos from `source`, 'camera' or 'library', to the draft. */
 export async function addDraftPhotos(runtime, source) {
@@ -16,6 +17,15 @@ export async function recoverDraftPhoto(runtime) {
   const draft = await getDraft(runtime.database);
   if (draft?.cameraLaunchedAt) {
     await recoverCameraPhoto(runtime, createPhotoOwner(draft.cardId), draft.cameraLaunchedAt);
+  }
+}
+
+/** Like recoverDraftPhoto, after it failed. On another failure the user chooses what happens. */
+export async function retryDraftPhotoRecovery(runtime) {
+  const draft = await getDraft(runtime.database);
+  if (draft?.cameraLaunchedAt) {
+    await retryCameraRecovery(runtime, createPhotoOwner(draft.cardId));
+    convertPendingPhotos(runtime);
   }
 }
 

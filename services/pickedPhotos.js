@@ -46,8 +46,8 @@ export async function recoverCameraPhoto(runtime, owner, cameraLaunchedAt) {
   }
 }
 
-/** Repeats a recovery that failed at launch, before the camera overwrites `cameraLaunchedAt`. */
-async function retryCameraRecovery(runtime, owner) {
+/** Repeats a recovery that failed at launch. Call it before `cameraLaunchedAt` is replaced or deleted. */
+export async function retryCameraRecovery(runtime, owner) {
   const { cameraLaunchedAt } = await owner.getEntity(runtime.database);
   if (cameraLaunchedAt === null) {
     return;

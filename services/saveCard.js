@@ -4,6 +4,7 @@ import { appendTags } from '../models/tags';
 import { insertCard, updateCardContent, updateCardLocation } from '../storage/cards';
 import { attachDraftPhotos, deleteDraftRows, getDraft } from '../storage/draft';
 import { deletePhotoRows } from '../storage/photos';
+import { retryDraftPhotoRecovery } from './draftPhotos';
 import { deletePhotoFiles } from './photoCleanup';
 
 /**
@@ -14,6 +15,7 @@ import { deletePhotoFiles } from './photoCleanup';
  * persisting it failed.
  */
 export async function saveCard(runtime, fields = {}) {
+  await retryDraftPhotoRecovery(runtime);
   const removedPhotoIds = await runtime.database.runTransaction(async (transaction) => {
     const storedDraft = await getDraft(transaction);
     if (!storedDraft) {

@@ -7,6 +7,7 @@ import { getDraft } from '../../storage/draft';
 import { addDraftPhotos } from '../draftPhotos';
 import { addEventPhotos } from '../eventPhotos';
 import { openDraft } from '../openDraft';
+import { saveCard } from '../saveCard';
 
 let runtime;
 let eventId;
@@ -36,6 +37,16 @@ describe.each([
     await waitForPendingCalls();
     failNextCopy();
     await relaunchApp(runtime.adapters);
+  });
+
+  it('survives saving the card', async () => {
+    await saveCard(runtime, { text: 'Seal leaks' });
+
+    await relaunchApp(runtime.adapters);
+
+    expect(await runtime.database.getRows('SELECT status FROM photos')).toEqual([
+      { status: 'ready' },
+    ]);
   });
 
   it('is stored before the camera opens again', async () => {
