@@ -41,6 +41,7 @@ describe.each([
 
   it('survives saving the card', async () => {
     await saveCard(runtime, { text: 'Seal leaks' });
+    await waitForPendingCalls();
 
     await relaunchApp(runtime.adapters);
 
