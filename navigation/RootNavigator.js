@@ -22,6 +22,20 @@ import { useLinks } from './useLinks';
 
 const Stack = createNativeStackNavigator();
 
+const SCREENS = [
+  { name: 'CardEditor', component: CardEditorScreen, title: 'Card' },
+  { name: 'GroupNames', component: GroupNamesScreen, title: 'Edit names' },
+  { name: 'NewActivity', component: NewActivityScreen, title: 'New activity' },
+  { name: 'Activity', component: ActivityScreen },
+  { name: 'Summary', component: SummaryScreen, title: 'Summary' },
+  { name: 'Report', component: ReportScreen, title: 'Report' },
+  { name: 'AddReportItems', component: AddReportItemsScreen, title: 'Add to report' },
+  { name: 'ReportSettings', component: ReportSettingsScreen, title: 'Report Settings' },
+  { name: 'Export', component: ExportScreen, title: 'Export' },
+  { name: 'SharePacket', component: SharePacketScreen, title: 'Share packet' },
+  { name: 'ImportReview', component: ImportReviewScreen, title: 'Import Review' },
+];
+
 const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: {
@@ -60,41 +74,9 @@ export function RootNavigator({ draftCardId, initialUrl }) {
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-        <Stack.Screen name="CardEditor" component={CardEditorScreen} options={{ title: 'Card' }} />
-        <Stack.Screen
-          name="GroupNames"
-          component={GroupNamesScreen}
-          options={{ title: 'Edit names' }}
-        />
-        <Stack.Screen
-          name="NewActivity"
-          component={NewActivityScreen}
-          options={{ title: 'New activity' }}
-        />
-        <Stack.Screen name="Activity" component={ActivityScreen} />
-        <Stack.Screen name="Summary" component={SummaryScreen} options={{ title: 'Summary' }} />
-        <Stack.Screen name="Report" component={ReportScreen} options={{ title: 'Report' }} />
-        <Stack.Screen
-          name="AddReportItems"
-          component={AddReportItemsScreen}
-          options={{ title: 'Add to report' }}
-        />
-        <Stack.Screen
-          name="ReportSettings"
-          component={ReportSettingsScreen}
-          options={{ title: 'Report Settings' }}
-        />
-        <Stack.Screen name="Export" component={ExportScreen} options={{ title: 'Export' }} />
-        <Stack.Screen
-          name="SharePacket"
-          component={SharePacketScreen}
-          options={{ title: 'Share packet' }}
-        />
-        <Stack.Screen
-          name="ImportReview"
-          component={ImportReviewScreen}
-          options={{ title: 'Import Review' }}
-        />
+        {SCREENS.map(({ name, component, title }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );
