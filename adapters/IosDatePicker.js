@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
+import { Button } from '../components/ui/Button';
 import { colors, sharedStyles, spacing } from '../theme';
 
 // The calendar also reports a change of month or year, so the date is confirmed with Done.

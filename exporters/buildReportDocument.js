@@ -1,8 +1,8 @@
-import { describeActivity, EVENT_LABELS } from '../models/activity';
+import { describeActivity, EVENT_LABELS } from '../models/activities/activity';
 import { getLocalDate, getUtcOffsetMinutes } from '../models/captureTime';
-import { NO_LOCATION, pickLocation } from '../models/location';
-import { getPhotoUri, RENDITIONS } from '../models/photo';
-import { formatReportPhotoId } from '../models/photoReferences';
+import { NO_LOCATION, pickLocation } from '../models/location/location';
+import { getPhotoUri, RENDITIONS } from '../models/photos/photo';
+import { formatReportPhotoId } from '../models/photos/photoReferences';
 import { mapWithYields } from '../utils/mapWithYields';
 import { sanitizeFileName } from '../utils/sanitizeFileName';
 import { joinSegments, resolveReferences } from './resolveReferences';

@@ -1,4 +1,4 @@
-import { isGeoFormat } from '../models/exportNotices';
+import { isGeoFormat } from '../models/reports/exportNotices';
 import { docxExporter } from './docx';
 import { gisExporter } from './gis';
 import { jsonExporter } from './json';

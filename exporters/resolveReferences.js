@@ -1,4 +1,4 @@
-import { splitByPhotoReferences } from '../models/photoReferences';
+import { splitByPhotoReferences } from '../models/photos/photoReferences';
 
 // Text pasted from a word processor or a PDF uses U+000B, U+000C and U+2028 as line breaks.
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { launchApp } from '../services/launchApp';
 import { classifyWriteError } from '../utils/diskSpace';
-import { reportError } from './toasts';
+import { reportError } from './ui/toasts';
 
 /** Runs launchApp. Returns its result, or `error`, once it has settled, and `retryLaunch`. */
 export function useLaunch(adapters) {

@@ -4,6 +4,8 @@ import { UserError } from '../utils/UserError';
 export const MAX_NAME_LENGTH = 60;
 export const MAX_TITLE_LENGTH = 200;
 
+export const DEFAULT_LABELS = { group: 'Group', subgroup: 'Subgroup' };
+
 /** Sanitizes and trims `input`, and collapses each run of white space to one space. */
 export function normalizeSpaces(input) {
   return sanitizeText(input).trim().replace(/\s+/g, ' ');

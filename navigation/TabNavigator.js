@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Icon } from '../components/Icon';
+import { Icon } from '../components/ui/Icon';
 import { ActivitiesScreen } from '../screens/ActivitiesScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
 import { SearchScreen } from '../screens/SearchScreen';

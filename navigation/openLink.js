@@ -1,7 +1,7 @@
 import { StackActions, TabActions } from '@react-navigation/native';
 import { parseLink } from '../models/parseLink';
-import { copyIncomingFile } from '../services/incomingFiles';
-import { openDraft } from '../services/openDraft';
+import { openDraft } from '../services/cards/drafts';
+import { copyIncomingFile } from '../services/packets/incomingFiles';
 
 /** Shows the screen for `url` with the Timeline underneath. `navigation` is the container's ref. */
 export async function openLink(runtime, navigation, url) {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { EmptyState } from '../components/EmptyState';
-import { Icon } from '../components/Icon';
-import { ListRow } from '../components/ListRow';
-import { QueryView } from '../components/QueryView';
-import { Screen } from '../components/Screen';
-import { TextEditModal } from '../components/TextEditModal';
-import { useGroupsQuery } from '../hooks/useGroups';
-import { useLabels } from '../hooks/useLabels';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Icon } from '../components/ui/Icon';
+import { ListRow } from '../components/ui/ListRow';
+import { QueryView } from '../components/ui/QueryView';
+import { Screen } from '../components/ui/Screen';
+import { TextEditModal } from '../components/ui/TextEditModal';
+import { useGroupsQuery } from '../hooks/cards/useGroups';
+import { useLabels } from '../hooks/settings/useSettings';
 import { renameGroup, renameSubgroup } from '../storage/groups';
 import { sharedStyles, spacing } from '../theme';
 

@@ -1,8 +1,8 @@
-import { Button } from '../components/Button';
-import { ReportList } from '../components/ReportList';
-import { Screen } from '../components/Screen';
-import { useAction } from '../hooks/useAction';
-import { createProposedReport } from '../services/createReport';
+import { ReportList } from '../components/reports/ReportList';
+import { Button } from '../components/ui/Button';
+import { Screen } from '../components/ui/Screen';
+import { useAction } from '../hooks/ui/useAction';
+import { createProposedReport } from '../services/reports/createReport';
 
 export function ReportsScreen({ navigation }) {
   const [openNewReport] = useAction(async (runtime) => {

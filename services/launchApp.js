@@ -1,15 +1,15 @@
-import { isDisposable } from '../models/draft';
+import { isDisposable } from '../models/cards/draft';
 import { getDraft } from '../storage/draft';
 import { UserError } from '../utils/UserError';
-import { convertPendingPhotos } from './convertPendingPhotos';
-import { restoreCountdownNotifications } from './countdownNotifications';
-import { discardDraft } from './discardDraft';
-import { requestAutomaticFix } from './draftLocation';
-import { recoverDraftPhoto } from './draftPhotos';
-import { recoverEventPhotos } from './eventPhotos';
-import { deleteInboxFiles, deleteIncomingFiles } from './incomingFiles';
+import { restoreCountdownNotifications } from './activities/countdownNotifications';
+import { discardDraft } from './cards/drafts';
+import { requestAutomaticFix } from './location/draftLocation';
 import { openRuntime } from './openRuntime';
-import { deleteOrphanFiles, deletePickerFiles } from './photoCleanup';
+import { deleteInboxFiles, deleteIncomingFiles } from './packets/incomingFiles';
+import { convertPendingPhotos } from './photos/convertPendingPhotos';
+import { recoverDraftPhoto } from './photos/draftPhotos';
+import { recoverEventPhotos } from './photos/eventPhotos';
+import { deleteOrphanFiles, deletePickerFiles } from './photos/photoCleanup';
 import { deleteCachedExports } from './runExportJob';
 import { createSpaceReserve } from './spaceReserve';
 

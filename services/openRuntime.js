@@ -1,4 +1,4 @@
-import { openDatabase } from '../storage/openDatabase';
+import { openDatabase } from '../storage/database';
 import { getSettings, initializeSettings } from '../storage/settings';
 import { createEmitter } from '../utils/createEmitter';
 import { createSerialQueue } from '../utils/createSerialQueue';

@@ -1,6 +1,6 @@
 import { getEventsByActivityId, insertEvent } from './activityEvents';
+import { getRowsWithGroupNames } from './groups';
 import { insertRow, selectIds, updateRows } from './rows';
-import { getRowsWithGroupNames } from './rowsWithGroupNames';
 import { indexTexts } from './searchIndex';
 
 /** Returns the activities that exist among `ids`, in that order, each with its events. */

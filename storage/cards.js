@@ -1,8 +1,10 @@
-import { pickLocation } from '../models/location';
+import { pickLocation } from '../models/location/location';
+import { getNameKey } from '../models/names';
+import { normalizeDateRange } from '../models/search/cardFilter';
+import { getRowsWithGroupNames } from './groups';
 import { applyInheritedLocations } from './inheritedLocations';
 import { getPhotosByOwnerId } from './photos';
-import { insertRows, selectIds, updateRows } from './rows';
-import { getRowsWithGroupNames } from './rowsWithGroupNames';
+import { insertRows, joinWithAnd, selectIds, updateRows } from './rows';
 import { indexTexts } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
 
@@ -91,4 +93,56 @@ export function deleteCardRows(database, ids) {
     );
     return photoIds;
   });
+}
+
+export async function countCards(database) {
+  const { cardCount } = await database.getRow('SELECT count(*) AS cardCount FROM cards');
+  return cardCount;
+}
+
+export async function countOtherDayCards(database, localDate) {
+  const { cardCount } = await database.getRow(
+    'SELECT count(*) AS cardCount FROM cards WHERE localDate <> ?',
+    [localDate],
+  );
+  return cardCount;
+}
+
+/** Returns the ids of the cards that pass `filter`, oldest first. */
+export function listCardIds(database, filter) {
+  const { sql, params } = buildFilterCondition(filter);
+  return selectIds(database, `SELECT id FROM cards WHERE ${sql} ORDER BY createdAt, rowid`, params);
+}
+
+/** Returns the condition for `filter` on a row with `id`, `groupId`, `subgroupId` and `localDate`. */
+export function buildFilterCondition(filter) {
+  const { groupId, subgroupId, tag, startDate, endDate } = normalizeDateRange(filter);
+  return joinWithAnd([
+    groupId !== null && { sql: 'groupId = ?', params: [groupId] },
+    subgroupId !== null && { sql: 'subgroupId = ?', params: [subgroupId] },
+    tag !== null && {
+      sql: 'id IN (SELECT cardId FROM card_tags WHERE tagKey = ?)',
+      params: [getNameKey(tag)],
+    },
+    startDate !== null && { sql: 'localDate >= ?', params: [startDate] },
+    endDate !== null && { sql: 'localDate <= ?', params: [endDate] },
+  ]);
+}
+
+/** Returns the ids of the cards that exist among `cardIds`, oldest first. */
+export function sortCardIds(database, cardIds) {
+  return selectIds(
+    database,
+    'SELECT id FROM cards WHERE id IN (SELECT value FROM json_each(?)) ORDER BY createdAt, rowid',
+    [cardIds],
+  );
+}
+
+/** Sets the group and subgroup of the cards `cardIds`, as an edit by the device `deviceId`. */
+export async function setGroupOfCards(database, cardIds, { groupId, subgroupId }, deviceId) {
+  await database.runStatement(
+    `UPDATE cards SET groupId = ?2, subgroupId = ?3, updatedAt = ?4, deviceId = ?5
+     WHERE id IN (SELECT value FROM json_each(?1)) AND (groupId, subgroupId) IS NOT (?2, ?3)`,
+    [cardIds, groupId, subgroupId, new Date().toISOString(), deviceId],
+  );
 }

@@ -1,9 +1,10 @@
-// The Timeline and Search list rows of the form `{ type, id, activityId, localDate, timestamp }`,
-// where `type` is 'card', 'event' or 'activity'. An entry is a row with its content.
 import { indexById } from '../utils/indexById';
 import { getActivities } from './activities';
 import { getCards } from './cards';
-import { joinWithAnd } from './conditions';
+import { joinWithAnd } from './rows';
+
+// The Timeline and Search list rows of the form `{ type, id, activityId, localDate, timestamp }`,
+// where `type` is 'card', 'event' or 'activity'. An entry is a row with its content.
 
 export const CARD_ROWS = `
   SELECT 'card' AS type, id, NULL AS activityId, localDate, createdAt AS timestamp,
@@ -53,4 +54,20 @@ export async function loadEntries(database, rows) {
       return { ...row, activity, event: activity?.events.find((event) => event.id === row.id) };
     })
     .filter((entry) => entry.card ?? entry.activity);
+}
+
+// A page has no content, so it is cheap to read again after every change.
+const TIMELINE_PAGE_SIZE = 200;
+
+const EVENT_ROWS = `
+  SELECT 'event' AS type, id, activityId, localDate, at AS timestamp FROM activity_events`;
+
+/** Returns the page of cards and activity events after `cursor`; see getRowPage. */
+export function getTimelinePage(database, cursor) {
+  return getRowPage(
+    database,
+    [{ sql: CARD_ROWS }, { sql: EVENT_ROWS }],
+    cursor,
+    TIMELINE_PAGE_SIZE,
+  );
 }

@@ -1,4 +1,4 @@
-import { resolveCardLocation } from '../models/resolveCardLocation';
+import { resolveCardLocation } from '../models/location/inheritance';
 import { groupByKey } from '../utils/groupByKey';
 import { getSettings } from './settings';
 

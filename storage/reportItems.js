@@ -1,4 +1,5 @@
-import { getItemKey } from '../models/reportItems';
+import { getItemKey } from '../models/reports/reportItems';
+import { decodeThumbnailPhotos, THUMBNAIL_PHOTOS_JSON } from './photos';
 
 /** Returns the `{ itemType, itemId, sortOrder }` items of `reportId`, numbered from 1. */
 export function listReportItems(database, reportId) {
@@ -39,4 +40,64 @@ export function replaceReportItems(database, reportId, items) {
 /** Returns `items` as a `json_each` parameter, each as `{ card: id }` or `{ activity: id }`. */
 export function encodeItems(items) {
   return items.map(({ itemType, itemId }) => ({ [itemType]: itemId }));
+}
+
+// A row shows only the start of a card's text, which can have 50,000 characters.
+const EXCERPT_LENGTH = 200;
+
+/**
+ * Returns an item row for each `{ itemType, itemId }` of `items` that exists, in that order. One flat
+ * query reads what listing and sorting need, so a report of 1,000 items loads no whole card.
+ *
+ * An item row adds `excerpt`, `createdAt`, `utcOffsetMinutes`, `originDeviceId`, `groupName`,
+ * `subgroupName`, `photoCount` and `thumbnailPhotos`, an array of at most one photo. An activity's
+ * time is that of its first event; without one, its `utcOffsetMinutes` is null.
+ */
+export async function getItemRows(database, items) {
+  const rows = await database.getRows(
+    `SELECT iif(cards.id IS NULL, 'activity', 'card') AS itemType,
+       coalesce(cards.id, activities.id) AS itemId,
+       coalesce(substr(ltrim(cards.text, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}), activities.title)
+         AS excerpt,
+       coalesce(cards.createdAt, firstEvent.at, activities.createdAt) AS createdAt,
+       coalesce(cards.utcOffsetMinutes, firstEvent.utcOffsetMinutes) AS utcOffsetMinutes,
+       cards.originDeviceId, groups.name AS groupName, subgroups.name AS subgroupName,
+       (SELECT count(*) FROM photos WHERE cardId = cards.id) + (
+         SELECT count(*) FROM activity_events JOIN photos ON eventId = activity_events.id
+         WHERE activityId = activities.id
+       ) AS photoCount,
+       (
+         SELECT ${THUMBNAIL_PHOTOS_JSON} FROM photos WHERE cardId = cards.id
+         ORDER BY shortId LIMIT 1
+       ) AS thumbnailPhotos
+     FROM json_each(?) AS items
+     LEFT JOIN cards ON cards.id = items.value ->> 'card'
+     LEFT JOIN activities ON activities.id = items.value ->> 'activity'
+     LEFT JOIN activity_events AS firstEvent
+       ON firstEvent.activityId = activities.id AND firstEvent.eventIndex = 0
+     LEFT JOIN groups ON groups.id = coalesce(cards.groupId, activities.groupId)
+     LEFT JOIN subgroups ON subgroups.id = coalesce(cards.subgroupId, activities.subgroupId)
+     WHERE cards.id IS NOT NULL OR activities.id IS NOT NULL
+     ORDER BY items.key`,
+    [encodeItems(items)],
+  );
+  return rows.map(decodeThumbnailPhotos);
+}
+
+/** Returns the item rows of the items of `reportId`, in report order. */
+export function listReportItemRows(database, reportId) {
+  return database.runTransaction(async (transaction) =>
+    getItemRows(transaction, await listReportItems(transaction, reportId)),
+  );
+}
+
+/** Returns the item rows of the cards of `localDate`, and of the activities with an event on it. */
+export async function listDayItemRows(database, localDate) {
+  const items = await database.getRows(
+    `SELECT 'card' AS itemType, id AS itemId FROM cards WHERE localDate = ?1
+     UNION ALL
+     SELECT DISTINCT 'activity', activityId FROM activity_events WHERE localDate = ?1`,
+    [localDate],
+  );
+  return getItemRows(database, items);
 }

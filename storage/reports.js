@@ -1,5 +1,10 @@
+import { decodeCitations, listReportPhotos } from '../models/reports/summaryCitations';
+import { indexById } from '../utils/indexById';
+import { getActivities } from './activities';
+import { getCards } from './cards';
+import { decodeThumbnailPhotos, THUMBNAIL_PHOTOS_JSON } from './photos';
+import { listReportItems } from './reportItems';
 import { decodeBooleans, insertRow, updateRows } from './rows';
-import { decodeThumbnailPhotos, THUMBNAIL_PHOTOS_JSON } from './thumbnailPhotos';
 
 const BOOLEAN_COLUMNS = ['includeTimestamps', 'includeSummary', 'aiOverview', 'kmz', 'gisBundle'];
 
@@ -46,4 +51,56 @@ export function updateReport(database, id, changes) {
 /** Deletes the report `id` with its order and summary. Its cards and activities remain. */
 export async function deleteReport(database, id) {
   await database.runStatement('DELETE FROM reports WHERE id = ?', [id]);
+}
+
+// `text` is stored with its citations encoded; see models/reports/summaryCitations.js.
+
+/** Returns the stored `{ style, text, generatedAt }` of `reportId`, or null. */
+export function getStoredSummary(database, reportId) {
+  return database.getRow('SELECT style, text, generatedAt FROM summaries WHERE reportId = ?', [
+    reportId,
+  ]);
+}
+
+export async function upsertSummary(database, reportId, { style, text, generatedAt }) {
+  await database.runStatement(
+    'INSERT OR REPLACE INTO summaries (reportId, style, text, generatedAt) VALUES (?, ?, ?, ?)',
+    [reportId, style, text, generatedAt],
+  );
+}
+
+export async function deleteSummary(database, reportId) {
+  await database.runStatement('DELETE FROM summaries WHERE reportId = ?', [reportId]);
+}
+
+/**
+ * Returns one consistent snapshot `{ report, summary, items }` of `reportId`, or null if it does not
+ * exist. Each item has its `card` or `activity`, and the summary cites photos by their current ID.
+ */
+export function getReportContent(database, reportId) {
+  return database.runTransaction(async (transaction) => {
+    const report = await getReport(transaction, reportId);
+    if (!report) {
+      return null;
+    }
+    const items = await loadItems(transaction, await listReportItems(transaction, reportId));
+    const storedSummary = await getStoredSummary(transaction, reportId);
+    const summary = storedSummary && {
+      ...storedSummary,
+      text: decodeCitations(storedSummary.text, listReportPhotos(items)),
+    };
+    return { report, summary, items };
+  });
+}
+
+async function loadItems(database, items) {
+  const listIds = (itemType) =>
+    items.filter((item) => item.itemType === itemType).map((item) => item.itemId);
+  const cardsById = indexById(await getCards(database, listIds('card')));
+  const activitiesById = indexById(await getActivities(database, listIds('activity')));
+  return items.map((item) =>
+    item.itemType === 'card'
+      ? { ...item, card: cardsById.get(item.itemId) }
+      : { ...item, activity: activitiesById.get(item.itemId) },
+  );
 }

@@ -1,5 +1,6 @@
-// Table and column names are interpolated into SQL, so they must be literals of the app's code.
 import { splitIntoChunks } from '../utils/splitIntoChunks';
+
+// Table and column names are interpolated into SQL, so they must be literals of the app's code.
 
 // SQLite's limit for one statement.
 const MAX_PARAMETER_COUNT = 32_766;
@@ -45,4 +46,24 @@ export function decodeBooleans(row, columns) {
 
 function listEqualities(values) {
   return Object.keys(values).map((column) => `${column} = ?`);
+}
+
+// A condition is `{ sql, params }`: a boolean SQL expression and the values of its `?` placeholders.
+
+/** Returns the condition that holds if all `conditions` do. It skips falsy entries. */
+export function joinWithAnd(conditions) {
+  return joinConditions(conditions, ' AND ', 'TRUE');
+}
+
+/** Returns the condition that holds if any of `conditions` does. It skips falsy entries. */
+export function joinWithOr(conditions) {
+  return joinConditions(conditions, ' OR ', 'FALSE');
+}
+
+function joinConditions(entries, operator, emptySql) {
+  const conditions = entries.filter(Boolean);
+  return {
+    sql: conditions.map(({ sql }) => `(${sql})`).join(operator) || emptySql,
+    params: conditions.flatMap(({ params }) => params),
+  };
 }

@@ -1,7 +1,7 @@
-import { foldSearchText } from '../models/searchText';
-import { buildFilterCondition } from './cardFilter';
-import { joinWithAnd, joinWithOr } from './conditions';
+import { foldSearchText } from '../models/search/searchText';
+import { buildFilterCondition } from './cards';
 import { CARD_ROWS, getRowPage, loadEntries } from './entries';
+import { joinWithAnd, joinWithOr } from './rows';
 import { buildTextCondition } from './searchIndex';
 import { listTagKeys } from './tags';
 

@@ -1,4 +1,4 @@
-import { foldSearchText } from '../models/searchText';
+import { foldSearchText } from '../models/search/searchText';
 
 const TRIGRAM_LENGTH = 3;
 

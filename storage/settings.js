@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { DEFAULT_LABELS, normalizeSpaces } from '../models/names';
 import { decodeBooleans, insertRow, updateRows } from './rows';
 
 /** Creates the settings row, with a new device id, unless it exists. */
@@ -15,4 +16,28 @@ export async function getSettings(database) {
 
 export function updateSettings(database, changes) {
   return updateRows(database, 'settings', { id: 1 }, changes);
+}
+
+const LABEL_KEYS = { group: 'groupLabel', subgroup: 'subgroupLabel' };
+
+/** Returns the user's words for "Group" and "Subgroup". */
+export async function getLabels(keyValueStore) {
+  return {
+    group: (await keyValueStore.getItem(LABEL_KEYS.group)) || DEFAULT_LABELS.group,
+    subgroup: (await keyValueStore.getItem(LABEL_KEYS.subgroup)) || DEFAULT_LABELS.subgroup,
+  };
+}
+
+/** Stores the label of `level`, 'group' or 'subgroup'. A blank `label` restores the default. */
+export function setLabel(keyValueStore, level, label) {
+  return keyValueStore.setItem(LABEL_KEYS[level], normalizeSpaces(label));
+}
+
+const GEO_EXPORT_COUNT_KEY = 'geoExportCount';
+
+/** Adds 1 to the count of geo-exports made with Auto-Attach GPS off, and returns the new count. */
+export async function incrementGeoExportCount(keyValueStore) {
+  const geoExportCount = Number(await keyValueStore.getItem(GEO_EXPORT_COUNT_KEY)) + 1;
+  await keyValueStore.setItem(GEO_EXPORT_COUNT_KEY, String(geoExportCount));
+  return geoExportCount;
 }

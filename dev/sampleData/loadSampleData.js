@@ -1,9 +1,9 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { v4 as createUuid } from 'uuid';
 import { getUtcOffsetMinutes } from '../../models/captureTime';
-import { NO_LOCATION } from '../../models/location';
-import { getPhotoDirectoryUri, getPhotoUri } from '../../models/photo';
-import { convertPendingPhotos } from '../../services/convertPendingPhotos';
+import { NO_LOCATION } from '../../models/location/location';
+import { getPhotoDirectoryUri, getPhotoUri } from '../../models/photos/photo';
+import { convertPendingPhotos } from '../../services/photos/convertPendingPhotos';
 import { insertActivity } from '../../storage/activities';
 import { insertCard } from '../../storage/cards';
 import { insertPhoto } from '../../storage/photos';

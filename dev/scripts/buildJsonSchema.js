@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { SCHEMA_VERSION } from '../../models/dataFormat';
-import { exportSchema } from '../../models/dataSchema';
+import { SCHEMA_VERSION } from '../../models/packets/dataFormat';
+import { exportSchema } from '../../models/packets/dataSchema';
 
 /** Returns the JSON Schema that docs/export.schema.json publishes. */
 export function buildJsonSchema() {

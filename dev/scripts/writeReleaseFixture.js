@@ -3,27 +3,30 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { mock } from 'node:test';
-import { getPhotoRootUri } from '../../models/photo';
+import { getPhotoRootUri } from '../../models/photos/photo';
 import { version } from '../../package.json';
-import { createActivity, expireCountdowns, recordEvent } from '../../services/activityTransitions';
-import { createReport } from '../../services/createReport';
-import { refreshDraftLocation } from '../../services/draftLocation';
-import { addDraftPhotos, removeDraftPhoto } from '../../services/draftPhotos';
-import { addEventPhotos } from '../../services/eventPhotos';
-import { exportPacket } from '../../services/exportPacket';
-import { importPacket } from '../../services/importPacket';
-import { cancelAllLocationRequests } from '../../services/locationRequests';
-import { openDraft } from '../../services/openDraft';
-import { openPacket } from '../../services/openPacket';
+import {
+  createActivity,
+  expireCountdowns,
+  recordEvent,
+} from '../../services/activities/activityTransitions';
+import { saveEventNote } from '../../services/activities/saveEventNote';
+import { openDraft } from '../../services/cards/drafts';
+import { saveCard } from '../../services/cards/saveCard';
+import { refreshDraftLocation } from '../../services/location/draftLocation';
+import { cancelAllLocationRequests } from '../../services/location/locationRequests';
 import { openRuntime } from '../../services/openRuntime';
-import { saveCard } from '../../services/saveCard';
-import { saveEventNote } from '../../services/saveEventNote';
-import { saveSummary } from '../../services/saveSummary';
+import { exportPacket } from '../../services/packets/exportPacket';
+import { importPacket } from '../../services/packets/importPacket';
+import { openPacket } from '../../services/packets/openPacket';
+import { addDraftPhotos, removeDraftPhoto } from '../../services/photos/draftPhotos';
+import { addEventPhotos } from '../../services/photos/eventPhotos';
+import { createReport } from '../../services/reports/createReport';
+import { saveSummary } from '../../services/reports/saveSummary';
+import { listEntityIds, listTableNames } from '../../storage/database';
 import { getDraft, updateDraft } from '../../storage/draft';
-import { listEntityIds } from '../../storage/entityIds';
 import { updateReport } from '../../storage/reports';
 import { updateSettings } from '../../storage/settings';
-import { listTableNames } from '../../storage/tableNames';
 import { createNodeAdapters } from '../fakes/createNodeAdapters';
 import { createSamplePhoto } from '../sampleData/createSamplePhoto';
 import { resolveGroupIds } from '../sampleData/resolveGroupIds';

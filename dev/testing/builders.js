@@ -1,7 +1,7 @@
 // Each builder returns a valid entity, as the repositories read it, with `overrides` applied.
 import { randomUUID } from 'node:crypto';
 import { formatCaptureTime } from '../../models/captureTime';
-import { NO_LOCATION } from '../../models/location';
+import { NO_LOCATION } from '../../models/location/location';
 
 const DEVICE_ID = '0e9c1a34-58d2-4b6f-8c11-7a2e5d9f4b03';
 const CREATED_AT = '2027-03-01T16:05:00.000Z';

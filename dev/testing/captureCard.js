@@ -1,6 +1,6 @@
-import { addDraftPhotos } from '../../services/draftPhotos';
-import { openDraft } from '../../services/openDraft';
-import { saveCard } from '../../services/saveCard';
+import { openDraft } from '../../services/cards/drafts';
+import { saveCard } from '../../services/cards/saveCard';
+import { addDraftPhotos } from '../../services/photos/draftPhotos';
 import { getCards } from '../../storage/cards';
 import { waitForPendingCalls } from './trackPendingCalls';
 

@@ -1,6 +1,6 @@
 import { buildReportDocument } from '../../exporters/buildReportDocument';
-import { listReportPhotos } from '../../models/summaryCitations';
-import { DEFAULT_LABELS } from '../../storage/labelStore';
+import { DEFAULT_LABELS } from '../../models/names';
+import { listReportPhotos } from '../../models/reports/summaryCitations';
 import { buildReportContent } from './builders';
 import { writePhotoFiles } from './writePhotoFiles';
 

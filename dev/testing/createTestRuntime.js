@@ -1,5 +1,5 @@
 // Importing this module registers the afterEach hook that disposes of what it created.
-import { cancelAllLocationRequests } from '../../services/locationRequests';
+import { cancelAllLocationRequests } from '../../services/location/locationRequests';
 import { openRuntime } from '../../services/openRuntime';
 import { createNodeAdapters } from '../fakes/createNodeAdapters';
 import { trackPendingCalls, waitForPendingCalls } from './trackPendingCalls';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import JSZip from 'jszip';
 import { serializeData } from '../../exporters/json/serializeData';
-import { exportPacket } from '../../services/exportPacket';
-import { openPacket } from '../../services/openPacket';
-import { DEFAULT_LABELS } from '../../storage/labelStore';
+import { DEFAULT_LABELS } from '../../models/names';
+import { exportPacket } from '../../services/packets/exportPacket';
+import { openPacket } from '../../services/packets/openPacket';
 import { createSamplePhoto } from '../sampleData/createSamplePhoto';
 
 /** Returns the content of packet.json for `entities`, which are cards and activities. */

@@ -1,5 +1,5 @@
 import { launchApp } from '../../services/launchApp';
-import { cancelAllLocationRequests } from '../../services/locationRequests';
+import { cancelAllLocationRequests } from '../../services/location/locationRequests';
 import { waitForPendingCalls } from './trackPendingCalls';
 
 /**

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { getPhotoUri } from '../../models/photo';
+import { getPhotoUri } from '../../models/photos/photo';
 import { buildPhotos, DEVICE_LOCATION } from './builders';
 import { storeCard } from './storeEntities';
 

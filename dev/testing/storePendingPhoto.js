@@ -1,4 +1,4 @@
-import { getPhotoDirectoryUri, getPhotoUri } from '../../models/photo';
+import { getPhotoDirectoryUri, getPhotoUri } from '../../models/photos/photo';
 import { insertPhoto } from '../../storage/photos';
 import { buildPhoto } from './builders';
 

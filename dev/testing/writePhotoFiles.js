@@ -1,4 +1,4 @@
-import { getPhotoDirectoryUri, getPhotoUri, RENDITIONS } from '../../models/photo';
+import { getPhotoDirectoryUri, getPhotoUri, RENDITIONS } from '../../models/photos/photo';
 import { createSamplePhoto } from '../sampleData/createSamplePhoto';
 
 let nextSeed = 0;

@@ -5,9 +5,9 @@ import { buildEvent, buildPhotos } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeActivity, storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { storePendingPhoto } from '../../dev/testing/storePendingPhoto';
-import { getPhotoDirectoryUri } from '../../models/photo';
-import { saveSummary } from '../../services/saveSummary';
-import { setLabel } from '../../storage/labelStore';
+import { getPhotoDirectoryUri } from '../../models/photos/photo';
+import { saveSummary } from '../../services/reports/saveSummary';
+import { setLabel } from '../../storage/settings';
 import { itWithTestData, TEST_DATA_DIRECTORY } from './programs';
 import { exportAndReadPages } from './readPages';
 

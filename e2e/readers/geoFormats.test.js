@@ -6,7 +6,7 @@ import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { readZipEntries } from '../../dev/testing/readZipEntries';
 import { storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { storeLargeCard } from '../../dev/testing/storeLargeCard';
-import { exportReport } from '../../services/exportReport';
+import { exportReport } from '../../services/reports/exportReport';
 import { itWithTestData, runWithoutWarning, TEST_DATA_DIRECTORY } from './programs';
 
 const TEXT = 'Smith & Sons a]]>b <img src=x>\nMiejscowość, "A" 漏水 تسرب 🔧';

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeCard } from '../../dev/testing/storeEntities';
-import { exportSchema } from '../../models/dataSchema';
-import { exportAllData } from '../../services/exportAllData';
+import { exportSchema } from '../../models/packets/dataSchema';
+import { exportAllData } from '../../services/settings/exportAllData';
 
 function readCodeBlocks(language) {
   const page = fs.readFileSync(path.join(__dirname, '../../docs/json-format.md'), 'utf8');

@@ -1,7 +1,7 @@
 import { createNodeAdapters } from '../../dev/fakes/createNodeAdapters';
 import { buildInspectionCards } from '../../dev/testing/buildInspectionCards';
 import { storeCard, storeReport } from '../../dev/testing/storeEntities';
-import { getPhotoUri } from '../../models/photo';
+import { getPhotoUri } from '../../models/photos/photo';
 import { openRuntime } from '../../services/openRuntime';
 import { sumBy } from '../../utils/sumBy';
 import { runWithoutWarning } from './programs';

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { listElements, parseXml } from '../../dev/testing/parseXml';
-import { exportReport } from '../../services/exportReport';
+import { exportReport } from '../../services/reports/exportReport';
 import { runWithoutWarning } from './programs';
 
 // With its own profile, the conversion also works while the user has LibreOffice open.

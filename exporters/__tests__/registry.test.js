@@ -2,9 +2,9 @@ import { buildEvent, buildPhotos, DEVICE_LOCATION } from '../../dev/testing/buil
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { listCacheFiles } from '../../dev/testing/listCacheFiles';
 import { storeActivity, storeCard, storeReport } from '../../dev/testing/storeEntities';
-import { getPhotoDirectoryUri } from '../../models/photo';
-import { estimateReportExport } from '../../services/estimateReportExport';
-import { exportReport } from '../../services/exportReport';
+import { getPhotoDirectoryUri } from '../../models/photos/photo';
+import { estimateReportExport } from '../../services/reports/estimateReportExport';
+import { exportReport } from '../../services/reports/exportReport';
 import { EXPORTERS, getExporter } from '../registry';
 
 describe('getExporter', () => {

@@ -1,4 +1,4 @@
-import { getPhotoUri } from '../../models/photo';
+import { getPhotoUri } from '../../models/photos/photo';
 
 /** Returns the zip entry of a photo. `file` is the `{ uri, byteCount }` of its full rendition. */
 export function buildPhotoEntry(photoId, file) {

@@ -1,8 +1,8 @@
-import { getElapsedSeconds } from '../../models/activity';
-import { FORMAT_NAME, SCHEMA_VERSION } from '../../models/dataFormat';
-import { pickLocation } from '../../models/location';
+import { getElapsedSeconds } from '../../models/activities/activity';
+import { pickLocation } from '../../models/location/location';
+import { FORMAT_NAME, SCHEMA_VERSION } from '../../models/packets/dataFormat';
 
-// Writes the format that models/dataSchema.js defines. Every function takes the same `context`:
+// Writes the format that models/packets/dataSchema.js defines. Every function takes the same `context`:
 // `{ now, labels, includeTimestamps, getPhotoFields }`. `getPhotoFields(photo)` returns the fields
 // that depend on the kind of export: `file`, and in a report also `reference`.
 

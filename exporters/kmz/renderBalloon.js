@@ -1,4 +1,4 @@
-import { formatCoordinates, formatLocationDetails } from '../../models/location';
+import { formatCoordinates, formatLocationDetails } from '../../models/location/location';
 import { escapeXml } from '../../utils/escapeXml';
 import { formatTime } from '../layout/formatFields';
 

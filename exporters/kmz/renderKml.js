@@ -1,4 +1,4 @@
-import { getCardTitle } from '../../models/card';
+import { getCardTitle } from '../../models/cards/card';
 import { escapeXml } from '../../utils/escapeXml';
 import { getObservationFields } from '../geoFields';
 import { renderBalloon } from './renderBalloon';

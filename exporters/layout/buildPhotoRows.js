@@ -1,4 +1,4 @@
-import { splitByCitations } from '../../models/summaryCitations';
+import { splitByCitations } from '../../models/reports/summaryCitations';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { sumBy } from '../../utils/sumBy';
 import { createParagraph, createRow, getMentionAnchor, getPhotoAnchor } from './blocks';

@@ -1,6 +1,6 @@
 import { formatCaptureTime } from '../../models/captureTime';
-import { parseSummaryLine } from '../../models/summary';
-import { splitByCitations } from '../../models/summaryCitations';
+import { parseSummaryLine } from '../../models/reports/summary';
+import { splitByCitations } from '../../models/reports/summaryCitations';
 import { createYielder } from '../../utils/createYielder';
 import { listDocumentPhotos } from '../buildReportDocument';
 import { createHeading, createParagraph, createPhotoLink } from './blocks';

@@ -1,5 +1,5 @@
 import { formatCaptureTime } from '../../models/captureTime';
-import { formatCoordinates, formatLocationDetails } from '../../models/location';
+import { formatCoordinates, formatLocationDetails } from '../../models/location/location';
 import { formatCount } from '../../utils/formatCount';
 import { listDocumentPhotos } from '../buildReportDocument';
 

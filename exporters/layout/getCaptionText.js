@@ -1,5 +1,5 @@
 import { normalizeSpaces } from '../../models/names';
-import { getReferencingSpans } from '../../models/photoReferences';
+import { getReferencingSpans } from '../../models/photos/photoReferences';
 import { formatCount } from '../../utils/formatCount';
 import { joinSegments, normalizeLineBreaks, resolveReferences } from '../resolveReferences';
 import { excerptText } from './excerptText';

@@ -4,7 +4,7 @@ import { listZipEntries } from '../../utils/listZipEntries';
 import { sumBy } from '../../utils/sumBy';
 import { throwIfAborted } from '../../utils/throwIfAborted';
 import { UserError } from '../../utils/UserError';
-import { assertPacketSize, createDamageError, describePhoto } from './packetErrors';
+import { assertPacketSize, createCorruptPacketError, describePhoto } from './packetErrors';
 import { PACKET_JSON_NAME } from './packetFormat';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];
@@ -38,7 +38,7 @@ export function readPacketJsonBytes(archive, signal) {
 export async function readPhotoBytes(photo, signal) {
   const bytes = await readEntry(photo.entry, describePhoto(photo), signal);
   if (!hasSignature(bytes, JPEG_SIGNATURE)) {
-    throw createDamageError(`${describePhoto(photo)} is not a JPEG`);
+    throw createCorruptPacketError(`${describePhoto(photo)} is not a JPEG`);
   }
   return bytes;
 }
@@ -53,7 +53,7 @@ async function listEntries(bytes, signal) {
     }
   } catch (error) {
     throwIfAborted(signal);
-    throw createDamageError('it is incomplete, or protected by a password', error);
+    throw createCorruptPacketError('it is incomplete, or protected by a password', error);
   }
   return entries;
 }
@@ -65,7 +65,7 @@ async function readEntry(entry, description, signal) {
     return await readZipEntry(entry, signal);
   } catch (error) {
     throwIfAborted(signal);
-    throw createDamageError(`${description} is corrupted`, error);
+    throw createCorruptPacketError(`${description} is corrupted`, error);
   }
 }
 

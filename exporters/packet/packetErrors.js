@@ -7,7 +7,7 @@ export function assertPacketSize(byteCount) {
   }
 }
 
-export function createDamageError(problem, cause) {
+export function createCorruptPacketError(problem, cause) {
   return new UserError(`This packet is damaged: ${problem}. Ask for it again.`, { cause });
 }
 

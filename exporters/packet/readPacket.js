@@ -1,10 +1,10 @@
 /* global require */
 import { createActivityItem, createCardItem, listItemPhotos } from '../../models/item';
-import { NO_LOCATION } from '../../models/location';
+import { NO_LOCATION } from '../../models/location/location';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { sumBy } from '../../utils/sumBy';
 import { openPacketArchive, readPacketJsonBytes } from './openPacketArchive';
-import { assertPacketSize, createDamageError } from './packetErrors';
+import { assertPacketSize, createCorruptPacketError } from './packetErrors';
 
 /**
  * Returns `{ exportedAt, labels, items }` of the packet file `bytes`, or throws a UserError. Cards
@@ -12,7 +12,7 @@ import { assertPacketSize, createDamageError } from './packetErrors';
  */
 export async function readPacket(bytes, signal) {
   // The inline require keeps zod and its schemas out of the app's launch.
-  const { parsePacketJson } = require('../../models/parsePacketJson');
+  const { parsePacketJson } = require('../../models/packets/parsePacketJson');
 
   const archive = await openPacketArchive(bytes, signal);
   const data = await parsePacketJson(await readPacketJsonBytes(archive, signal), signal);
@@ -65,7 +65,7 @@ function readPhotos(archive, photos, ownerPath) {
     const fieldPath = `${ownerPath}.photos[${index}].file`;
     const entry = archive.get(photo.file);
     if (!entry) {
-      throw createDamageError(`the photo at ${fieldPath} is missing`);
+      throw createCorruptPacketError(`the photo at ${fieldPath} is missing`);
     }
     return { ...photo, entry, fieldPath };
   });

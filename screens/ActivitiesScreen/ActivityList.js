@@ -1,9 +1,8 @@
 import { SectionList, StyleSheet, Text, View } from 'react-native';
-import { ActivityRow } from '../../components/ActivityRow';
-import { CountdownAlertNotice } from '../../components/CountdownAlertNotice';
-import { EmptyState } from '../../components/EmptyState';
-import { STATE_LABELS } from '../../models/activity';
-import { isRunningCountdown } from '../../models/activityState';
+import { ActivityRow } from '../../components/activities/ActivityRow';
+import { CountdownAlertNotice } from '../../components/activities/CountdownAlertNotice';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { STATE_LABELS, isRunningCountdown } from '../../models/activities/activity';
 import { spacing, typography } from '../../theme';
 
 const SECTIONS = [

@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { useActivityList } from '../../hooks/useActivityList';
+import { Button } from '../../components/ui/Button';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { useActivityList } from '../../hooks/activities/useActivities';
 import { ActivityList } from './ActivityList';
 
 export function ActivitiesScreen({ navigation }) {

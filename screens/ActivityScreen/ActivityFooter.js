@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useAction } from '../../hooks/useAction';
-import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
-import { deleteActivities } from '../../services/deleteActivities';
+import { Button } from '../../components/ui/Button';
+import { useAction } from '../../hooks/ui/useAction';
+import { deleteActivities } from '../../services/activities/deleteActivities';
+import { confirmDestructiveAction } from '../../services/dialogs';
 import { sharedStyles } from '../../theme';
 
 export function ActivityFooter({ activityId }) {

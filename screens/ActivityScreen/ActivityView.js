@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
-import { CountdownAlertNotice } from '../../components/CountdownAlertNotice';
-import { Screen } from '../../components/Screen';
-import { useAction } from '../../hooks/useAction';
-import { isRunningCountdown } from '../../models/activityState';
-import { recordEvent } from '../../services/activityTransitions';
+import { CountdownAlertNotice } from '../../components/activities/CountdownAlertNotice';
+import { Screen } from '../../components/ui/Screen';
+import { useAction } from '../../hooks/ui/useAction';
+import { isRunningCountdown } from '../../models/activities/activity';
+import { recordEvent } from '../../services/activities/activityTransitions';
 import { sharedStyles, spacing, typography } from '../../theme';
 import { ActivityFooter } from './ActivityFooter';
 import { EventLogRow } from './EventLogRow';

@@ -1,8 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
-import { EventDetails } from '../../components/EventDetails';
-import { EventThumbnail } from '../../components/EventThumbnail';
-import { ListRow } from '../../components/ListRow';
-import { EVENT_LABELS } from '../../models/activity';
+import { EventDetails } from '../../components/activities/EventDetails';
+import { EventThumbnail } from '../../components/activities/EventThumbnail';
+import { ListRow } from '../../components/ui/ListRow';
+import { EVENT_LABELS } from '../../models/activities/activity';
 import { colors, typography } from '../../theme';
 
 /** An event on its own activity's screen. */

@@ -1,18 +1,18 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { PhotoStrip } from '../../components/PhotoStrip';
-import { PhotoViewer } from '../../components/PhotoViewer';
-import { TextField } from '../../components/TextField';
+import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { PhotoViewer } from '../../components/photos/PhotoViewer';
+import { Sheet } from '../../components/ui/Sheet';
+import { TextField } from '../../components/ui/TextField';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useAction } from '../../hooks/useAction';
-import { useEventNote } from '../../hooks/useEventNote';
-import { EVENT_LABELS } from '../../models/activity';
+import { useEventNote } from '../../hooks/activities/useActivities';
+import { useAction } from '../../hooks/ui/useAction';
+import { EVENT_LABELS } from '../../models/activities/activity';
 import { formatCaptureTime } from '../../models/captureTime';
-import { formatCoordinates } from '../../models/location';
-import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
-import { addEventPhotos, deleteEventPhoto } from '../../services/eventPhotos';
-import { Sheet } from './Sheet';
+import { formatCoordinates } from '../../models/location/location';
+import { confirmDestructiveAction } from '../../services/dialogs';
+import { addEventPhotos, deleteEventPhoto } from '../../services/photos/eventPhotos';
 
 const DISCARD_NOTE_DIALOG = {
   title: 'Your latest changes to this note are not saved',

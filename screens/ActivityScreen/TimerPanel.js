@@ -1,10 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { ActivityClock } from '../../components/ActivityClock';
-import { ActivityStateBadge } from '../../components/ActivityStateBadge';
-import { Button } from '../../components/Button';
-import { GroupChips } from '../../components/GroupChips';
-import { formatDuration, hasRemainingTime } from '../../models/activity';
-import { listUserEventTypes } from '../../models/activityState';
+import { ActivityClock } from '../../components/activities/ActivityClock';
+import { ActivityStateBadge } from '../../components/activities/ActivityStateBadge';
+import { GroupChips } from '../../components/cards/GroupChips';
+import { Button } from '../../components/ui/Button';
+import {
+  formatDuration,
+  hasRemainingTime,
+  listUserEventTypes,
+} from '../../models/activities/activity';
 import { sharedStyles, spacing, typography } from '../../theme';
 
 const CONTROLS = {

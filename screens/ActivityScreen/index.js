@@ -1,6 +1,6 @@
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { useActivityQuery } from '../../hooks/useActivityQuery';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryView } from '../../components/ui/QueryView';
+import { useActivityQuery } from '../../hooks/activities/useActivities';
 import { ActivityView } from './ActivityView';
 
 /** Shows `route.params.activityId`. With `route.params.eventId`, that event's sheet starts open. */

@@ -1,8 +1,8 @@
 import { FlatList } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { useAddableItemsQuery } from '../../hooks/useAddableItemsQuery';
-import { isFilterEmpty } from '../../models/cardFilter';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryView } from '../../components/ui/QueryView';
+import { useAddableItemsQuery } from '../../hooks/reports/useReportItems';
+import { isFilterEmpty } from '../../models/search/cardFilter';
 import { sharedStyles } from '../../theme';
 import { AddableItemRow } from './AddableItemRow';
 import { SelectAllRow } from './SelectAllRow';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { EntityRow } from '../../components/EntityRow';
+import { EntityRow } from '../../components/cards/EntityRow';
 
 /** A checkbox row for `entity`, a card or an activity. `onChange` is `setItemsSelected`. */
 export const AddableItemRow = memo(function CheckboxRow({

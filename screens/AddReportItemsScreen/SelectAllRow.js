@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { describeItems } from '../../models/reportItems';
+import { Button } from '../../components/ui/Button';
+import { describeItems } from '../../models/reports/reportItems';
 import { sharedStyles, spacing, typography } from '../../theme';
 
 /** The count of `items`, loaded or not, and the button that selects or deselects them all. */

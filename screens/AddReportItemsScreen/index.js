@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { FilterBar } from '../../components/FilterBar';
-import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { showSuccessToast } from '../../hooks/toasts';
-import { useAction } from '../../hooks/useAction';
-import { useSelection } from '../../hooks/useSelection';
-import { EMPTY_FILTER } from '../../models/cardFilter';
-import { describeAddition, describeItems, getItemKey } from '../../models/reportItems';
-import { addReportItems } from '../../services/addReportItems';
+import { FilterBar } from '../../components/search/FilterBar';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { showSuccessToast } from '../../hooks/ui/toasts';
+import { useAction } from '../../hooks/ui/useAction';
+import { useSelection } from '../../hooks/ui/useSelection';
+import { describeAddition, describeItems, getItemKey } from '../../models/reports/reportItems';
+import { EMPTY_FILTER } from '../../models/search/cardFilter';
+import { addReportItems } from '../../services/reports/addReportItems';
 import { spacing } from '../../theme';
 import { AddableItemList } from './AddableItemList';
 

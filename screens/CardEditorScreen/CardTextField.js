@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
-import { getTextLengthError } from '../../models/card';
-import { getReferencedShortIds } from '../../models/photoReferences';
+import { Section } from '../../components/ui/Section';
+import { TextField } from '../../components/ui/TextField';
+import { getTextLengthError } from '../../models/cards/card';
+import { getReferencedShortIds } from '../../models/photos/photoReferences';
 import { LinkedText } from './LinkedText';
 
 const MIN_HEIGHT = 128;

@@ -1,5 +1,5 @@
 import { Pressable, Text } from 'react-native';
-import { splitByPhotoReferences } from '../../models/photoReferences';
+import { splitByPhotoReferences } from '../../models/photos/photoReferences';
 import { sharedStyles, typography } from '../../theme';
 
 /** Shows `text` with its photo references as links. A press elsewhere calls `onEdit`. */

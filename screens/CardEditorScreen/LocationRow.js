@@ -1,13 +1,13 @@
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { LOCATION_STATUSES } from '../../components/LocationBadge';
-import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
-import { useAction } from '../../hooks/useAction';
-import { useLocationStatus } from '../../hooks/useLocationStatus';
-import { formatCoordinates, formatLocationDetails } from '../../models/location';
-import { clearDraftLocation, refreshDraftLocation } from '../../services/draftLocation';
+import { LOCATION_STATUSES } from '../../components/location/LocationBadge';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Notice } from '../../components/ui/Notice';
+import { Section } from '../../components/ui/Section';
+import { useLocationStatus } from '../../hooks/location/useLocation';
+import { useAction } from '../../hooks/ui/useAction';
+import { formatCoordinates, formatLocationDetails } from '../../models/location/location';
+import { clearDraftLocation, refreshDraftLocation } from '../../services/location/draftLocation';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 
 export function LocationRow({ draft }) {

@@ -1,8 +1,8 @@
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { useGroups } from '../../hooks/useGroups';
-import { useSettingsQuery } from '../../hooks/useSettingsQuery';
-import { hasLeftPreviousSite } from '../../models/draft';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { useGroups } from '../../hooks/cards/useGroups';
+import { useSettingsQuery } from '../../hooks/settings/useSettings';
+import { hasLeftPreviousSite } from '../../models/cards/draft';
 
 /** The draft changes that end the comparison with the previous card's position. */
 export const SITE_CONFIRMED = { previousLat: null, previousLon: null };

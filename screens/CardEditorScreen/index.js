@@ -1,5 +1,5 @@
-import { QueryView } from '../../components/QueryView';
-import { useDraftQuery } from '../../hooks/useDraftQuery';
+import { QueryView } from '../../components/ui/QueryView';
+import { useDraftQuery } from '../../hooks/cards/useDraft';
 import { CardForm } from './CardForm';
 
 /** Edits the draft of `cardId`, which openDraft has created. A capture link also sets `mode`. */

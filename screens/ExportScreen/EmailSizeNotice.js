@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { formatFileSize } from '../../utils/formatFileSize';
 
 /** `smallByteCount` is the estimate with Small photos, or null if they would not help. */

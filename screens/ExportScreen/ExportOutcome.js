@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { ExportResults } from '../../components/ExportResults';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/ui/Button';
+import { ExportResults } from '../../components/ui/ExportResults';
+import { Notice } from '../../components/ui/Notice';
 
 /** The files of `result`, from useReportExport, with the formats it skipped and the GPS advisory. */
 export function ExportOutcome({ result }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Notice } from '../../components/Notice';
-import { PhotoSizeControl } from '../../components/PhotoSizeControl';
-import { SwitchRow } from '../../components/SwitchRow';
+import { PhotoSizeControl } from '../../components/reports/PhotoSizeControl';
+import { Notice } from '../../components/ui/Notice';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { getExporter } from '../../exporters/registry';
-import { isGeoFormat } from '../../models/exportNotices';
+import { isGeoFormat } from '../../models/reports/exportNotices';
 import { spacing, typography } from '../../theme';
 import { EmailSizeNotice } from './EmailSizeNotice';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { formatFileSize } from '../../utils/formatFileSize';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { useReportItemsQuery } from '../../hooks/useReportItems';
-import { countItemsAndPhotos, formatItemCounts } from '../../models/reportItems';
+import { useReportItemsQuery } from '../../hooks/reports/useReportItems';
+import { countItemsAndPhotos, formatItemCounts } from '../../models/reports/reportItems';
 import { spacing, typography } from '../../theme';
 
 export function ReportHeading({ report }) {

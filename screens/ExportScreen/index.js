@@ -1,4 +1,4 @@
-import { ReportFormView } from '../../components/ReportFormView';
+import { ReportFormView } from '../../components/reports/ReportFormView';
 import { ExportForm } from './ExportForm';
 
 /** Exports `route.params.reportId`. Closing the screen cancels a running export. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { JobProgress } from '../../components/JobProgress';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/ui/Button';
+import { JobProgress } from '../../components/ui/JobProgress';
+import { Notice } from '../../components/ui/Notice';
 import { sharedStyles } from '../../theme';
 
 /** The controls of `importJob`, a result of usePacketImport. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { formatItemCounts } from '../../models/reportItems';
+import { Button } from '../../components/ui/Button';
+import { formatItemCounts } from '../../models/reports/reportItems';
 import { formatCount } from '../../utils/formatCount';
 import { OutcomeScreen } from './OutcomeScreen';
 

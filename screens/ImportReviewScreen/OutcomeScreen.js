@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
 import { sharedStyles } from '../../theme';
 
 /** A centered message that scrolls if it is long, above `footer`. Other props go to EmptyState. */

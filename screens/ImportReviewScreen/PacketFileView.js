@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { LoadingState } from '../../components/LoadingState';
-import { usePacketFile } from '../../hooks/usePacketFile';
+import { Button } from '../../components/ui/Button';
+import { LoadingState } from '../../components/ui/LoadingState';
+import { usePacketFile } from '../../hooks/packets/usePackets';
 import { OutcomeScreen } from './OutcomeScreen';
 import { PacketReview } from './PacketReview';
 

@@ -1,4 +1,4 @@
-import { EntityRow } from '../../components/EntityRow';
+import { EntityRow } from '../../components/cards/EntityRow';
 
 const STATUS_LABELS = {
   conflict: 'Conflict · imports as a copy',

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, Text } from 'react-native';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { usePacketImport } from '../../hooks/usePacketImport';
-import { useSelection } from '../../hooks/useSelection';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { usePacketImport } from '../../hooks/packets/usePackets';
+import { useSelection } from '../../hooks/ui/useSelection';
 import { listItemPhotos } from '../../models/item';
-import { countItems, formatItemCounts, getItemKey } from '../../models/reportItems';
+import { countItems, formatItemCounts, getItemKey } from '../../models/reports/reportItems';
 import { sharedStyles, spacing, typography } from '../../theme';
 import { ImportFooter } from './ImportFooter';
 import { PacketItemRow } from './PacketItemRow';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
+import { Section } from '../../components/ui/Section';
+import { TextField } from '../../components/ui/TextField';
 import { colors, sharedStyles } from '../../theme';
 
 const UNIT_TITLES = { hours: 'Hours', minutes: 'Minutes', seconds: 'Seconds' };

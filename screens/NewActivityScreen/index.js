@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { FormScreen } from '../../components/FormScreen';
-import { GroupFields } from '../../components/GroupFields';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { TextField } from '../../components/TextField';
-import { useActivityForm } from '../../hooks/useActivityForm';
-import { KIND_LABELS } from '../../models/activity';
+import { GroupFields } from '../../components/cards/GroupFields';
+import { Button } from '../../components/ui/Button';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { TextField } from '../../components/ui/TextField';
+import { useActivityForm } from '../../hooks/activities/useActivities';
+import { KIND_LABELS } from '../../models/activities/activity';
 import { sharedStyles } from '../../theme';
 import { DurationFields } from './DurationFields';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { HeaderButton } from '../../components/HeaderButton';
-import { useAction } from '../../hooks/useAction';
-import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
+import { HeaderButton } from '../../components/ui/HeaderButton';
+import { useAction } from '../../hooks/ui/useAction';
+import { confirmDestructiveAction } from '../../services/dialogs';
 import { deleteReport } from '../../storage/reports';
 
 export function DeleteReportButton({ reportId }) {

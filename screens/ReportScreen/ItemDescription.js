@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { RowThumbnail } from '../../components/RowThumbnail';
-import { STATE_LABELS } from '../../models/activity';
+import { RowThumbnail } from '../../components/photos/RowThumbnail';
+import { STATE_LABELS } from '../../models/activities/activity';
 import { formatCaptureTime } from '../../models/captureTime';
-import { getItemTitle } from '../../models/reportItems';
+import { getItemTitle } from '../../models/reports/reportItems';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 
@@ -16,7 +16,7 @@ function formatDetails({ createdAt, utcOffsetMinutes, photoCount }) {
   return photoCount > 0 ? `${time} · ${formatCount(photoCount, 'photo')}` : time;
 }
 
-/** The number, thumbnail, title, group and time of the item summary `item`. */
+/** The number, thumbnail, title, group and time of the item row `item`. */
 export function ItemDescription({ item, position, titleLineCount = 1 }) {
   const groupNames = [item.subgroupName, item.groupName].filter(Boolean).join(' · ');
   return (

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { getItemKey } from '../../models/reportItems';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { getItemKey } from '../../models/reports/reportItems';
 import { spacing } from '../../theme';
 import { ItemRow } from './ItemRow';
 import { useDragGesture } from './useDragGesture';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { getItemKey } from '../../models/reportItems';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
+import { getItemKey } from '../../models/reports/reportItems';
 import { colors, sharedStyles, sizes, spacing } from '../../theme';
 import { ItemDescription } from './ItemDescription';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useOpenEntry } from '../../hooks/useOpenEntry';
+import { Button } from '../../components/ui/Button';
+import { useOpenEntry } from '../../hooks/cards/useCards';
 import { sharedStyles, spacing } from '../../theme';
 import { ItemDescription } from './ItemDescription';
 import { ModalSheet } from './ModalSheet';

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { ChipButton } from '../../components/ChipButton';
-import { Section } from '../../components/Section';
-import { useLabels } from '../../hooks/useLabels';
+import { ChipButton } from '../../components/ui/ChipButton';
+import { Section } from '../../components/ui/Section';
+import { useLabels } from '../../hooks/settings/useSettings';
 import {
   countItemsAndPhotos,
   formatItemCounts,
   sortItemsByGroup,
   sortItemsByTime,
-} from '../../models/reportItems';
+} from '../../models/reports/reportItems';
 import { sharedStyles } from '../../theme';
 
 /** The counts of `items`, with Add and the two sorts. `onSort` receives the items and a message. */

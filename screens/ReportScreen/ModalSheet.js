@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton';
-import { NativeModal } from '../../components/NativeModal';
+import { IconButton } from '../../components/ui/IconButton';
+import { NativeModal } from '../../components/ui/NativeModal';
 import { colors, sharedStyles, spacing } from '../../theme';
 
 /** A modal at the bottom edge, as tall as `header` and `children`. It is open while it is mounted. */

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { describeOmissions } from '../../models/reportProposal';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { describeOmissions } from '../../models/reports/reportItems';
 import { sharedStyles } from '../../theme';
 
-/** Says what a new report left out. `onAdd` receives the summaries of today's omitted items. */
+/** Says what a new report left out. `onAdd` receives the item rows of today's omitted items. */
 export function OmissionsNotice({ omissions, onAdd, onChoose, onClose }) {
   function addTodayItems() {
     onAdd(omissions.todayItems);

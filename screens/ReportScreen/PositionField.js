@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Section';
-import { TextField } from '../../components/TextField';
-import { parsePosition } from '../../models/reportItems';
+import { Button } from '../../components/ui/Button';
+import { Section } from '../../components/ui/Section';
+import { TextField } from '../../components/ui/TextField';
+import { parsePosition } from '../../models/reports/reportItems';
 import { sharedStyles, spacing } from '../../theme';
 
 /** Asks for a position from 1 to `itemCount`, and passes a valid one to `onSubmit`. */

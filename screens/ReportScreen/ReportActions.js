@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { sharedStyles } from '../../theme';
 
 /** The builder's footer: Undo for `undoableChange`, then Summary, Settings and Export. */

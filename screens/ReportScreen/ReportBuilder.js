@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { QueryView } from '../../components/QueryView';
-import { ReportTextField } from '../../components/ReportTextField';
-import { Screen } from '../../components/Screen';
-import { useReportItems } from '../../hooks/useReportItems';
-import { describeItems, getItemKey, moveItem } from '../../models/reportItems';
+import { ReportTextField } from '../../components/reports/ReportTextField';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { useReportItems } from '../../hooks/reports/useReportItems';
+import { describeItems, getItemKey, moveItem } from '../../models/reports/reportItems';
 import { spacing, typography } from '../../theme';
 import { DeleteReportButton } from './DeleteReportButton';
 import { ItemList } from './ItemList';

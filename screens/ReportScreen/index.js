@@ -1,4 +1,4 @@
-import { ReportFormView } from '../../components/ReportFormView';
+import { ReportFormView } from '../../components/reports/ReportFormView';
 import { ReportBuilder } from './ReportBuilder';
 
 /** Edits `route.params.reportId`. A new report also has the `omissions` of createProposedReport. */

@@ -1,6 +1,6 @@
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TimestampsNotice } from '../../components/TimestampsNotice';
+import { TimestampsNotice } from '../../components/reports/TimestampsNotice';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 
 export function ContentSettings({ report, changeReport }) {
   return (

@@ -1,5 +1,5 @@
-import { PhotoSizeControl } from '../../components/PhotoSizeControl';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { PhotoSizeControl } from '../../components/reports/PhotoSizeControl';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 
 const PAPER_SIZE_OPTIONS = [
   { value: 'a4', label: 'A4' },

@@ -1,6 +1,6 @@
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
-import { useGpsCoverageQuery } from '../../hooks/useGpsCoverageQuery';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useGpsCoverageQuery } from '../../hooks/reports/useReportExport';
 
 export function MappingSettings({ report, changeReport }) {
   const coverageQuery = useGpsCoverageQuery(report);

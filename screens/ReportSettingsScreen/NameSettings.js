@@ -1,4 +1,4 @@
-import { ReportTextField } from '../../components/ReportTextField';
+import { ReportTextField } from '../../components/reports/ReportTextField';
 
 export function NameSettings({ report, changeReport }) {
   return (

@@ -1,5 +1,5 @@
-import { FormScreen } from '../../components/FormScreen';
-import { ReportFormView } from '../../components/ReportFormView';
+import { ReportFormView } from '../../components/reports/ReportFormView';
+import { FormScreen } from '../../components/ui/FormScreen';
 import { ContentSettings } from './ContentSettings';
 import { LayoutSettings } from './LayoutSettings';
 import { MappingSettings } from './MappingSettings';

@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { splitByMatches } from '../../models/searchHighlights';
+import { splitByMatches } from '../../models/search/searchHighlights';
 import { colors } from '../../theme';
 
 /** `text` with each match of the folded `terms` highlighted. Nest it in a Text for its style. */

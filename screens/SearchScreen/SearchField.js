@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
+import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
 import { colors, sharedStyles, sizes, spacing, typography } from '../../theme';
 
 // Bounds the number of terms, each of which adds subqueries to the SQL statement.

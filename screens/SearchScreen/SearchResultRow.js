@@ -1,9 +1,9 @@
 import { Fragment, memo } from 'react';
-import { ActivityRow } from '../../components/ActivityRow';
-import { CardRow } from '../../components/CardRow';
-import { EventRow } from '../../components/EventRow';
-import { useLabels } from '../../hooks/useLabels';
-import { describeMatches } from '../../models/describeMatches';
+import { ActivityRow } from '../../components/activities/ActivityRow';
+import { EventRow } from '../../components/activities/EventRow';
+import { CardRow } from '../../components/cards/CardRow';
+import { useLabels } from '../../hooks/settings/useSettings';
+import { describeMatches } from '../../models/search/searchHighlights';
 import { HighlightedText } from './HighlightedText';
 
 const TIME_PATTERN = 'd MMM yyyy, HH:mm';

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { FilterBar } from '../../components/FilterBar';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useOpenEntry } from '../../hooks/useOpenEntry';
-import { useScrollReset } from '../../hooks/useScrollReset';
-import { useSearchQuery } from '../../hooks/useSearchQuery';
-import { EMPTY_FILTER } from '../../models/cardFilter';
+import { FilterBar } from '../../components/search/FilterBar';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { useOpenEntry } from '../../hooks/cards/useCards';
+import { useSearchQuery } from '../../hooks/search/useSearch';
+import { useScrollReset } from '../../hooks/ui/useScrollReset';
+import { EMPTY_FILTER } from '../../models/search/cardFilter';
 import { sharedStyles, spacing } from '../../theme';
 import { SearchField } from './SearchField';
 import { SearchResultRow } from './SearchResultRow';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 120;
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { showSuccessToast } from '../../hooks/toasts';
-import { useAction } from '../../hooks/useAction';
-import { confirmDestructiveAction } from '../../services/confirmDestructiveAction';
-import { deleteAllData } from '../../services/deleteAllData';
+import { Button } from '../../components/ui/Button';
+import { showSuccessToast } from '../../hooks/ui/toasts';
+import { useAction } from '../../hooks/ui/useAction';
+import { confirmDestructiveAction } from '../../services/dialogs';
+import { deleteAllData } from '../../services/settings/deleteAllData';
 
 const CONFIRMATION = {
   title: 'Delete all data?',

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TextEditModal } from '../../components/TextEditModal';
-import { useAction } from '../../hooks/useAction';
-import { parseInheritRadius } from '../../models/inheritRadius';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { TextEditModal } from '../../components/ui/TextEditModal';
+import { useAction } from '../../hooks/ui/useAction';
+import { parseInheritRadius } from '../../models/location/inheritance';
 import { updateSettings } from '../../storage/settings';
 import { formatCount } from '../../utils/formatCount';
 import { SettingsSection } from './SettingsSection';

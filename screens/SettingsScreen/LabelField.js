@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/ui/TextField';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useLabels } from '../../hooks/useLabels';
-import { MAX_NAME_LENGTH } from '../../models/names';
-import { DEFAULT_LABELS, setLabel } from '../../storage/labelStore';
+import { useLabels } from '../../hooks/settings/useSettings';
+import { DEFAULT_LABELS, MAX_NAME_LENGTH } from '../../models/names';
+import { setLabel } from '../../storage/settings';
 import { sharedStyles } from '../../theme';
 
 /** Edits the label of `level`, 'group' or 'subgroup', and stores it on every keystroke. */

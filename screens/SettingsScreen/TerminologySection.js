@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { useLabels } from '../../hooks/useLabels';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { useLabels } from '../../hooks/settings/useSettings';
 import { sharedStyles, typography } from '../../theme';
 import { LabelField } from './LabelField';
 import { SettingsSection } from './SettingsSection';

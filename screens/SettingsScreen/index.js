@@ -1,6 +1,6 @@
-import { FormScreen } from '../../components/FormScreen';
-import { QueryView } from '../../components/QueryView';
-import { useSettingsQuery } from '../../hooks/useSettingsQuery';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { QueryView } from '../../components/ui/QueryView';
+import { useSettingsQuery } from '../../hooks/settings/useSettings';
 import { DataSection } from './DataSection';
 import { GpsSection } from './GpsSection';
 import { TerminologySection } from './TerminologySection';

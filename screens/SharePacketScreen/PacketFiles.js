@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { ExportResults } from '../../components/ExportResults';
-import { FormScreen } from '../../components/FormScreen';
+import { Button } from '../../components/ui/Button';
+import { ExportResults } from '../../components/ui/ExportResults';
+import { FormScreen } from '../../components/ui/FormScreen';
 
 export function PacketFiles({ files }) {
   const navigation = useNavigation();

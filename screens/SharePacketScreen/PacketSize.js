@@ -1,7 +1,7 @@
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { formatItemCounts } from '../../models/reportItems';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { formatItemCounts } from '../../models/reports/reportItems';
 import { formatCount } from '../../utils/formatCount';
 import { formatFileSize } from '../../utils/formatFileSize';
 

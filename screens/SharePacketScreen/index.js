@@ -1,5 +1,5 @@
-import { QueryView } from '../../components/QueryView';
-import { usePacketActivitiesQuery } from '../../hooks/usePacketActivitiesQuery';
+import { QueryView } from '../../components/ui/QueryView';
+import { usePacketActivitiesQuery } from '../../hooks/packets/usePackets';
 import { PacketForm } from './PacketForm';
 
 const NO_IDS = [];

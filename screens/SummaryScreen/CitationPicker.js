@@ -1,9 +1,9 @@
 import { FlatList } from 'react-native';
-import { ListRow } from '../../components/ListRow';
-import { ModalScreen } from '../../components/ModalScreen';
-import { RowThumbnail } from '../../components/RowThumbnail';
-import { getCardTitle } from '../../models/card';
-import { listReportPhotos } from '../../models/summaryCitations';
+import { RowThumbnail } from '../../components/photos/RowThumbnail';
+import { ListRow } from '../../components/ui/ListRow';
+import { ModalScreen } from '../../components/ui/ModalScreen';
+import { getCardTitle } from '../../models/cards/card';
+import { listReportPhotos } from '../../models/reports/summaryCitations';
 import { sharedStyles } from '../../theme';
 
 /** A modal list of the photos of the report items `items`. */

@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, Text } from 'react-native';
-import { PhotoImage } from '../../components/PhotoImage';
-import { Section } from '../../components/Section';
-import { Touchable } from '../../components/Touchable';
+import { PhotoImage } from '../../components/photos/PhotoImage';
+import { Section } from '../../components/ui/Section';
+import { Touchable } from '../../components/ui/Touchable';
 import { colors, sizes, spacing, typography } from '../../theme';
 
 const PHOTO_SIZE = 80;

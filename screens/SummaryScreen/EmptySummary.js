@@ -1,5 +1,5 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
 
 /** Its props go to the Button that opens the editor. */
 export function EmptySummary(buttonProps) {

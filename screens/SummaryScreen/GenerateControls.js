@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { Button } from '../../components/ui/Button';
+import { Section } from '../../components/ui/Section';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 
 const STYLE_OPTIONS = [
   { value: 'narrative', label: 'Narrative' },

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useCursorInsertion } from '../../hooks/useCursorInsertion';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { TextField } from '../../components/ui/TextField';
+import { useCursorInsertion } from '../../hooks/ui/useCursorInsertion';
 import { sharedStyles, spacing } from '../../theme';
 import { insertWord } from '../../utils/insertWord';
 import { CitationPicker } from './CitationPicker';

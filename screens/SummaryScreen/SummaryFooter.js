@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { JobProgress } from '../../components/JobProgress';
-import { Section } from '../../components/Section';
+import { Button } from '../../components/ui/Button';
+import { JobProgress } from '../../components/ui/JobProgress';
+import { Section } from '../../components/ui/Section';
 import { sharedStyles } from '../../theme';
 
 /** The progress of a generation, otherwise `children` beside the Save button, below its error. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
-import { FormScreen } from '../../components/FormScreen';
-import { HeaderButton } from '../../components/HeaderButton';
-import { Notice } from '../../components/Notice';
-import { useSummaryForm } from '../../hooks/useSummaryForm';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { HeaderButton } from '../../components/ui/HeaderButton';
+import { Notice } from '../../components/ui/Notice';
+import { useSummaryForm } from '../../hooks/reports/useSummary';
 import { EmptySummary } from './EmptySummary';
 import { GenerateControls } from './GenerateControls';
 import { SummaryEditor } from './SummaryEditor';

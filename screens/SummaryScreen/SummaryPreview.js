@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { PhotoViewer } from '../../components/PhotoViewer';
-import { indexByReference, listCitedReferences } from '../../models/summaryCitations';
+import { PhotoViewer } from '../../components/photos/PhotoViewer';
+import { indexByReference, listCitedReferences } from '../../models/reports/summaryCitations';
 import { CitedPhotos } from './CitedPhotos';
 import { SummaryText } from './SummaryText';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { splitIntoParagraphs } from '../../models/summary';
-import { splitByCitations } from '../../models/summaryCitations';
+import { splitIntoParagraphs } from '../../models/reports/summary';
+import { splitByCitations } from '../../models/reports/summaryCitations';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 
 /** Shows `text` with its citations as chips, which call `onOpen(reference)`. */

@@ -1,5 +1,5 @@
-import { QueryView } from '../../components/QueryView';
-import { useSummaryQuery } from '../../hooks/useSummaryQuery';
+import { QueryView } from '../../components/ui/QueryView';
+import { useSummaryQuery } from '../../hooks/reports/useSummary';
 import { SummaryForm } from './SummaryForm';
 
 /** Generates, edits and saves the summary of `route.params.reportId`. */

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton } from '../../components/ActionButton';
+import { ActionButton } from '../../components/ui/ActionButton';
 import { colors } from '../../theme';
 
 /** Replaces the tab bar with `actions`, each `{ title, icon, color, onPress }`. */

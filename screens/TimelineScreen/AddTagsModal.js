@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { FormModal } from '../../components/FormModal';
-import { TagInput } from '../../components/TagInput';
-import { useAction } from '../../hooks/useAction';
-import { useUnmountToast } from '../../hooks/useUnmountToast';
-import { describeTaggingResult } from '../../models/taggingResult';
-import { appendTags } from '../../models/tags';
-import { addTagsToCards } from '../../storage/bulkCardActions';
+import { TagInput } from '../../components/cards/TagInput';
+import { Button } from '../../components/ui/Button';
+import { FormModal } from '../../components/ui/FormModal';
+import { useUnmountToast } from '../../hooks/ui/toasts';
+import { useAction } from '../../hooks/ui/useAction';
+import { describeTaggingResult, appendTags } from '../../models/cards/tags';
+import { addTagsToCards } from '../../storage/cards';
 import { formatCount } from '../../utils/formatCount';
 import { UserError } from '../../utils/UserError';
 

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/ui/IconButton';
 import { formatLocalDate } from '../../models/captureTime';
 import { sharedStyles, sizes, typography } from '../../theme';
 

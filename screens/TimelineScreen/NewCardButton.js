@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
 import { colors, spacing } from '../../theme';
 
 export const NEW_CARD_BUTTON_SIZE = 64;

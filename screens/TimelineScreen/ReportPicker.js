@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { ModalScreen } from '../../components/ModalScreen';
-import { ReportList } from '../../components/ReportList';
-import { useAction } from '../../hooks/useAction';
-import { useUnmountToast } from '../../hooks/useUnmountToast';
-import { describeAddition } from '../../models/reportItems';
-import { addReportItems } from '../../services/addReportItems';
-import { createReport } from '../../services/createReport';
+import { ReportList } from '../../components/reports/ReportList';
+import { Button } from '../../components/ui/Button';
+import { ModalScreen } from '../../components/ui/ModalScreen';
+import { useUnmountToast } from '../../hooks/ui/toasts';
+import { useAction } from '../../hooks/ui/useAction';
+import { describeAddition } from '../../models/reports/reportItems';
+import { addReportItems } from '../../services/reports/addReportItems';
+import { createReport } from '../../services/reports/createReport';
 import { spacing } from '../../theme';
 
 /**

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { Text } from 'react-native';
-import { Button } from '../../components/Button';
-import { FormScrollView } from '../../components/FormScrollView';
-import { GroupOptionList } from '../../components/GroupOptionList';
-import { GroupSelectFields } from '../../components/GroupSelectFields';
-import { ModalScreen } from '../../components/ModalScreen';
-import { useAction } from '../../hooks/useAction';
-import { useBlurListener } from '../../hooks/useBlurListener';
-import { useLabels } from '../../hooks/useLabels';
-import { useUnmountToast } from '../../hooks/useUnmountToast';
-import { setGroupOfCards } from '../../storage/bulkCardActions';
+import { GroupOptionList } from '../../components/cards/GroupOptionList';
+import { GroupSelectFields } from '../../components/cards/GroupSelectFields';
+import { Button } from '../../components/ui/Button';
+import { FormScrollView } from '../../components/ui/FormScrollView';
+import { ModalScreen } from '../../components/ui/ModalScreen';
+import { useLabels } from '../../hooks/settings/useSettings';
+import { useUnmountToast } from '../../hooks/ui/toasts';
+import { useAction } from '../../hooks/ui/useAction';
+import { useBlurListener } from '../../hooks/ui/useBlurListener';
+import { setGroupOfCards } from '../../storage/cards';
 import { typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 

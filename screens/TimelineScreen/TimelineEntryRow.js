@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardRow } from '../../components/CardRow';
-import { EventRow } from '../../components/EventRow';
+import { EventRow } from '../../components/activities/EventRow';
+import { CardRow } from '../../components/cards/CardRow';
 import { sharedStyles, sizes, spacing } from '../../theme';
 
 /**

@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { useOpenEntry } from '../../hooks/useOpenEntry';
-import { useScrollReset } from '../../hooks/useScrollReset';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { useOpenEntry } from '../../hooks/cards/useCards';
+import { useScrollReset } from '../../hooks/ui/useScrollReset';
 import { getLocalDate } from '../../models/captureTime';
 import { spacing } from '../../theme';
 import { groupByKey } from '../../utils/groupByKey';

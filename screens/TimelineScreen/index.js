@@ -1,8 +1,7 @@
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { useCardSelection } from '../../hooks/useCardSelection';
-import { useOpenCardEditor } from '../../hooks/useOpenCardEditor';
-import { useTimeline } from '../../hooks/useTimeline';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { useOpenCardEditor, useTimeline } from '../../hooks/cards/useCards';
+import { useCardSelection } from '../../hooks/cards/useCardSelection';
 import { NewCardButton } from './NewCardButton';
 import { SelectionActions } from './SelectionActions';
 import { TimelineList } from './TimelineList';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { HeaderButton } from '../../components/HeaderButton';
-import { IconButton } from '../../components/IconButton';
+import { HeaderButton } from '../../components/ui/HeaderButton';
+import { IconButton } from '../../components/ui/IconButton';
 import { formatCount } from '../../utils/formatCount';
 
 /** Shows the controls of `selection` in the header, and hides the tab bar during multi-select. */

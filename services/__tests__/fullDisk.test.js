@@ -5,10 +5,10 @@ import { relaunchApp } from '../../dev/testing/relaunchApp';
 import { storeActivity, storeCard } from '../../dev/testing/storeEntities';
 import { listActivityIds } from '../../storage/activities';
 import { getDraft } from '../../storage/draft';
-import { deleteActivities } from '../deleteActivities';
-import { deleteAllData } from '../deleteAllData';
-import { deleteCards } from '../deleteCards';
-import { openDraft } from '../openDraft';
+import { deleteActivities } from '../activities/deleteActivities';
+import { deleteCards } from '../cards/deleteCards';
+import { openDraft } from '../cards/drafts';
+import { deleteAllData } from '../settings/deleteAllData';
 
 let activity;
 let card;

@@ -4,12 +4,12 @@ import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { openEntityPacket, writeInboxFile } from '../../dev/testing/packets';
 import { relaunchApp } from '../../dev/testing/relaunchApp';
 import { waitForPendingCalls } from '../../dev/testing/trackPendingCalls';
-import { getPhotoUri } from '../../models/photo';
+import { getPhotoUri } from '../../models/photos/photo';
 import { getDraft } from '../../storage/draft';
-import { addDraftPhotos } from '../draftPhotos';
-import { importPacket } from '../importPacket';
+import { openDraft } from '../cards/drafts';
 import { launchApp } from '../launchApp';
-import { openDraft } from '../openDraft';
+import { importPacket } from '../packets/importPacket';
+import { addDraftPhotos } from '../photos/draftPhotos';
 
 let runtime;
 

@@ -1,7 +1,7 @@
 import { readCard } from '../../dev/testing/captureCard';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeCard } from '../../dev/testing/storeEntities';
-import { addTagsToCards, setGroupOfCards } from '../bulkCardActions';
+import { addTagsToCards, setGroupOfCards } from '../cards';
 
 let runtime;
 

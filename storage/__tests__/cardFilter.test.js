@@ -1,7 +1,7 @@
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeCard } from '../../dev/testing/storeEntities';
-import { EMPTY_FILTER } from '../../models/cardFilter';
-import { listCardIds } from '../cardFilter';
+import { EMPTY_FILTER } from '../../models/search/cardFilter';
+import { listCardIds } from '../cards';
 
 let runtime;
 let olderCard;

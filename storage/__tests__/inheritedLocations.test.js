@@ -2,7 +2,7 @@ import { DEVICE_LOCATION } from '../../dev/testing/builders';
 import { readCard } from '../../dev/testing/captureCard';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeCard } from '../../dev/testing/storeEntities';
-import { NO_LOCATION } from '../../models/location';
+import { NO_LOCATION } from '../../models/location/location';
 import { updateSettings } from '../settings';
 
 const TARGET_TIME_MS = Date.parse('2027-03-01T12:00:00Z');

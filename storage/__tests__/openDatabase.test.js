@@ -1,7 +1,7 @@
 import { createNodeDatabase } from '../../dev/fakes/node/createNodeDatabase';
+import { openDatabase } from '../database';
 import { findOrCreateGroup, findOrCreateSubgroup, listGroups } from '../groups';
 import { MIGRATIONS } from '../migrations';
-import { openDatabase } from '../openDatabase';
 
 let adapter;
 let database;

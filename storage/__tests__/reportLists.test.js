@@ -2,8 +2,7 @@ import { buildEvent, buildPhotos } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeActivity, storeCard, storeReport } from '../../dev/testing/storeEntities';
 import { deleteCardRows } from '../cards';
-import { getItemSummaries } from '../itemSummaries';
-import { listReportItems } from '../reportItems';
+import { getItemRows, listReportItems } from '../reportItems';
 import { listReportRows } from '../reports';
 
 let runtime;
@@ -48,9 +47,9 @@ describe('listReportItems', () => {
   });
 });
 
-describe('getItemSummaries', () => {
+describe('getItemRows', () => {
   async function getSummary(itemType, { id }) {
-    const [summary] = await getItemSummaries(runtime.database, [{ itemType, itemId: id }]);
+    const [summary] = await getItemRows(runtime.database, [{ itemType, itemId: id }]);
     return summary;
   }
 

@@ -3,10 +3,9 @@ import { buildEvent } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeCardSeries } from '../../dev/testing/storeCardSeries';
 import { storeActivity, storeCard } from '../../dev/testing/storeEntities';
-import { EMPTY_FILTER } from '../../models/cardFilter';
-import { parseSearchTerms } from '../../models/searchText';
-import { addTagsToCards } from '../bulkCardActions';
-import { deleteCardRows, updateCardContent } from '../cards';
+import { EMPTY_FILTER } from '../../models/search/cardFilter';
+import { parseSearchTerms } from '../../models/search/searchText';
+import { addTagsToCards, deleteCardRows, updateCardContent } from '../cards';
 import { renameGroup } from '../groups';
 import { getSearchPage } from '../search';
 

@@ -2,8 +2,7 @@ import { buildEvent } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeActivity, storeCard } from '../../dev/testing/storeEntities';
 import { deleteCardRows } from '../cards';
-import { loadEntries } from '../entries';
-import { getTimelinePage } from '../timeline';
+import { loadEntries, getTimelinePage } from '../entries';
 
 let runtime;
 

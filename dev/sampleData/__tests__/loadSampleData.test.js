@@ -1,6 +1,5 @@
-import { getReferencedShortIds } from '../../../models/photoReferences';
-import { loadEntries } from '../../../storage/entries';
-import { getTimelinePage } from '../../../storage/timeline';
+import { getReferencedShortIds } from '../../../models/photos/photoReferences';
+import { loadEntries, getTimelinePage } from '../../../storage/entries';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { storeCard } from '../../testing/storeEntities';
 import { createSamplePhoto } from '../createSamplePhoto';

@@ -69,7 +69,7 @@ describe('export:packet', () => {
     expect(items).toMatchObject([{ itemId: card.id }]);
   });
 
-  it('prints only the message of a refusal, and exits 1', () => {
+  it('prints only the message of a validation error, and exits 1', () => {
     fs.writeFileSync(path.join(directory, '1.ctxpkt'), 'text');
 
     expect(runScript('1.ctxpkt --format json')).toMatchObject({

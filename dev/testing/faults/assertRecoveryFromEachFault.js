@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { cancelAllLocationRequests } from '../../../services/locationRequests';
+import { cancelAllLocationRequests } from '../../../services/location/locationRequests';
 import { createNodeAdapters } from '../../fakes/createNodeAdapters';
 import { createFakePdfRenderer } from '../../fakes/shared/createFakePdfRenderer';
 import { relaunchApp } from '../relaunchApp';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { getPhotoUri, RENDITIONS } from '../../../models/photo';
+import { getPhotoUri, RENDITIONS } from '../../../models/photos/photo';
 import { getReserveUri } from '../../../services/spaceReserve';
-import { listTableNames } from '../../../storage/tableNames';
+import { listTableNames } from '../../../storage/database';
 import { listCacheFiles } from '../listCacheFiles';
 import { listFiles } from '../listFiles';
 

@@ -1,6 +1,6 @@
-import { restoreCountdownNotifications } from '../../../services/countdownNotifications';
-import { addDraftPhotos } from '../../../services/draftPhotos';
-import { openDraft } from '../../../services/openDraft';
+import { restoreCountdownNotifications } from '../../../services/activities/countdownNotifications';
+import { openDraft } from '../../../services/cards/drafts';
+import { addDraftPhotos } from '../../../services/photos/draftPhotos';
 import { updateDraft } from '../../../storage/draft';
 import { buildEvent, buildPhotos, DEVICE_LOCATION } from '../builders';
 import { storeCard, storeReport, storeRunningActivity } from '../storeEntities';

@@ -3,7 +3,7 @@ import { buildActivity, buildCard, buildEvent, buildPhotos } from '../../../dev/
 import { exportEntities } from '../../../dev/testing/exportEntities';
 import { readJsonFile } from '../../../dev/testing/readJsonFile';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
-import { exportSchema } from '../../../models/dataSchema';
+import { exportSchema } from '../../../models/packets/dataSchema';
 import { jsonExporter } from '../index';
 import { splitDataArchive } from '../splitDataArchive';
 

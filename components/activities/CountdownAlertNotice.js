@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { useNotificationPermission } from '../../hooks/activities/useCountdowns';
+import { useAction } from '../../hooks/ui/useAction';
+import { enableCountdownNotifications } from '../../services/activities/countdownNotifications';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+const DENIED_MESSAGE = 'Notifications are off, so there will be no alert when a countdown ends.';
+const INEXACT_MESSAGE =
+  'A countdown’s alert can be up to an hour late. Allow “Alarms & reminders” to get it on time.';
+
+/** Warns of a missing or late countdown notification, if a permission is off. */
+export function CountdownAlertNotice({ style }) {
+  const permission = useNotificationPermission();
+  const [enableNotifications] = useAction(enableCountdownNotifications);
+  if (!permission || (permission.isGranted && permission.isExact)) {
+    return null;
+  }
+  return (
+    <View style={style}>
+      <Notice message={permission.isGranted ? INEXACT_MESSAGE : DENIED_MESSAGE}>
+        <Button title="Open settings" variant="text" onPress={enableNotifications} />
+      </Notice>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { useLocationStatus } from '../../hooks/location/useLocation';
+import { formatCaptureTime } from '../../models/captureTime';
+import { getCardTitle } from '../../models/cards/card';
+import { sharedStyles, typography } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
+import { LocationBadge } from '../location/LocationBadge';
+import { RowThumbnail } from '../photos/RowThumbnail';
+import { ListRow } from '../ui/ListRow';
+import { GroupChips } from './GroupChips';
+
+/** A card in a list. `timePattern` is a date-fns format string; other props go to ListRow. */
+export function CardRow({ card, timePattern = 'HH:mm', ...rowProps }) {
+  const { status } = useLocationStatus(card.id, card);
+  const time = formatCaptureTime(card.createdAt, card.utcOffsetMinutes, timePattern);
+  const photoCount = card.photos.length;
+  return (
+    <ListRow
+      leading={<RowThumbnail photos={card.photos} icon="document-text-outline" />}
+      title={getCardTitle(card)}
+      {...rowProps}
+    >
+      <View style={styles.details}>
+        <Text style={typography.caption}>
+          {photoCount > 0 ? `${time} · ${formatCount(photoCount, 'photo')}` : time}
+        </Text>
+        <LocationBadge status={status} />
+      </View>
+      <GroupChips item={card} />
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ details: { ...sharedStyles.wrappingRow, rowGap: 0 } });

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useKnownTags } from '../../hooks/cards/useCards';
+import { appendTags, MAX_TAG_COUNT, splitTagInput, suggestTags } from '../../models/cards/tags';
+import { sharedStyles } from '../../theme';
+import { ChipButton } from '../ui/ChipButton';
+import { Section } from '../ui/Section';
+import { TextField } from '../ui/TextField';
+
+/**
+ * Edits `tags`, and `tagInput`, the text that is not a tag yet. Calls `onChange({ tags, tagInput })`.
+ * The caller saves `appendTags(tags, tagInput)`, so that a tag without its comma is not lost.
+ */
+export function TagInput({ tags, tagInput, onChange }) {
+  const suggestions = suggestTags(useKnownTags(), tags, tagInput);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  /** Adds the tags of `completedInput`. If they are refused, the field holds `typedText`. */
+  function addTags({ completedInput, partialTag = '' }, typedText = tagInput) {
+    try {
+      onChange({ tags: appendTags(tags, completedInput), tagInput: partialTag });
+      setErrorMessage(null);
+    } catch (error) {
+      onChange({ tags, tagInput: typedText });
+      setErrorMessage(error.message);
+    }
+  }
+
+  function removeTag(removedTag) {
+    onChange({ tags: tags.filter((tag) => tag !== removedTag), tagInput });
+    setErrorMessage(null);
+  }
+
+  // The chips are above the field, where the keyboard cannot cover them.
+  return (
+    <Section title="Tags" detail={tags.length > 0 && `${tags.length} of ${MAX_TAG_COUNT}`}>
+      {tags.length + suggestions.length > 0 && (
+        <View style={sharedStyles.wrappingRow}>
+          {tags.map((tag) => (
+            <ChipButton
+              key={tag}
+              title={tag}
+              label={`Remove tag ${tag}`}
+              trailingIcon="close"
+              isActive
+              onPress={() => removeTag(tag)}
+            />
+          ))}
+          {suggestions.map((tag) => (
+            <ChipButton
+              key={tag}
+              title={tag}
+              label={`Add tag ${tag}`}
+              icon="add"
+              onPress={() => addTags({ completedInput: tag })}
+            />
+          ))}
+        </View>
+      )}
+      <TextField
+        label="New tag"
+        placeholder="Add tags, separated by commas"
+        value={tagInput}
+        error={errorMessage}
+        onChangeText={(typedText) => addTags(splitTagInput(typedText), typedText)}
+        onSubmitEditing={() => addTags({ completedInput: tagInput })}
+        submitBehavior={tagInput === '' ? 'blurAndSubmit' : 'submit'}
+        autoCapitalize="none"
+        returnKeyType="done"
+      />
+    </Section>
+  );
+}

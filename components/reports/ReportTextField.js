@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { MAX_TITLE_LENGTH, normalizeSpaces } from '../../models/names';
+import { TextField } from '../ui/TextField';
+
+/**
+ * A one-line field that passes its text, with spaces normalized, to `onSave` on every change. If it
+ * `isRequired`, clearing it saves the `value` from before the edit. `onSave` resolves to whether it
+ * succeeded, and a failed save is repeated on blur.
+ */
+export function ReportTextField({ value, isRequired, onSave, ...fieldProps }) {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  const [isSaved, setIsSaved] = useState(true);
+  const fallbackValue = isRequired ? previousValue : '';
+
+  async function changeText(nextText) {
+    setText(nextText);
+    setIsSaved(await onSave(normalizeSpaces(nextText) || fallbackValue));
+  }
+
+  function finishEditing() {
+    const finalValue = normalizeSpaces(text) || fallbackValue;
+    setPreviousValue(finalValue);
+    if (finalValue !== text || !isSaved) {
+      changeText(finalValue);
+    }
+  }
+
+  return (
+    <TextField
+      value={text}
+      maxLength={MAX_TITLE_LENGTH}
+      hint={text.length >= MAX_TITLE_LENGTH && `Maximum ${MAX_TITLE_LENGTH} characters`}
+      error={!isSaved && 'This change is not saved'}
+      placeholder={fallbackValue}
+      returnKeyType="done"
+      onChangeText={changeText}
+      onBlur={finishEditing}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { Text } from 'react-native';
+import { colors, sharedStyles, typography } from '../../theme';
+import { Icon } from './Icon';
+import { Section } from './Section';
+import { Touchable } from './Touchable';
+
+/** A field that shows `value`, or `placeholder` without one, and opens a picker when pressed. */
+export function SelectField({ title, value, placeholder = 'None', style, ...touchableProps }) {
+  return (
+    <Section title={title} style={style}>
+      <Touchable
+        label={`${title}: ${value ?? placeholder}`}
+        style={[sharedStyles.panel, sharedStyles.field, sharedStyles.row]}
+        {...touchableProps}
+      >
+        <Text
+          style={[typography.body, sharedStyles.fill, !value && { color: colors.textSecondary }]}
+          numberOfLines={1}
+        >
+          {value ?? placeholder}
+        </Text>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+    </Section>
+  );
+}

@@ -1,0 +1,133 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useEffect, useReducer, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { formatClock, isFinished } from '../../models/activities/activity';
+import {
+  EMPTY_ACTIVITY_FORM,
+  hasTypedInput,
+  parseActivityForm,
+} from '../../models/activities/activityForm';
+import { createActivity } from '../../services/activities/activityTransitions';
+import { saveEventNote } from '../../services/activities/saveEventNote';
+import { getActivity, listRecentActivities } from '../../storage/activities';
+import { UserError } from '../../utils/UserError';
+import { useAction } from '../ui/useAction';
+import { useDataQuery, useFormQuery } from '../ui/useDataQuery';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
+
+const PAGE_SIZE = 40;
+
+/** Returns the `query` of the Activities tab, and `loadNextPage`, which adds older finished ones. */
+export function useActivityList() {
+  const [finishedLimit, setFinishedLimit] = useState(PAGE_SIZE);
+  const query = useDataQuery(
+    ['recentActivities', finishedLimit],
+    ({ database }) => listRecentActivities(database, finishedLimit),
+    { placeholderData: keepPreviousData },
+  );
+
+  function loadNextPage() {
+    if (query.data.filter(isFinished).length === finishedLimit) {
+      setFinishedLimit(finishedLimit + PAGE_SIZE);
+    }
+  }
+
+  return { query, loadNextPage };
+}
+
+/** Returns the query for the activity `activityId`. Its `data` is null after a deletion. */
+export function useActivityQuery(activityId) {
+  return useFormQuery(['activity', activityId], ({ database }) =>
+    getActivity(database, activityId),
+  );
+}
+
+/** Returns the state and actions of the New activity form. `errors` is empty until the first submit. */
+export function useActivityForm() {
+  const navigation = useNavigation();
+  const [form, setForm] = useState(EMPTY_ACTIVITY_FORM);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const leaveScreen = useDiscardGuard(hasTypedInput(form));
+  const { fields, errors = {} } = parseActivityForm(form);
+
+  function changeFields(changes) {
+    setForm((previousForm) => ({ ...previousForm, ...changes }));
+  }
+
+  const [submitForm] = useAction(async (runtime, { shouldStart }) => {
+    // The keyboard would cover the field errors, or the sheet of the next screen.
+    Keyboard.dismiss();
+    setIsSubmitted(true);
+    if (fields) {
+      const { id, events } = await createActivity(runtime, fields, { shouldStart });
+      leaveScreen(() => navigation.replace('Activity', { activityId: id, eventId: events[0]?.id }));
+    }
+  });
+
+  return { form, errors: isSubmitted ? errors : {}, changeFields, submitForm };
+}
+
+/**
+ * Holds the typed `note` of `event`, and persists it on every change. `flushNote()` retries a
+ * failed write, reloads the queries, and resolves to whether the typed note is stored.
+ */
+export function useEventNote(event) {
+  const runtime = useRuntime();
+  const [note, setNote] = useState(event.note ?? '');
+  const [errorMessage, setErrorMessage] = useState(null);
+  const lastWriteRef = useRef(Promise.resolve(true));
+
+  async function writeNote(text) {
+    try {
+      await saveEventNote(runtime, event.id, text);
+      setErrorMessage(null);
+      return true;
+    } catch (error) {
+      setErrorMessage(error instanceof UserError ? error.message : 'This note could not be saved');
+      return false;
+    }
+  }
+
+  function changeNote(text) {
+    setNote(text);
+    lastWriteRef.current = writeNote(text);
+  }
+
+  async function flushNote() {
+    const isStored = (await lastWriteRef.current) || (await writeNote(note));
+    runtime.dataChanges.emit();
+    return isStored;
+  }
+
+  return { note, errorMessage, changeNote, flushNote };
+}
+
+const TICK_MS = 1000;
+
+/** Returns the clock reading of `activity`, and re-renders the caller each second while it runs. */
+export function useClockReading(activity) {
+  const { state, lastStartedAt } = activity;
+  const isTicking = useIsFocused() && state === 'running';
+  const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
+
+  useEffect(() => {
+    let timer;
+    function scheduleTick() {
+      // Ticks are aligned to lastStartedAt, because a drifting interval would skip readings.
+      const runningMs = Math.max(0, Date.now() - Date.parse(lastStartedAt));
+      const delayMs = TICK_MS - (runningMs % TICK_MS);
+      timer = setTimeout(() => {
+        forceRender();
+        scheduleTick();
+      }, delayMs);
+    }
+    if (isTicking) {
+      scheduleTick();
+    }
+    return () => clearTimeout(timer);
+  }, [isTicking, lastStartedAt]);
+
+  return formatClock(activity, new Date());
+}

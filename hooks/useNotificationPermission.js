@@ -1,8 +1,0 @@
-import { useDataQuery } from './useDataQuery';
-
-/** Returns `{ isGranted, isExact }`, or undefined while it loads. */
-export function useNotificationPermission() {
-  return useDataQuery(['notificationPermission'], ({ notifications }) =>
-    notifications.getPermission(),
-  ).data;
-}

@@ -1,0 +1,57 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import { getNameKey } from '../names';
+
+// imported_items stores content hashes, so neither this value nor the hashed fields may change.
+const HASH_NAMESPACE = '3f6c1d0e-7a52-4b89-9c34-e1b8a5d27f60';
+
+/**
+ * Returns a hash that is equal for two items with the same content. Content excludes ids,
+ * `deviceId`, `updatedAt`, file paths, inherited coordinates and the letter case of group names.
+ * A photo's `entry.byteCount` represents its bytes, because hashing those is too slow on a phone.
+ */
+export function getContentHash({ card, activity }) {
+  const content = card ? getCardContent(card) : getActivityContent(activity);
+  // Given a string, uuid encodes it in a JavaScript loop.
+  const bytes = new TextEncoder().encode(JSON.stringify(content));
+  // A version 5 UUID is a SHA-1 digest, and Hermes has no crypto API.
+  return createNameBasedUuid(bytes, HASH_NAMESPACE);
+}
+
+function getCardContent(card) {
+  const { lat, lon, accuracyM, altitudeM, altitudeDatum } = card;
+  return [
+    card.text,
+    getGroupKeys(card),
+    card.tags,
+    card.gpsSource === 'device' ? [lat, lon, accuracyM, altitudeM, altitudeDatum] : null,
+    card.createdAt,
+    card.utcOffsetMinutes,
+    card.photos.map(getPhotoContent),
+  ];
+}
+
+function getActivityContent(activity) {
+  return [
+    activity.title,
+    getGroupKeys(activity),
+    activity.kind,
+    activity.durationSec,
+    activity.state,
+    activity.accumulatedSec,
+    activity.lastStartedAt,
+    activity.createdAt,
+    activity.events.map(getEventContent),
+  ];
+}
+
+function getEventContent({ type, at, utcOffsetMinutes, note, lat, lon, photos }) {
+  return [type, at, utcOffsetMinutes, note, lat, lon, photos.map(getPhotoContent)];
+}
+
+function getPhotoContent({ shortId, entry, width, height, takenAt, lat, lon }) {
+  return [shortId, entry.byteCount, width, height, takenAt, lat, lon];
+}
+
+function getGroupKeys({ groupName, subgroupName }) {
+  return [groupName, subgroupName].map((name) => name && getNameKey(name));
+}

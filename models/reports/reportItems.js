@@ -1,0 +1,114 @@
+import { formatCount } from '../../utils/formatCount';
+import { sumBy } from '../../utils/sumBy';
+
+// The functions take item rows; see storage/reportItems.js.
+
+export function getItemKey({ itemType, itemId }) {
+  return `${itemType}:${itemId}`;
+}
+
+/** Returns the first line of the item's text, or "Photos only" for a card without text. */
+export function getItemTitle({ excerpt }) {
+  return excerpt.split(/[\r\n]/)[0].trim() || 'Photos only';
+}
+
+/** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
+export function moveItem(items, fromIndex, toIndex) {
+  const otherItems = items.filter((_, index) => index !== fromIndex);
+  return [...otherItems.slice(0, toIndex), items[fromIndex], ...otherItems.slice(toIndex)];
+}
+
+/** Returns a copy of `items`, oldest first. */
+export function sortItemsByTime(items) {
+  return [...items].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+}
+
+/** Returns a copy of `items` by group name, subgroup name and time. "Unit 2" precedes "Unit 10". */
+export function sortItemsByGroup(items) {
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  const compareNames = (a, b) => (a === b ? 0 : collator.compare(a ?? '', b ?? ''));
+  return sortItemsByTime(items).sort(
+    (a, b) =>
+      compareNames(a.groupName, b.groupName) || compareNames(a.subgroupName, b.subgroupName),
+  );
+}
+
+/** Returns the typed `input` as a position from 1 to `itemCount`, or null if it is not one. */
+export function parsePosition(input, itemCount) {
+  // NFKC converts the full-width digits of East Asian keyboards.
+  const digits = input.normalize('NFKC').trim();
+  const position = Number(digits);
+  return /^\d+$/.test(digits) && position >= 1 && position <= itemCount ? position : null;
+}
+
+export function countItems(items) {
+  const cardCount = items.filter((item) => item.itemType === 'card').length;
+  return { cardCount, activityCount: items.length - cardCount };
+}
+
+export function countItemsAndPhotos(items) {
+  return { ...countItems(items), photoCount: sumBy(items, (item) => item.photoCount) };
+}
+
+/** Formats the counts that are not 0: "12 cards · 1 activity · 30 photos". */
+export function formatItemCounts({ cardCount, activityCount, photoCount }, separator = ' · ') {
+  const parts = [
+    cardCount > 0 && formatCount(cardCount, 'card'),
+    activityCount > 0 && formatCount(activityCount, 'activity', 'activities'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+  ];
+  return parts.filter(Boolean).join(separator) || 'No cards';
+}
+
+/** Names `items` inside a sentence: "2 cards and 1 activity". */
+export function describeItems(items) {
+  return formatItemCounts(countItems(items), ' and ');
+}
+
+/** Returns the confirmation that `addedItems`, of `selectedCount` selected items, were added. */
+export function describeAddition(addedItems, selectedCount) {
+  if (addedItems.length === 0) {
+    return 'Already in that report';
+  }
+  const skippedCount = selectedCount - addedItems.length;
+  const message = `Added ${describeItems(addedItems)} to the report`;
+  return skippedCount === 0
+    ? message
+    : `${message}. ${formatCount(skippedCount, 'was', 'were')} already in it.`;
+}
+
+/** Returns a title for a report of `items`. It has no date, because timestamps can be turned off. */
+export function proposeTitle(items) {
+  const groupNames = [...new Set(items.flatMap((item) => item.groupName ?? []))];
+  return groupNames.length === 1 ? `${groupNames[0]} field report` : 'Field report';
+}
+
+/**
+ * Splits `todayItems` into `proposedItems` and `omittedItems`, both oldest first. The proposal holds
+ * the items of the group that the device `deviceId` used last, and activities without a group.
+ */
+export function proposeItems(todayItems, deviceId) {
+  const items = sortItemsByTime(todayItems);
+  const groupName = findLastGroupName(items, deviceId);
+  const isProposed = (item) =>
+    item.groupName === groupName || (item.itemType === 'activity' && item.groupName === null);
+  return {
+    proposedItems: items.filter(isProposed),
+    omittedItems: items.filter((item) => !isProposed(item)),
+  };
+}
+
+/** Returns the sentence that says what a new report left out. */
+export function describeOmissions({ todayItems, otherDayCardCount }) {
+  const parts = [
+    todayItems.length > 0 && `${describeItems(todayItems)} from today`,
+    otherDayCardCount > 0 && `${formatCount(otherDayCardCount, 'card')} from other days`,
+  ].filter(Boolean);
+  return `Left out: ${parts.join(', and ')}.`;
+}
+
+function findLastGroupName(items, deviceId) {
+  const ownCards = items.filter((item) => item.originDeviceId === deviceId);
+  const candidates = ownCards.length > 0 ? ownCards : items;
+  return candidates.findLast((item) => item.groupName !== null)?.groupName ?? null;
+}

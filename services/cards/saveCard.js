@@ -1,0 +1,54 @@
+import { assertCardContent } from '../../models/cards/card';
+import { appendTags } from '../../models/cards/tags';
+import { pickLocation } from '../../models/location/location';
+import { insertCard, updateCardContent, updateCardLocation } from '../../storage/cards';
+import { attachDraftPhotos, deleteDraftRows, getDraft } from '../../storage/draft';
+import { deletePhotoRows } from '../../storage/photos';
+import { retryDraftPhotoRecovery } from '../photos/draftPhotos';
+import { deletePhotoFiles } from '../photos/photoCleanup';
+
+/**
+ * Saves the draft as its card and deletes the draft, in one transaction. Without a draft, as on a
+ * repeated call, it does nothing.
+ *
+ * `fields` are the editor's current values. They override the stored draft, which is outdated if
+ * persisting it failed.
+ */
+export async function saveCard(runtime, fields = {}) {
+  await retryDraftPhotoRecovery(runtime);
+  const removedPhotoIds = await runtime.database.runTransaction(async (transaction) => {
+    const storedDraft = await getDraft(transaction);
+    if (!storedDraft) {
+      return [];
+    }
+    const draft = { ...storedDraft, ...fields };
+    if (draft.isNew || draft.isEdited) {
+      await writeCard(transaction, draft, runtime.deviceId);
+    }
+    await attachDraftPhotos(transaction, draft.cardId);
+    await deletePhotoRows(transaction, draft.removedPhotoIds);
+    await deleteDraftRows(transaction, draft.cardId);
+    return draft.removedPhotoIds;
+  });
+  deletePhotoFiles(runtime, removedPhotoIds);
+}
+
+async function writeCard(database, draft, deviceId) {
+  assertCardContent(draft);
+  const card = {
+    ...draft,
+    id: draft.cardId,
+    tags: appendTags(draft.tags, draft.tagInput),
+    updatedAt: new Date().toISOString(),
+    deviceId,
+  };
+  if (draft.isNew) {
+    await insertCard(database, { ...card, originDeviceId: deviceId });
+    return;
+  }
+  await updateCardContent(database, card);
+  if (draft.isLocationEdited) {
+    const { isLocationOff } = draft;
+    await updateCardLocation(database, card.id, { ...pickLocation(draft), isLocationOff });
+  }
+}

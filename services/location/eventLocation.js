@@ -1,0 +1,17 @@
+import { getEvent, updateEvent } from '../../storage/activityEvents';
+import { getSettings } from '../../storage/settings';
+import { startLocationRequest } from './locationRequests';
+
+/** Starts, or restarts, the automatic GPS request of the event `eventId` if it has no fix yet. */
+export async function requestEventFix(runtime, eventId) {
+  const { database } = runtime;
+  const { autoAttachGps } = await getSettings(database);
+  const event = await getEvent(database, eventId);
+  // The user can be anywhere when a countdown ends, so an `expire` event has no position.
+  if (autoAttachGps && event?.lat === null && event.type !== 'expire') {
+    startLocationRequest(runtime, eventId, {
+      capturedAt: event.at,
+      storeFix: ({ lat, lon }) => updateEvent(database, eventId, { lat, lon }),
+    });
+  }
+}

@@ -1,0 +1,62 @@
+import { buildPhotos } from '../../../dev/testing/builders';
+import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
+import { listCacheFiles } from '../../../dev/testing/listCacheFiles';
+import { storeCard } from '../../../dev/testing/storeEntities';
+import { getPhotoDirectoryUri } from '../../../models/photos/photo';
+import { estimatePacket, exportPacket } from '../exportPacket';
+import { openPacket } from '../openPacket';
+
+let runtime;
+let card;
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+  card = await storeCard(runtime, { photos: buildPhotos(2) });
+});
+
+describe('estimatePacket', () => {
+  it('gives the exact size of the exported file', async () => {
+    const { files } = await exportPacket(runtime, { cardIds: [card.id] });
+
+    expect(await estimatePacket(runtime, { cardIds: [card.id] })).toEqual({
+      byteCount: files[0].byteCount,
+      volumeCount: 1,
+      photoCount: 2,
+      missingPhotoCount: 0,
+    });
+  });
+});
+
+describe('exportPacket', () => {
+  it('omits a photo whose file is missing', async () => {
+    const { fileSystem } = runtime;
+    await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, card.photos[0].id));
+
+    const { files } = await exportPacket(runtime, { cardIds: [card.id] });
+
+    const { items } = await openPacket(runtime, files[0].uri);
+    expect(items[0].card.photos).toMatchObject([{ shortId: 2 }]);
+  });
+
+  it('counts a photo whose file is missing', async () => {
+    const { fileSystem } = runtime;
+    await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, card.photos[0].id));
+
+    const { missingPhotoCount } = await exportPacket(runtime, { cardIds: [card.id] });
+
+    expect(missingPhotoCount).toBe(1);
+  });
+
+  it('refuses an empty selection', async () => {
+    await expect(exportPacket(runtime, {})).rejects.toThrow('Choose a card or an activity');
+  });
+
+  it('leaves no partial file if the disk fills up', async () => {
+    const onProgress = () => runtime.fileSystem.setAvailableBytes(100);
+
+    const result = exportPacket(runtime, { cardIds: [card.id], onProgress });
+
+    await expect(result).rejects.toThrow('Not enough space');
+    expect(await listCacheFiles(runtime.fileSystem)).toEqual([]);
+  });
+});

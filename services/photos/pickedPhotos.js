@@ -1,0 +1,145 @@
+// An `owner` is the draft or event that receives photos. It has three functions:
+// `getEntity(database)`, which throws a UserError if the draft or event no longer exists,
+// `insertPhoto(database, entity, photo)` and `setCameraLaunchTime(database, cameraLaunchedAt)`.
+import { v4 as createUuid } from 'uuid';
+import { parseExif } from '../../models/photos/parseExif';
+import {
+  assertPhotoCount,
+  getPhotoDirectoryUri,
+  getPhotoUri,
+  MAX_PHOTO_COUNT,
+} from '../../models/photos/photo';
+import { classifyWriteError } from '../../utils/diskSpace';
+import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
+import { UserError } from '../../utils/UserError';
+import { confirmRetry, explainCameraDenial } from './cameraDialogs';
+import { convertPendingPhotos } from './convertPendingPhotos';
+
+/**
+ * Adds photos from `source`, 'camera' or 'library', to `owner`, and starts their conversion. Throws
+ * a UserError before the picker opens if `owner` has MAX_PHOTO_COUNT photos.
+ */
+export async function addPickedPhotos(runtime, owner, source) {
+  try {
+    await retryCameraRecovery(runtime, owner);
+    const { photos } = await owner.getEntity(runtime.database);
+    assertPhotoCount(photos.length + 1);
+    if (source === 'library') {
+      await addLibraryPhotos(runtime, owner, MAX_PHOTO_COUNT - photos.length);
+    } else if (await runtime.imagePicker.requestCameraPermission()) {
+      await addCameraPhoto(runtime, owner);
+    } else {
+      await explainCameraDenial(runtime);
+    }
+  } finally {
+    convertPendingPhotos(runtime);
+  }
+}
+
+/** Adds the photo, if any, that the camera took for `owner` and a killed process did not store. */
+export async function recoverCameraPhoto(runtime, owner, cameraLaunchedAt) {
+  const [image] = await runtime.imagePicker.recoverCameraPhoto(cameraLaunchedAt);
+  if (image) {
+    await storeCameraImage(runtime, owner, image, cameraLaunchedAt);
+  } else {
+    await owner.setCameraLaunchTime(runtime.database, null);
+  }
+}
+
+/** Repeats a recovery that failed at launch. Call it before `cameraLaunchedAt` is replaced or deleted. */
+export async function retryCameraRecovery(runtime, owner) {
+  const { cameraLaunchedAt } = await owner.getEntity(runtime.database);
+  if (cameraLaunchedAt === null) {
+    return;
+  }
+  const [image] = await runtime.imagePicker.recoverCameraPhoto(cameraLaunchedAt);
+  if (image) {
+    await storeCameraImageWithRetry(runtime, owner, image, cameraLaunchedAt);
+  }
+  await owner.setCameraLaunchTime(runtime.database, null);
+}
+
+async function addLibraryPhotos({ database, fileSystem, imagePicker }, owner, selectionLimit) {
+  for (const image of await imagePicker.pickPhotos(selectionLimit)) {
+    const photo = buildPendingPhoto(image, new Date().toISOString());
+    await writePhoto(fileSystem, photo.id, async (sourceUri) => {
+      await fileSystem.moveFile(image.uri, sourceUri);
+      await database.runTransaction((transaction) => insertOwnerPhoto(transaction, owner, photo));
+    });
+  }
+}
+
+async function addCameraPhoto(runtime, owner) {
+  // Android can kill the process while the camera is open; see recoverCameraPhoto.
+  await owner.setCameraLaunchTime(runtime.database, new Date().toISOString());
+  try {
+    const [image] = await runtime.imagePicker.takePhoto();
+    if (image) {
+      await storeCameraImageWithRetry(runtime, owner, image, new Date().toISOString());
+    }
+  } finally {
+    // If this write fails, the next launch repeats it.
+    await owner.setCameraLaunchTime(runtime.database, null).catch(() => {});
+  }
+}
+
+/** A camera photo has no other copy, so after a failed write only the user can discard it. */
+async function storeCameraImageWithRetry(runtime, owner, image, takenAt) {
+  try {
+    await storeCameraImage(runtime, owner, image, takenAt);
+  } catch (error) {
+    // The UserError for a full disk has a cause. A refusal has none, and would be repeated.
+    if (error instanceof UserError && !error.cause) {
+      throw error;
+    }
+    if (await confirmRetry(runtime, error)) {
+      await storeCameraImageWithRetry(runtime, owner, image, takenAt);
+    }
+  }
+}
+
+/** The file is copied, not moved: until the row is committed, recovery needs the picker's file. */
+async function storeCameraImage({ database, fileSystem }, owner, image, takenAt) {
+  const photo = { ...buildPendingPhoto(image, takenAt), isCameraCapture: true };
+  await writePhoto(fileSystem, photo.id, async (sourceUri) => {
+    await fileSystem.copyFile(image.uri, sourceUri);
+    await database.runTransaction(async (transaction) => {
+      await insertOwnerPhoto(transaction, owner, photo);
+      await owner.setCameraLaunchTime(transaction, null);
+    });
+  });
+  await tryDeleteEntry(fileSystem, image.uri);
+}
+
+async function insertOwnerPhoto(transaction, owner, photo) {
+  const entity = await owner.getEntity(transaction);
+  // Some Android pickers ignore the selection limit.
+  assertPhotoCount(entity.photos.length + 1);
+  await owner.insertPhoto(transaction, entity, photo);
+}
+
+function buildPendingPhoto(image, defaultTakenAt) {
+  const { takenAt, lat, lon } = parseExif(image.exif ?? {});
+  return {
+    id: createUuid(),
+    status: 'pending',
+    width: null,
+    height: null,
+    takenAt: takenAt ?? defaultTakenAt,
+    lat,
+    lon,
+  };
+}
+
+/** Creates the directory of `photoId` and runs `write(sourceUri)`. A failure deletes the directory. */
+async function writePhoto(fileSystem, photoId, write) {
+  const directoryUri = getPhotoDirectoryUri(fileSystem, photoId);
+  try {
+    await fileSystem.createDirectory(directoryUri);
+    await write(getPhotoUri(fileSystem, photoId, 'source'));
+  } catch (error) {
+    const classifiedError = classifyWriteError(fileSystem, error);
+    await tryDeleteEntry(fileSystem, directoryUri);
+    throw classifiedError;
+  }
+}

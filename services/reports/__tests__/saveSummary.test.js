@@ -1,0 +1,87 @@
+import { buildPhotos } from '../../../dev/testing/builders';
+import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
+import { readJsonFile } from '../../../dev/testing/readJsonFile';
+import { readZipEntries } from '../../../dev/testing/readZipEntries';
+import { storeCard, storeReport } from '../../../dev/testing/storeEntities';
+import { moveItem } from '../../../models/reports/reportItems';
+import { listReportItems, replaceReportItems } from '../../../storage/reportItems';
+import { getReportContent } from '../../../storage/reports';
+import { deleteCards } from '../../cards/deleteCards';
+import { exportReport } from '../exportReport';
+import { saveSummary } from '../saveSummary';
+
+let runtime;
+let cards;
+let reportId;
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+  cards = await Promise.all(
+    ['Roof', 'Gauge', 'Seal'].map((text) => storeCard(runtime, { text, photos: buildPhotos(1) })),
+  );
+  reportId = (await storeReport(runtime, cards)).id;
+  await saveSummary(runtime, reportId, 'Seal leaks (C3-P1).');
+});
+
+async function getSummary() {
+  return (await getReportContent(runtime.database, reportId)).summary;
+}
+
+async function exportFile(format) {
+  return (await exportReport(runtime, { reportId, format })).files[0].uri;
+}
+
+function stripTags(markup) {
+  return String(markup).replace(/<[^>]*>/g, '');
+}
+
+describe('saveSummary', () => {
+  it('records the style that the text has', async () => {
+    await saveSummary(runtime, reportId, 'Findings:\n- Seal leaks');
+
+    expect((await getSummary()).style).toBe('bullets');
+  });
+
+  it('removes the summary if the text is blank', async () => {
+    await saveSummary(runtime, reportId, ' \n');
+
+    expect(await getSummary()).toBeNull();
+  });
+
+  it('refuses an ID that is not in the report', async () => {
+    await expect(saveSummary(runtime, reportId, 'Rust C4-P1')).rejects.toThrow('no photo C4-P1');
+  });
+
+  it('drops the citation of a card that is deleted later', async () => {
+    await deleteCards(runtime, [cards[2].id]);
+
+    expect((await getSummary()).text).toBe('Seal leaks.');
+  });
+});
+
+describe('a summary that cites C3-P1, after card 3 moved to position 1', () => {
+  beforeEach(async () => {
+    const items = await listReportItems(runtime.database, reportId);
+    await replaceReportItems(runtime.database, reportId, moveItem(items, 2, 0));
+  });
+
+  it('cites C1-P1 in the DOCX', async () => {
+    const entries = await readZipEntries(runtime.fileSystem, await exportFile('docx'));
+
+    expect(stripTags(entries['word/document.xml'])).toContain('Seal leaks (C1-P1).');
+  });
+
+  it('cites C1-P1 in the JSON', async () => {
+    const { reports } = await readJsonFile(runtime.fileSystem, await exportFile('json'));
+
+    expect(reports[0].summary.text).toBe('Seal leaks (C1-P1).');
+  });
+
+  it('cites C1-P1 in the HTML that is printed as the PDF', async () => {
+    const renderPdf = jest.spyOn(runtime.pdfRenderer, 'renderPdf');
+
+    await exportFile('pdf');
+
+    expect(stripTags(renderPdf.mock.calls[0][0].html)).toContain('Seal leaks (C1-P1).');
+  });
+});

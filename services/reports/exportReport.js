@@ -1,0 +1,92 @@
+import { listMissingPhotoReferences } from '../../exporters/buildReportDocument';
+import { getExporter, listMappingExporters } from '../../exporters/registry';
+import { splitProgress } from '../../utils/splitProgress';
+import { sumBy } from '../../utils/sumBy';
+import { UserError } from '../../utils/UserError';
+import { runExportJob } from '../runExportJob';
+import { loadReportDocument } from './loadReportDocument';
+import { estimateSmallPhotos, writeSmallPhotos } from './smallPhotos';
+
+/**
+ * Writes the report `reportId` in `format`, then in the formats of its mapping toggles.
+ * `onProgress` receives a fraction from 0 to 1. After a rejection no file remains.
+ *
+ * Returns `{ files, missingPhotoReferences, skippedFormats }`. A file is
+ * `{ uri, name, mimeType, byteCount, format }`. A skipped format is `{ format, reason }`: a mapping
+ * format that refused this report, with its message for the user.
+ */
+export async function exportReport(
+  runtime,
+  { reportId, format, options = {}, onProgress, signal },
+) {
+  const exporter = getExporter(format);
+  const document = await loadReportDocument(runtime, reportId, signal);
+  if (document.items.length === 0) {
+    throw new UserError('This report has no cards. Add a card, then export it.');
+  }
+  const { report } = document.content;
+  const hasSmallPhotos = exporter.usesPhotoSize && report.photoSize === 'small';
+  const estimatedDocument = hasSmallPhotos ? estimateSmallPhotos(document) : document;
+  exporter.assertExportable?.(estimatedDocument);
+
+  const mappingExporters = listMappingExporters(format, report);
+  const byteCounts = [
+    exporter.estimateByteCount(estimatedDocument, options),
+    ...mappingExporters.map((mappingExporter) =>
+      mappingExporter.estimateByteCount(document, options),
+    ),
+  ];
+  const [onMainProgress, ...mappingProgressHandlers] = splitProgress(onProgress, byteCounts);
+  const estimatedByteCount = sumBy(byteCounts, (byteCount) => byteCount);
+  const skippedFormats = [];
+
+  async function writeMappingFormat(mappingExporter, request) {
+    try {
+      return await writeFormat(mappingExporter, request);
+    } catch (error) {
+      // An exporter throws a UserError only to refuse a report, before it writes a file.
+      if (!(error instanceof UserError)) {
+        throw error;
+      }
+      skippedFormats.push({ format: mappingExporter.format, reason: error.message });
+      return [];
+    }
+  }
+
+  async function writeFiles(outputDirectory) {
+    const request = { document, options, adapters: runtime, outputDirectory, signal };
+    const writeMainFormat = hasSmallPhotos ? writeFormatWithSmallPhotos : writeFormat;
+    const writtenFiles = await writeMainFormat(exporter, {
+      ...request,
+      onProgress: onMainProgress,
+    });
+    for (const [index, mappingExporter] of mappingExporters.entries()) {
+      const mappingRequest = { ...request, onProgress: mappingProgressHandlers[index] };
+      writtenFiles.push(...(await writeMappingFormat(mappingExporter, mappingRequest)));
+    }
+    return writtenFiles;
+  }
+
+  const files = await runExportJob(runtime, { estimatedByteCount, signal }, writeFiles);
+  onProgress?.(1);
+  return { files, missingPhotoReferences: listMissingPhotoReferences(document), skippedFormats };
+}
+
+async function writeFormat(exporter, request) {
+  const files = await exporter.writeFiles(request);
+  return files.map((file) => ({ ...file, format: exporter.format }));
+}
+
+async function writeFormatWithSmallPhotos(exporter, request) {
+  const { adapters } = request;
+  const photoDirectory = `${request.outputDirectory}small-photos/`;
+  const [onPhotoProgress, onProgress] = splitProgress(request.onProgress, [1, 1]);
+  const document = await writeSmallPhotos(adapters, {
+    ...request,
+    outputDirectory: photoDirectory,
+    onProgress: onPhotoProgress,
+  });
+  const files = await writeFormat(exporter, { ...request, document, onProgress });
+  await adapters.fileSystem.deleteEntry(photoDirectory);
+  return files;
+}
