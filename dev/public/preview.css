@@ -18,6 +18,15 @@ textarea {
   outline: none;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. On the web, React Navigation hides it with
+ * `display: none`, so a scroll event that ends afterwards reports offset 0 to its list.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* On the web, gesture-handler disables touch scrolling of the draggable list. A phone scrolls it. */
 [aria-label='Report order'] {
   touch-action: pan-y !important;
