@@ -10,6 +10,7 @@ import { RuntimeProvider } from './contexts/RuntimeContext';
 import { useLaunch } from './hooks/useLaunch';
 import { RootNavigator } from './navigation/RootNavigator';
 import { sharedStyles } from './theme';
+import { logError } from './utils/logError';
 
 function renderErrorFallback({ error, resetErrorBoundary }) {
   return <ErrorState error={error} onRetry={resetErrorBoundary} />;
@@ -28,7 +29,11 @@ export function App({ adapters }) {
         {runtime && (
           <RuntimeProvider runtime={runtime}>
             <CountdownMonitor />
-            <ErrorBoundary fallbackRender={renderErrorFallback} onReset={clearLaunchRoute}>
+            <ErrorBoundary
+              fallbackRender={renderErrorFallback}
+              onError={logError}
+              onReset={clearLaunchRoute}
+            >
               <RootNavigator draftCardId={draftCardId} initialUrl={initialUrl} />
             </ErrorBoundary>
           </RuntimeProvider>

@@ -1,11 +1,13 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { logError } from '../utils/logError';
 
 const RuntimeContext = createContext(null);
 
 function createQueryClient() {
   // All data is local, so a query needs no connection and a retry would fail again.
   return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => logError(error) }),
     defaultOptions: { queries: { networkMode: 'always', retry: false } },
   });
 }
@@ -18,7 +20,7 @@ export function RuntimeProvider({ runtime, children }) {
     () =>
       runtime.dataChanges.addListener(async () => {
         // invalidateQueries alone keeps the outdated result of a first load that is in flight.
-        await queryClient.cancelQueries();
+        await queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
         await queryClient.invalidateQueries();
       }),
     [runtime, queryClient],

@@ -5,6 +5,7 @@ import { getPhotoUri, RENDITIONS } from '../models/photos/photo';
 import { formatReportPhotoId } from '../models/photos/photoReferences';
 import { mapWithYields } from '../utils/mapWithYields';
 import { sanitizeFileName } from '../utils/sanitizeFileName';
+import { omitTimestamps } from './redactContent';
 import { joinSegments, resolveReferences } from './resolveReferences';
 
 /**
@@ -16,14 +17,16 @@ import { joinSegments, resolveReferences } from './resolveReferences';
  * `{ uri, byteCount }`, and is null if a file is missing.
  */
 export async function buildReportDocument({
-  content,
+  content: storedContent,
   labels,
   fileSystem,
   now = new Date(),
   signal,
 }) {
+  const { includeTimestamps } = storedContent.report;
+  const content = includeTimestamps ? storedContent : omitTimestamps(storedContent, now);
   const { report, summary } = content;
-  const context = { fileSystem, now, includeTimestamps: report.includeTimestamps };
+  const context = { fileSystem, now };
   return {
     title: report.title,
     fileBaseName: buildFileBaseName(report, now),
@@ -32,8 +35,8 @@ export async function buildReportDocument({
     paperSize: report.paperSize,
     photosPerRow: report.photosPerRow,
     includeOverview: report.aiOverview,
-    includeTimestamps: report.includeTimestamps,
-    exportedAt: buildTime(context, now.toISOString(), getUtcOffsetMinutes(now)),
+    includeTimestamps,
+    exportedAt: includeTimestamps ? buildTime(now.toISOString(), getUtcOffsetMinutes(now)) : null,
     summaryText: (report.includeSummary && summary?.text.trim()) || null,
     labels,
     content,
@@ -69,8 +72,8 @@ function buildCardItem(context, { sortOrder, card }) {
     ...pickGroupFields(card),
     ...buildText(card.text, photos),
     tags: card.tags,
-    createdAt: buildTime(context, card.createdAt, card.utcOffsetMinutes),
-    updatedAt: buildTime(context, card.updatedAt, card.utcOffsetMinutes),
+    createdAt: buildTime(card.createdAt, card.utcOffsetMinutes),
+    updatedAt: buildTime(card.updatedAt, card.utcOffsetMinutes),
     location: card.gpsSource === 'none' ? null : pickLocation(card),
     photos,
   };
@@ -98,7 +101,7 @@ function buildEvent(context, event, activityPhotos) {
   return {
     id: event.id,
     label: EVENT_LABELS[event.type],
-    at: buildTime(context, event.at, event.utcOffsetMinutes),
+    at: buildTime(event.at, event.utcOffsetMinutes),
     ...buildText(event.note ?? '', activityPhotos),
     location: lat === null ? null : { ...NO_LOCATION, lat, lon, gpsSource: 'device' },
   };
@@ -112,8 +115,8 @@ function buildText(typedText, photos) {
   return { typedText, text: joinSegments(resolveReferences(typedText, photos)) };
 }
 
-function buildTime({ includeTimestamps }, utc, utcOffsetMinutes) {
-  return includeTimestamps ? { utc, utcOffsetMinutes } : null;
+function buildTime(utc, utcOffsetMinutes) {
+  return utc && { utc, utcOffsetMinutes };
 }
 
 function buildPhoto({ fileSystem }, sortOrder, { id, shortId, status, width, height }) {

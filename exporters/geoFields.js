@@ -1,5 +1,7 @@
 import { formatCaptureTime } from '../models/captureTime';
 
+export const CARDS_ONLY_NOTICE = 'Geo-exports hold cards only.';
+
 // The card attributes of the KMZ and the GIS bundle. A field's `name` has at most 10 characters,
 // the limit of a shapefile. `getValue` takes a card item, and returns null for an unknown value.
 

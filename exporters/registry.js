@@ -1,4 +1,3 @@
-import { isGeoFormat } from '../models/reports/exportNotices';
 import { docxExporter } from './docx';
 import { gisExporter } from './gis';
 import { jsonExporter } from './json';
@@ -16,15 +15,16 @@ export function getExporter(format) {
   return exporter;
 }
 
-// The formats that a report's mapping toggles add to an export, by the name of the toggle.
-const MAPPING_FORMATS = { kmz: 'kmz', gisBundle: 'gis' };
+/** The formats that a switch in Report Settings adds to every export. */
+export const GEO_EXPORTERS = EXPORTERS.filter((exporter) => exporter.mappingToggle);
+
+export function isGeoFormat(format) {
+  return GEO_EXPORTERS.includes(getExporter(format));
+}
 
 /** Returns the exporters that also run when `report` is exported in `format`. */
 export function listMappingExporters(format, report) {
-  if (isGeoFormat(format)) {
-    return [];
-  }
-  return Object.keys(MAPPING_FORMATS)
-    .filter((toggleName) => report[toggleName])
-    .map((toggleName) => getExporter(MAPPING_FORMATS[toggleName]));
+  return isGeoFormat(format)
+    ? []
+    : GEO_EXPORTERS.filter(({ mappingToggle }) => report[mappingToggle.reportField]);
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { launchApp } from '../services/launchApp';
 import { classifyWriteError } from '../utils/diskSpace';
+import { logError } from '../utils/logError';
 import { reportError } from './ui/toasts';
 
 /** Runs launchApp. Returns its result, or `error`, once it has settled, and `retryLaunch`. */
@@ -10,9 +11,10 @@ export function useLaunch(adapters) {
   const startLaunch = useCallback(() => {
     const { fileSystem } = adapters;
     setResult(null);
-    launchApp(adapters, (error) => reportError(fileSystem, error)).then(setResult, (error) =>
-      setResult({ error: classifyWriteError(fileSystem, error) }),
-    );
+    launchApp(adapters, (error) => reportError(fileSystem, error)).then(setResult, (error) => {
+      logError(error);
+      setResult({ error: classifyWriteError(fileSystem, error) });
+    });
   }, [adapters]);
   useEffect(startLaunch, [startLaunch]);
 

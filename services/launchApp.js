@@ -1,6 +1,6 @@
 import { isDisposable } from '../models/cards/draft';
 import { getDraft } from '../storage/draft';
-import { UserError } from '../utils/UserError';
+import { logError } from '../utils/logError';
 import { restoreCountdownNotifications } from './activities/countdownNotifications';
 import { discardDraft } from './cards/drafts';
 import { requestAutomaticFix } from './location/draftLocation';
@@ -18,7 +18,7 @@ const LAUNCH_TASKS = [
   deleteOrphanFiles,
   deleteCachedExports,
   deleteIncomingFiles,
-  (runtime) => convertPendingPhotos(runtime, logUnexpectedError),
+  (runtime) => convertPendingPhotos(runtime, logError),
   requestAutomaticFix,
   restoreCountdownNotifications,
   createSpaceReserve,
@@ -45,15 +45,13 @@ export async function launchApp(adapters, onBackgroundError) {
 
   // Saved cards must open even if these writes fail, as on a full disk.
   await recoverCameraPhotos(runtime).catch(onBackgroundError);
-  await discardUnchangedDraft(runtime).catch(logUnexpectedError);
+  await discardUnchangedDraft(runtime).catch(logError);
   const draft = await getDraft(runtime.database);
   const initialUrl = await adapters.linking.getInitialUrl();
 
   // initialUrl can name a file in the Inbox.
   const tasks = initialUrl ? LAUNCH_TASKS : [...LAUNCH_TASKS, deleteInboxFiles];
-  const launchTasks = Promise.all(
-    tasks.map((runTask) => runTask(runtime).catch(logUnexpectedError)),
-  );
+  const launchTasks = Promise.all(tasks.map((runTask) => runTask(runtime).catch(logError)));
   return { runtime, draftCardId: draft?.cardId ?? null, initialUrl, launchTasks };
 }
 
@@ -67,11 +65,5 @@ async function discardUnchangedDraft(runtime) {
   const draft = await getDraft(runtime.database);
   if (draft && isDisposable(draft)) {
     await discardDraft(runtime, draft.cardId);
-  }
-}
-
-function logUnexpectedError(error) {
-  if (!(error instanceof UserError)) {
-    console.error(error);
   }
 }

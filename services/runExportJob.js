@@ -3,6 +3,9 @@ import { runWithSpaceCheck } from '../utils/diskSpace';
 import { throwIfAborted } from '../utils/throwIfAborted';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
 
+export const EXPORT_FAILURE_MESSAGE =
+  'The export didn’t finish. Your cards are unchanged. Please try again.';
+
 const EXPORT_DIRECTORY_NAME = 'exports';
 // expo-print writes here, and leaves a partial file if a print job fails or the app is killed.
 const PRINT_DIRECTORY_NAME = 'Print';
@@ -41,4 +44,12 @@ export async function deleteCachedExports({ fileSystem }) {
   for (const directoryName of [EXPORT_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
     await fileSystem.deleteEntry(`${fileSystem.cacheDirectory}${directoryName}/`);
   }
+}
+
+/** Opens the share sheet if the export `result` has exactly one file, and returns `result` at once. */
+export function shareSingleFile({ sharing, backgroundErrors }, result) {
+  if (result.files.length === 1) {
+    sharing.shareFile(result.files[0]).catch(backgroundErrors.emit);
+  }
+  return result;
 }

@@ -1,7 +1,22 @@
+import { INITIAL_TIMER } from '../models/activities/activity';
+import { pickFields } from '../utils/pickFields';
 import { getEventsByActivityId, insertEvent } from './activityEvents';
 import { getRowsWithGroupNames } from './groups';
 import { insertRow, selectIds, updateRows } from './rows';
 import { indexTexts } from './searchIndex';
+
+const TIMER_COLUMNS = Object.keys(INITIAL_TIMER);
+const COLUMNS = [
+  'id',
+  'title',
+  'kind',
+  'durationSec',
+  'groupId',
+  'subgroupId',
+  'createdAt',
+  'nextShortId',
+  ...TIMER_COLUMNS,
+];
 
 /** Returns the activities that exist among `ids`, in that order, each with its events. */
 export async function getActivities(database, ids) {
@@ -60,19 +75,7 @@ export function listRecentCountdownIds(database, now) {
 /** Inserts `activity` with its events. Their photos are inserted separately, with insertPhoto. */
 export function insertActivity(database, activity) {
   return database.runTransaction(async (transaction) => {
-    await insertRow(transaction, 'activities', {
-      id: activity.id,
-      title: activity.title,
-      kind: activity.kind,
-      durationSec: activity.durationSec,
-      state: activity.state,
-      accumulatedSec: activity.accumulatedSec,
-      lastStartedAt: activity.lastStartedAt,
-      groupId: activity.groupId,
-      subgroupId: activity.subgroupId,
-      createdAt: activity.createdAt,
-      nextShortId: activity.nextShortId,
-    });
+    await insertRow(transaction, 'activities', pickFields(activity, COLUMNS));
     await indexTexts(transaction, 'activityId', [{ id: activity.id, text: activity.title }]);
     for (const [eventIndex, event] of activity.events.entries()) {
       await insertEvent(transaction, { ...event, activityId: activity.id, eventIndex });
@@ -80,8 +83,8 @@ export function insertActivity(database, activity) {
   });
 }
 
-export function updateActivityTimer(database, id, { state, accumulatedSec, lastStartedAt }) {
-  return updateRows(database, 'activities', { id }, { state, accumulatedSec, lastStartedAt });
+export function updateActivityTimer(database, id, timer) {
+  return updateRows(database, 'activities', { id }, pickFields(timer, TIMER_COLUMNS));
 }
 
 /** Deletes the activities `ids` and all rows that depend on them. Returns the ids of their photos. */

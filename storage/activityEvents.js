@@ -1,7 +1,20 @@
 import { groupByKey } from '../utils/groupByKey';
+import { pickFields } from '../utils/pickFields';
 import { getPhotosByOwnerId, insertPhoto } from './photos';
 import { insertRow, updateRows } from './rows';
 import { indexTexts } from './searchIndex';
+
+const COLUMNS = [
+  'id',
+  'activityId',
+  'eventIndex',
+  'type',
+  'at',
+  'utcOffsetMinutes',
+  'note',
+  'lat',
+  'lon',
+];
 
 /** Returns a Map from activity id to its events with their photos, in the order they happened. */
 export async function getEventsByActivityId(database, activityIds) {
@@ -33,10 +46,9 @@ export function listEventsWithOpenCamera(database) {
 }
 
 export function insertEvent(database, event) {
-  const { id, activityId, eventIndex, type, at, utcOffsetMinutes, note, lat, lon } = event;
+  const { id, note } = event;
   return database.runTransaction(async (transaction) => {
-    const row = { id, activityId, eventIndex, type, at, utcOffsetMinutes, note, lat, lon };
-    await insertRow(transaction, 'activity_events', row);
+    await insertRow(transaction, 'activity_events', pickFields(event, COLUMNS));
     await indexTexts(transaction, 'eventId', [{ id, text: note ?? '' }]);
   });
 }

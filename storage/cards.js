@@ -1,12 +1,25 @@
-import { pickLocation } from '../models/location/location';
+import { NO_LOCATION } from '../models/location/location';
 import { getNameKey } from '../models/names';
 import { normalizeDateRange } from '../models/search/cardFilter';
+import { pickFields } from '../utils/pickFields';
 import { getRowsWithGroupNames } from './groups';
 import { applyInheritedLocations } from './inheritedLocations';
 import { getPhotosByOwnerId } from './photos';
 import { insertRows, joinWithAnd, selectIds, updateRows } from './rows';
 import { indexTexts } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
+
+const EDITABLE_COLUMNS = ['text', 'groupId', 'subgroupId', 'nextShortId', 'updatedAt', 'deviceId'];
+const COLUMN_DEFAULTS = { isLocationOff: false };
+const COLUMNS = [
+  'id',
+  'createdAt',
+  'utcOffsetMinutes',
+  'originDeviceId',
+  ...EDITABLE_COLUMNS,
+  ...Object.keys(NO_LOCATION),
+  ...Object.keys(COLUMN_DEFAULTS),
+];
 
 /** Returns the cards that exist among `ids`, in that order, with GPS inheritance applied. */
 export async function getCards(database, ids) {
@@ -42,20 +55,7 @@ export function insertCard(database, card) {
 
 /** Like insertCard, with one statement for each table. */
 export function insertCards(database, cards) {
-  const rows = cards.map((card) => ({
-    id: card.id,
-    text: card.text,
-    groupId: card.groupId,
-    subgroupId: card.subgroupId,
-    ...pickLocation(card),
-    isLocationOff: card.isLocationOff ?? false,
-    createdAt: card.createdAt,
-    updatedAt: card.updatedAt,
-    utcOffsetMinutes: card.utcOffsetMinutes,
-    deviceId: card.deviceId,
-    originDeviceId: card.originDeviceId,
-    nextShortId: card.nextShortId,
-  }));
+  const rows = cards.map((card) => pickFields({ ...COLUMN_DEFAULTS, ...card }, COLUMNS));
   return database.runTransaction(async (transaction) => {
     await insertRows(transaction, 'cards', rows);
     await replaceTags(transaction, cards);
@@ -65,10 +65,8 @@ export function insertCards(database, cards) {
 
 /** Writes the editable content of `card`. It never writes the location columns. */
 export function updateCardContent(database, card) {
-  const { id, text, groupId, subgroupId, nextShortId, updatedAt, deviceId } = card;
   return database.runTransaction(async (transaction) => {
-    const changes = { text, groupId, subgroupId, nextShortId, updatedAt, deviceId };
-    await updateRows(transaction, 'cards', { id }, changes);
+    await updateRows(transaction, 'cards', { id: card.id }, pickFields(card, EDITABLE_COLUMNS));
     await replaceTags(transaction, [card]);
     await indexTexts(transaction, 'cardId', [card]);
   });

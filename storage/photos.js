@@ -1,5 +1,10 @@
 import { groupByKey } from '../utils/groupByKey';
+import { pickFields } from '../utils/pickFields';
 import { decodeBooleans, insertRows, selectIds, updateRows } from './rows';
+
+const PHOTO_FIELDS = ['id', 'shortId', 'status', 'width', 'height', 'takenAt', 'lat', 'lon'];
+const COLUMN_DEFAULTS = { cardId: null, eventId: null, draftCardId: null, isCameraCapture: false };
+const INSERTED_COLUMNS = [...PHOTO_FIELDS, ...Object.keys(COLUMN_DEFAULTS)];
 
 /** Inserts `photo`, which names its owner in exactly one of `cardId`, `eventId` and `draftCardId`. */
 export function insertPhoto(database, photo) {
@@ -11,23 +16,8 @@ export function insertPhotos(database, photos) {
 }
 
 function buildPhotoRow(photo) {
-  const { id, shortId, status, width, height, takenAt, lat, lon } = photo;
-  const { cardId = null, eventId = null, draftCardId = null, isCameraCapture = false } = photo;
-  return {
-    id,
-    cardId,
-    eventId,
-    draftCardId,
-    shortId,
-    status,
-    hasSourceFile: status === 'pending',
-    isCameraCapture,
-    width,
-    height,
-    takenAt,
-    lat,
-    lon,
-  };
+  const row = { ...COLUMN_DEFAULTS, ...photo };
+  return { ...pickFields(row, INSERTED_COLUMNS), hasSourceFile: photo.status === 'pending' };
 }
 
 /**
@@ -36,7 +26,7 @@ function buildPhotoRow(photo) {
  */
 export async function getPhotosByOwnerId(database, ownerColumn, ownerIds) {
   const rows = await database.getRows(
-    `SELECT ${ownerColumn} AS ownerId, id, shortId, status, width, height, takenAt, lat, lon
+    `SELECT ${ownerColumn} AS ownerId, ${PHOTO_FIELDS.join(', ')}
      FROM photos WHERE ${ownerColumn} IN (SELECT value FROM json_each(?)) ORDER BY shortId`,
     [ownerIds],
   );

@@ -2,17 +2,22 @@ import { UserError } from './UserError';
 
 // Free space for the database and its write-ahead log.
 const RESERVED_BYTES = 5_000_000;
-const DISK_FULL_MESSAGE = 'Not enough space';
 
-/** Returns the disk-full UserError if less than `requiredBytes` is available, otherwise `error`. */
+export class DiskFullError extends UserError {
+  name = 'DiskFullError';
+
+  constructor(cause) {
+    super('Not enough space', { cause });
+  }
+}
+
+/** Returns a DiskFullError if less than `requiredBytes` is available, otherwise `error`. */
 export function classifyWriteError(fileSystem, error, requiredBytes = 0) {
   // expo-file-system has no disk-full error code, so the available space identifies the cause.
   if (error instanceof UserError || error.name === 'AbortError') {
     return error;
   }
-  return hasSpace(fileSystem, requiredBytes)
-    ? error
-    : new UserError(DISK_FULL_MESSAGE, { cause: error });
+  return hasSpace(fileSystem, requiredBytes) ? error : new DiskFullError(error);
 }
 
 /**
@@ -21,7 +26,7 @@ export function classifyWriteError(fileSystem, error, requiredBytes = 0) {
  */
 export async function runWithSpaceCheck(fileSystem, requiredBytes, write) {
   if (!hasSpace(fileSystem, requiredBytes)) {
-    throw new UserError(DISK_FULL_MESSAGE);
+    throw new DiskFullError();
   }
   try {
     return await write();

@@ -1,4 +1,4 @@
-import { UserError } from '../../utils/UserError';
+import { getErrorMessage } from '../../hooks/ui/toasts';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -7,9 +7,7 @@ export function ErrorState({ error, onRetry }) {
     <EmptyState
       icon="alert-circle-outline"
       title="This could not be opened"
-      message={
-        error instanceof UserError ? error.message : 'What you saved is still on this phone.'
-      }
+      message={getErrorMessage(error, 'What you saved is still on this phone.')}
     >
       <Button title="Try again" onPress={onRetry} />
     </EmptyState>

@@ -3,18 +3,18 @@ import { JobProgress } from './JobProgress';
 import { Notice } from './Notice';
 
 /**
- * The controls of `exportJob`, a result of useExportJob: its progress while it runs, otherwise its
+ * The controls of `exportJob`, a result of useJob: its progress while it runs, otherwise its
  * last error above the button that starts it. Other props go to that Button.
  */
 export function ExportFooter({ exportJob, ...buttonProps }) {
-  const { isRunning, percent, errorMessage, startAction, cancelAction } = exportJob;
+  const { isRunning, percent, errorMessage, startJob, cancelJob } = exportJob;
   if (isRunning) {
-    return <JobProgress title="Exporting…" percent={percent} onCancel={cancelAction} />;
+    return <JobProgress title="Exporting…" percent={percent} onCancel={cancelJob} />;
   }
   return (
     <>
       {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-      <Button icon="share-outline" onPress={startAction} {...buttonProps} />
+      <Button icon="share-outline" onPress={startJob} {...buttonProps} />
     </>
   );
 }

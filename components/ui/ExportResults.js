@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useAction } from '../../hooks/ui/useAction';
-import { useShareFile } from '../../hooks/ui/useJob';
+
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { formatFileSize } from '../../utils/formatFileSize';
@@ -11,7 +11,7 @@ import { Section } from './Section';
 /** Lists exported `files`, each with its size, Share and, if `canPreview`, Preview. */
 export function ExportResults({ files, hint, canPreview = true }) {
   const [previewFile] = useAction(({ sharing }, file) => sharing.previewFile(file));
-  const shareFile = useShareFile();
+  const [shareFile] = useAction(({ sharing }, file) => sharing.shareFile(file));
   return (
     <Section
       title="Ready to share"

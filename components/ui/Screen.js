@@ -4,6 +4,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sharedStyles, spacing } from '../../theme';
+import { RefetchErrorNotice } from './RefetchErrorNotice';
 
 /** A screen's root. It keeps `children` and the fixed `footer` above the keyboard and the home bar. */
 export function Screen({ footer, children }) {
@@ -19,6 +20,7 @@ export function Screen({ footer, children }) {
         keyboardVerticalOffset={headerHeight}
         style={sharedStyles.screen}
       >
+        <RefetchErrorNotice />
         <View style={sharedStyles.fill}>{children}</View>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

@@ -11,9 +11,9 @@ export function buildPacketJson(entities) {
   return serializeData(
     { ...partitionEntities(entities), reportContents: [] },
     {
-      now: new Date('2027-03-01T18:00:00Z'),
+      exportedAt: '2027-03-01T18:00:00.000Z',
       labels: DEFAULT_LABELS,
-      includeTimestamps: true,
+
       getPhotoFields: (photo) => ({ file: `photos/${photo.id}.jpg` }),
     },
   );

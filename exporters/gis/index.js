@@ -1,6 +1,6 @@
 import { UserError } from '../../utils/UserError';
 import { getZipByteCount } from '../../utils/writeZip';
-import { listCardItems } from '../geoFields';
+import { CARDS_ONLY_NOTICE, listCardItems } from '../geoFields';
 import { writeZipVolumes, ZIP_FILE_TYPE } from '../writeZipVolumes';
 import { buildGisEntries } from './buildGisEntries';
 
@@ -8,14 +8,20 @@ export const gisExporter = {
   format: 'gis',
   label: 'GIS bundle',
   description: 'GeoJSON, tables and photos for GIS software. Cards only, no activities.',
+  notice: CARDS_ONLY_NOTICE,
+  mappingToggle: { reportField: 'gisBundle', description: 'Each export adds GeoJSON and tables' },
   estimateByteCount: (document) => getZipByteCount(buildGisEntries(document)),
+  assertExportable,
   writeFiles,
 };
 
-async function writeFiles({ document, adapters, outputDirectory, onProgress, signal }) {
+function assertExportable(document) {
   if (listCardItems(document).length === 0) {
     throw new UserError('This report has no cards, so there is no GIS bundle');
   }
+}
+
+async function writeFiles({ document, adapters, outputDirectory, onProgress, signal }) {
   return writeZipVolumes({
     fileSystem: adapters.fileSystem,
     outputDirectory,

@@ -14,6 +14,13 @@ export const jsonExporter = {
   format: 'json',
   label: 'JSON',
   description: 'Structured data for a team database or analytics tool',
+  options: [
+    {
+      key: 'includePhotos',
+      label: 'Include photos',
+      description: 'A zip with the full-size photos',
+    },
+  ],
   estimateByteCount,
   writeFiles,
 };
@@ -56,7 +63,7 @@ function getPhotoEntry(documentPhoto) {
 }
 
 function renderJson(document, { includePhotos }) {
-  const { content, labels, includeTimestamps, exportedAt } = document;
+  const { content, labels, exportedAt } = document;
   const photosById = indexById(listDocumentPhotos(document));
 
   function getPhotoFields({ id }) {
@@ -70,7 +77,10 @@ function renderJson(document, { includePhotos }) {
     activities: content.items.flatMap((item) => item.activity ?? []),
     reportContents: [{ ...content, summary: document.summaryText ? content.summary : null }],
   };
-  const now = exportedAt ? new Date(exportedAt.utc) : new Date();
-  const data = serializeData(entities, { now, labels, includeTimestamps, getPhotoFields });
+  const data = serializeData(entities, {
+    exportedAt: exportedAt?.utc ?? null,
+    labels,
+    getPhotoFields,
+  });
   return `${JSON.stringify(data, null, 2)}\n`;
 }

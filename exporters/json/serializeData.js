@@ -1,114 +1,95 @@
-import { getElapsedSeconds } from '../../models/activities/activity';
 import { pickLocation } from '../../models/location/location';
-import { FORMAT_NAME, SCHEMA_VERSION } from '../../models/packets/dataFormat';
+import {
+  FORMAT_NAME,
+  OPTIONAL_FIELD_DEFAULTS,
+  SCHEMA_VERSION,
+} from '../../models/packets/dataFormat';
+import { pickFields } from '../../utils/pickFields';
 
-// Writes the format that models/packets/dataSchema.js defines. Every function takes the same `context`:
-// `{ now, labels, includeTimestamps, getPhotoFields }`. `getPhotoFields(photo)` returns the fields
-// that depend on the kind of export: `file`, and in a report also `reference`.
+// Writes the format that models/packets/dataSchema.js defines. Every function takes the same
+// `context`: `{ exportedAt, labels, getPhotoFields }`. `getPhotoFields(photo)` returns the fields that
+// depend on the kind of export: `file`, and in a report also `reference`.
 
 export function serializeData({ cards, activities, reportContents }, context) {
   return {
     ...serializeHeader(context),
     cards: cards.map((card) => serializeCard(card, context)),
     activities: activities.map((activity) => serializeActivity(activity, context)),
-    reports: reportContents.map((content) => serializeReport(content, context)),
+    reports: reportContents.map(serializeReport),
   };
 }
 
-export function serializeHeader(context) {
+export function serializeHeader({ exportedAt, labels }) {
   return {
     format: FORMAT_NAME,
     schemaVersion: SCHEMA_VERSION,
-    exportedAt: serializeTime(context.now.toISOString(), context),
-    labels: { group: context.labels.group, subgroup: context.labels.subgroup },
+    exportedAt,
+    labels: pickFields(labels, ['group', 'subgroup']),
   };
 }
 
 export function serializeCard(card, context) {
   return {
-    id: card.id,
-    text: card.text,
-    group: card.groupName,
-    subgroup: card.subgroupName,
+    ...pickFields(card, ['id', 'text']),
+    ...serializeGroupNames(card),
     tags: card.tags,
     ...pickLocation(card),
-    createdAt: serializeTime(card.createdAt, context),
-    updatedAt: serializeTime(card.updatedAt, context),
-    utcOffsetMinutes: serializeTime(card.utcOffsetMinutes, context),
-    deviceId: card.deviceId,
-    originDeviceId: card.originDeviceId,
-    nextShortId: card.nextShortId,
+    ...pickFields(card, ['createdAt', 'updatedAt', 'utcOffsetMinutes']),
+    ...pickFields(card, ['deviceId', 'originDeviceId', 'nextShortId']),
+    ...pickOptionalFields('card', card),
     photos: card.photos.map((photo) => serializePhoto(photo, context)),
   };
 }
 
 export function serializeActivity(activity, context) {
   return {
-    id: activity.id,
-    title: activity.title,
-    kind: activity.kind,
-    durationSec: activity.durationSec,
-    state: activity.state,
-    // Without lastStartedAt, a reader could not add the running interval itself.
-    accumulatedSec: context.includeTimestamps
-      ? activity.accumulatedSec
-      : getElapsedSeconds(activity, context.now),
-    lastStartedAt: serializeTime(activity.lastStartedAt, context),
-    group: activity.groupName,
-    subgroup: activity.subgroupName,
-    createdAt: serializeTime(activity.createdAt, context),
-    nextShortId: activity.nextShortId,
+    ...pickFields(activity, ['id', 'title', 'kind', 'durationSec']),
+    ...pickFields(activity, ['state', 'accumulatedSec', 'lastStartedAt']),
+    ...serializeGroupNames(activity),
+    ...pickFields(activity, ['createdAt', 'nextShortId']),
+    ...pickOptionalFields('activity', activity),
     events: activity.events.map((event) => serializeEvent(event, context)),
   };
 }
 
-export function serializeReport({ report, summary, items }, context) {
+export function serializeReport({ report, summary, items }) {
   return {
-    id: report.id,
-    title: report.title,
-    createdAt: serializeTime(report.createdAt, context),
-    includeTimestamps: report.includeTimestamps,
-    includeSummary: report.includeSummary,
-    aiOverview: report.aiOverview,
-    kmz: report.kmz,
-    gisBundle: report.gisBundle,
+    ...pickFields(report, ['id', 'title', 'createdAt']),
+    ...pickFields(report, [
+      'includeTimestamps',
+      'includeSummary',
+      'aiOverview',
+      'kmz',
+      'gisBundle',
+    ]),
     preparedBy: report.preparedBy || null,
     preparedFor: report.preparedFor || null,
-    summary: summary && {
-      style: summary.style,
-      text: summary.text,
-      generatedAt: serializeTime(summary.generatedAt, context),
-    },
-    items: items.map(({ itemType, itemId, sortOrder }) => ({ itemType, itemId, sortOrder })),
+    summary: summary && pickFields(summary, ['style', 'text', 'generatedAt']),
+    items: items.map((item) => pickFields(item, ['itemType', 'itemId', 'sortOrder'])),
   };
 }
 
 function serializeEvent(event, context) {
   return {
-    id: event.id,
-    type: event.type,
-    at: serializeTime(event.at, context),
-    utcOffsetMinutes: serializeTime(event.utcOffsetMinutes, context),
-    note: event.note,
-    lat: event.lat,
-    lon: event.lon,
+    ...pickFields(event, ['id', 'type', 'at', 'utcOffsetMinutes', 'note', 'lat', 'lon']),
+    ...pickOptionalFields('event', event),
     photos: event.photos.map((photo) => serializePhoto(photo, context)),
   };
 }
 
 function serializePhoto(photo, context) {
   return {
-    id: photo.id,
-    shortId: photo.shortId,
+    ...pickFields(photo, ['id', 'shortId']),
     ...context.getPhotoFields(photo),
-    width: photo.width,
-    height: photo.height,
-    takenAt: serializeTime(photo.takenAt, context),
-    lat: photo.lat,
-    lon: photo.lon,
+    ...pickFields(photo, ['width', 'height', 'takenAt', 'lat', 'lon']),
+    ...pickOptionalFields('photo', photo),
   };
 }
 
-function serializeTime(value, { includeTimestamps }) {
-  return includeTimestamps ? value : null;
+function serializeGroupNames({ groupName, subgroupName }) {
+  return { group: groupName, subgroup: subgroupName };
+}
+
+function pickOptionalFields(entityType, entity) {
+  return pickFields(entity, Object.keys(OPTIONAL_FIELD_DEFAULTS[entityType]));
 }

@@ -23,7 +23,7 @@ export function attachPhotoEntries(fileSystem, item) {
 /** Returns the zip entries of each self-contained volume. `items` have their photo entries. */
 export async function buildPacketVolumes(items, { labels, now, signal }) {
   const getPhotoFields = (photo) => ({ file: photo.entry.name });
-  const context = { now, labels, includeTimestamps: true, getPhotoFields };
+  const context = { exportedAt: now.toISOString(), labels, getPhotoFields };
   const emptyByteCount = getZipByteCount(buildVolumeEntries([], context));
 
   const serializedItems = await mapWithYields(

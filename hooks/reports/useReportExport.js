@@ -4,11 +4,14 @@ import { estimateReportExport } from '../../services/reports/estimateReportExpor
 import { exportReport } from '../../services/reports/exportReport';
 import { loadReportDocument } from '../../services/reports/loadReportDocument';
 import { recordGeoExport } from '../../services/reports/recordGeoExport';
+import { EXPORT_FAILURE_MESSAGE, shareSingleFile } from '../../services/runExportJob';
+import { usePendingPhotoConversion } from '../photos/usePhotos';
 import { useDataQuery } from '../ui/useDataQuery';
-import { useExportJob } from '../ui/useJob';
+import { useJob } from '../ui/useJob';
 
 /** Returns the query for estimateReportExport of `report` with the exporters' `options`. */
 export function useExportEstimateQuery({ id, photoSize }, options) {
+  usePendingPhotoConversion();
   return useDataQuery(
     ['exportEstimate', id, photoSize, options],
     (runtime) => estimateReportExport(runtime, { reportId: id, options }),
@@ -19,6 +22,7 @@ export function useExportEstimateQuery({ id, photoSize }, options) {
 
 /** Returns the query for the caption "x of y cards have GPS · n volumes" of `report`. */
 export function useGpsCoverageQuery({ id, includeTimestamps }) {
+  usePendingPhotoConversion();
   return useDataQuery(
     // Timestamps add bytes to each placemark, so they can change the volume count.
     ['gpsCoverage', id, includeTimestamps],
@@ -29,12 +33,14 @@ export function useGpsCoverageQuery({ id, includeTimestamps }) {
 
 /** Returns the export job for exportReport. Its `result` also has `hasGpsAdvisory`. */
 export function useReportExport({ reportId, format, options }) {
-  return useExportJob(async (runtime, { onProgress, signal }) => {
+  async function runExport(runtime, { onProgress, signal }) {
     const result = await exportReport(runtime, { reportId, format, options, onProgress, signal });
     // The files are complete, so a failure to count them must not fail the export.
     const hasGpsAdvisory = await recordGeoExport(runtime, result.files).catch(
       runtime.backgroundErrors.emit,
     );
-    return { ...result, hasGpsAdvisory };
-  });
+    return shareSingleFile(runtime, { ...result, hasGpsAdvisory });
+  }
+
+  return useJob(runExport, { failureMessage: EXPORT_FAILURE_MESSAGE });
 }

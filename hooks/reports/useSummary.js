@@ -2,7 +2,10 @@ import { useMemo, useState } from 'react';
 import { getSummaryError } from '../../models/reports/summary';
 import { listReportPhotos } from '../../models/reports/summaryCitations';
 import { confirmDestructiveAction } from '../../services/dialogs';
-import { generateReportSummary } from '../../services/reports/generateReportSummary';
+import {
+  generateReportSummary,
+  GENERATION_FAILURE_MESSAGE,
+} from '../../services/reports/generateReportSummary';
 import { saveSummary } from '../../services/reports/saveSummary';
 import { getReportContent } from '../../storage/reports';
 import { UserError } from '../../utils/UserError';
@@ -10,7 +13,7 @@ import { showSuccessToast } from '../ui/toasts';
 import { useAction } from '../ui/useAction';
 import { useFormQuery } from '../ui/useDataQuery';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
-import { useCancellableAction } from '../ui/useJob';
+import { useJob } from '../ui/useJob';
 
 /** Returns the query for the ReportContent of `reportId`, with `isModelAvailable`. */
 export function useSummaryQuery(reportId) {
@@ -38,13 +41,16 @@ export function useSummaryForm({ report, summary, items }) {
   const hasChanges = text.trim() !== savedText.trim();
   const leaveScreen = useDiscardGuard(hasChanges);
 
-  const generation = useCancellableAction(async (runtime, options) => {
-    setText(await generateReportSummary(runtime, { ...options, reportId: report.id, style }));
-  });
+  const generation = useJob(
+    async (runtime, options) => {
+      setText(await generateReportSummary(runtime, { ...options, reportId: report.id, style }));
+    },
+    { failureMessage: GENERATION_FAILURE_MESSAGE },
+  );
 
   const [generateText] = useAction(async (runtime) => {
     if (isBlank || (await confirmReplacement(runtime))) {
-      await generation.startAction();
+      await generation.startJob();
     }
   });
 
@@ -65,7 +71,7 @@ export function useSummaryForm({ report, summary, items }) {
     photos,
     isBlank,
     hasChanges,
-    errorMessage: hasSaveAttempt ? getSummaryError(text, photos) : null,
+    errorMessage: (hasSaveAttempt && getSummaryError(text, photos)) || generation.errorMessage,
     generation,
     generateText,
     saveText,

@@ -2,19 +2,24 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { classifyWriteError } from '../../utils/diskSpace';
+import { logError } from '../../utils/logError';
 import { UserError } from '../../utils/UserError';
+
+const DEFAULT_ERROR_MESSAGE = 'That didn’t work. Please try again.';
 
 export function showSuccessToast(message) {
   showToast('success', message);
 }
 
-/** Shows the user's message for `error`, and logs it if it is unexpected. Ignores a cancellation. */
+export function showErrorToast(message) {
+  showToast('error', message);
+}
+
+/** Logs `error` and shows its message as a toast. Ignores a cancellation. */
 export function reportError(fileSystem, error) {
-  if (error.name === 'AbortError') {
-    return;
+  if (error.name !== 'AbortError') {
+    showErrorToast(logWriteError(fileSystem, error));
   }
-  const classifiedError = classifyWriteError(fileSystem, error);
-  showToast('error', getFailureMessage(classifiedError, 'That didn’t work. Please try again.'));
 }
 
 function showToast(type, message) {
@@ -22,13 +27,16 @@ function showToast(type, message) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Returns the message of a UserError. It logs any other `error`, and returns `defaultMessage`. */
-export function getFailureMessage(error, defaultMessage) {
-  if (error instanceof UserError) {
-    return error.message;
-  }
-  console.error(error);
-  return defaultMessage;
+/** Returns the message of a UserError, otherwise `defaultMessage`. */
+export function getErrorMessage(error, defaultMessage) {
+  return error instanceof UserError ? error.message : defaultMessage;
+}
+
+/** Logs the `error` of an operation that writes, and returns its message for the user. */
+export function logWriteError(fileSystem, error, defaultMessage = DEFAULT_ERROR_MESSAGE) {
+  const classifiedError = classifyWriteError(fileSystem, error);
+  logError(classifiedError);
+  return getErrorMessage(classifiedError, defaultMessage);
 }
 
 /**

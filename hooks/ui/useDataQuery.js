@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { notifyManager, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 
 /**
  * Reads stored data with `loadData(runtime)`, and again after every change. A screen that is not
  * focused reloads when it regains focus. `options` are passed to useQuery.
+ *
+ * `loadData` must not write: a write reloads every query, this one included.
  */
 export function useDataQuery(queryKey, loadData, options) {
   const runtime = useRuntime();
@@ -44,4 +47,25 @@ export function usePagedQuery(queryKey, loadPage, options) {
   }
 
   return [query, loadNextPage];
+}
+
+// Matches the queries of the focused screen that hold earlier data because a refetch failed.
+const FAILED_REFETCH_FILTER = {
+  type: 'active',
+  predicate: ({ state }) => state.status === 'error' && state.data !== undefined,
+};
+
+/** Returns `[hasFailedRefetch, retryRefetch]`. */
+export function useFailedRefetch() {
+  const queryClient = useQueryClient();
+  const queryCache = queryClient.getQueryCache();
+  const subscribeToCache = useCallback(
+    (onChange) => queryCache.subscribe(notifyManager.batchCalls(onChange)),
+    [queryCache],
+  );
+  const hasFailedRefetch = useSyncExternalStore(
+    subscribeToCache,
+    () => queryCache.findAll(FAILED_REFETCH_FILTER).length > 0,
+  );
+  return [hasFailedRefetch, () => queryClient.refetchQueries(FAILED_REFETCH_FILTER)];
 }

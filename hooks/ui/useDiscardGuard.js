@@ -32,3 +32,8 @@ export function useDiscardGuard(hasChanges, onDiscard) {
     }
   };
 }
+
+/** Returns whether the navigation `action` comes from the back button or the back swipe. */
+export function isBackAction(action) {
+  return action.type === 'GO_BACK' || action.type === 'POP';
+}

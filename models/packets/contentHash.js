@@ -1,5 +1,6 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { getNameKey } from '../names';
+import { OPTIONAL_FIELD_DEFAULTS } from './dataFormat';
 
 // imported_items stores content hashes, so neither this value nor the hashed fields may change.
 const HASH_NAMESPACE = '3f6c1d0e-7a52-4b89-9c34-e1b8a5d27f60';
@@ -27,6 +28,7 @@ function getCardContent(card) {
     card.createdAt,
     card.utcOffsetMinutes,
     card.photos.map(getPhotoContent),
+    ...getOptionalContent('card', card),
   ];
 }
 
@@ -41,15 +43,37 @@ function getActivityContent(activity) {
     activity.lastStartedAt,
     activity.createdAt,
     activity.events.map(getEventContent),
+    ...getOptionalContent('activity', activity),
   ];
 }
 
-function getEventContent({ type, at, utcOffsetMinutes, note, lat, lon, photos }) {
-  return [type, at, utcOffsetMinutes, note, lat, lon, photos.map(getPhotoContent)];
+function getEventContent(event) {
+  const { type, at, utcOffsetMinutes, note, lat, lon } = event;
+  const photos = event.photos.map(getPhotoContent);
+  return [
+    type,
+    at,
+    utcOffsetMinutes,
+    note,
+    lat,
+    lon,
+    photos,
+    ...getOptionalContent('event', event),
+  ];
 }
 
-function getPhotoContent({ shortId, entry, width, height, takenAt, lat, lon }) {
-  return [shortId, entry.byteCount, width, height, takenAt, lat, lon];
+function getPhotoContent(photo) {
+  const { shortId, entry, width, height, takenAt, lat, lon } = photo;
+  const optionalContent = getOptionalContent('photo', photo);
+  return [shortId, entry.byteCount, width, height, takenAt, lat, lon, ...optionalContent];
+}
+
+/** An optional field counts only if it differs from its default, so stored hashes stay valid. */
+function getOptionalContent(entityType, entity) {
+  const defaults = OPTIONAL_FIELD_DEFAULTS[entityType];
+  return Object.keys(defaults)
+    .filter((field) => JSON.stringify(entity[field]) !== JSON.stringify(defaults[field]))
+    .map((field) => [field, entity[field]]);
 }
 
 function getGroupKeys({ groupName, subgroupName }) {

@@ -2,3 +2,14 @@
 
 export const FORMAT_NAME = 'field-notes-capture';
 export const SCHEMA_VERSION = 1;
+
+/**
+ * The keys that release 1.0.0 did not write, each with the value that a reader gives it when it is
+ * missing. The serializer, the schema and the content hash all take them from here.
+ */
+export const OPTIONAL_FIELD_DEFAULTS = {
+  photo: {},
+  card: {},
+  event: {},
+  activity: {},
+};

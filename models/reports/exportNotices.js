@@ -1,11 +1,6 @@
 import { formatCount } from '../../utils/formatCount';
 
-const GEO_FORMATS = ['kmz', 'gis'];
 const MAX_LISTED_PHOTO_COUNT = 20;
-
-export function isGeoFormat(format) {
-  return GEO_FORMATS.includes(format);
-}
 
 /** Returns the message that names the missing photos, given their IDs such as "C3-P1". */
 export function describeMissingPhotos(references) {

@@ -16,7 +16,7 @@ import { ReportHeading } from './ReportHeading';
 
 export function ExportForm({ report, changeReport }) {
   const [selectedExporter, setSelectedExporter] = useState(EXPORTERS[0]);
-  const [options, setOptions] = useState({ includePhotos: false });
+  const [options, setOptions] = useState({});
   const { format, label } = selectedExporter;
   const { data: estimate, isError: hasEstimateFailed } = useExportEstimateQuery(report, options);
   const exportJob = useReportExport({ reportId: report.id, format, options });

@@ -3,7 +3,7 @@ import { PhotoSizeControl } from '../../components/reports/PhotoSizeControl';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { getExporter } from '../../exporters/registry';
-import { isGeoFormat } from '../../models/reports/exportNotices';
+
 import { spacing, typography } from '../../theme';
 import { EmailSizeNotice } from './EmailSizeNotice';
 
@@ -26,15 +26,16 @@ export function FormatOptions({
         />
       )}
       {exporter.usesPhotoSize && <PhotoSizeControl report={report} changeReport={changeReport} />}
-      {exporter.format === 'json' && (
+      {exporter.options?.map(({ key, label, description }) => (
         <SwitchRow
-          title="Include photos"
-          subtitle="A zip with the full-size photos"
-          value={options.includePhotos}
-          onValueChange={(includePhotos) => onChangeOptions({ includePhotos })}
+          key={key}
+          title={label}
+          subtitle={description}
+          value={Boolean(options[key])}
+          onValueChange={(value) => onChangeOptions({ ...options, [key]: value })}
         />
-      )}
-      {isGeoFormat(exporter.format) && <Notice message="Geo-exports hold cards only." />}
+      ))}
+      {exporter.notice && <Notice message={exporter.notice} />}
       {mappingLabels.length > 0 && (
         <Text style={typography.caption}>
           Also exports the {mappingLabels.join(' and the ')}, as set in Report Settings.

@@ -8,11 +8,11 @@ import { sharedStyles } from '../../theme';
 /** The controls of `importJob`, a result of usePacketImport. */
 export function ImportFooter({ importJob, canImport, selectedIds }) {
   const navigation = useNavigation();
-  const { startAction, cancelAction, isRunning, percent, errorMessage } = importJob;
+  const { startJob, cancelJob, isRunning, percent, errorMessage } = importJob;
   const hasSelection = selectedIds.length > 0;
 
   if (isRunning) {
-    return <JobProgress title="Importing…" percent={percent} onCancel={cancelAction} />;
+    return <JobProgress title="Importing…" percent={percent} onCancel={cancelJob} />;
   }
   if (!canImport) {
     return (
@@ -32,13 +32,13 @@ export function ImportFooter({ importJob, canImport, selectedIds }) {
           variant={hasSelection ? 'primary' : 'secondary'}
           disabled={!hasSelection}
           style={styles.button}
-          onPress={() => startAction(selectedIds)}
+          onPress={() => startJob(selectedIds)}
         />
         <Button
           title="Import all"
           variant={hasSelection ? 'secondary' : 'primary'}
           style={styles.button}
-          onPress={startAction}
+          onPress={startJob}
         />
       </View>
     </>

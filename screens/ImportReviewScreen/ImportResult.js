@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
-import { formatItemCounts } from '../../models/reports/reportItems';
+import { describeImport } from '../../models/packets/importResult';
 import { formatCount } from '../../utils/formatCount';
 import { OutcomeScreen } from './OutcomeScreen';
 
 /** Reports the `result` of importPacket, and leads to the tab that lists the new items. */
 export function ImportResult({ result }) {
   const navigation = useNavigation();
-  const { cardIds, activityIds, conflictCount, duplicateCount } = result;
-  const counts = { cardCount: cardIds.length, activityCount: activityIds.length };
-  const isEmpty = cardIds.length + activityIds.length === 0;
+  const { cardIds, conflictCount, duplicateCount } = result;
+
   const tabName = cardIds.length > 0 ? 'Timeline' : 'Activities';
   const openTab = () => navigation.popTo('Tabs', { screen: tabName });
   const sentences = [
@@ -20,7 +19,7 @@ export function ImportResult({ result }) {
   return (
     <OutcomeScreen
       icon="checkmark-circle-outline"
-      title={isEmpty ? 'Nothing new to import' : `Imported ${formatItemCounts(counts, ' and ')}`}
+      title={describeImport(result)}
       message={sentences.filter(Boolean).join(' ')}
       footer={<Button title={`Open ${tabName}`} onPress={openTab} />}
     />

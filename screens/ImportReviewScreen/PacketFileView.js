@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
 import { LoadingState } from '../../components/ui/LoadingState';
-import { usePacketFile } from '../../hooks/packets/usePackets';
+import { usePacketQuery } from '../../hooks/packets/usePackets';
+import { getErrorMessage } from '../../hooks/ui/toasts';
 import { OutcomeScreen } from './OutcomeScreen';
 import { PacketReview } from './PacketReview';
 
 /** Holds the packet at `uri` in memory while it is mounted. */
 export function PacketFileView({ uri, onImported }) {
   const navigation = useNavigation();
-  const { packet, errorMessage } = usePacketFile(uri);
-  if (errorMessage) {
+  const { data: packet, error } = usePacketQuery(uri);
+  if (error) {
     return (
       <OutcomeScreen
         icon="alert-circle-outline"
         title="Nothing was imported"
-        message={errorMessage}
+        message={getErrorMessage(error, 'This file could not be opened.')}
         footer={<Button title="Close" onPress={navigation.goBack} />}
       />
     );

@@ -1,5 +1,6 @@
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { GEO_EXPORTERS } from '../../exporters/registry';
 import { useGpsCoverageQuery } from '../../hooks/reports/useReportExport';
 
 export function MappingSettings({ report, changeReport }) {
@@ -10,18 +11,15 @@ export function MappingSettings({ report, changeReport }) {
       hint={coverageQuery.isPending ? 'Counting cards with GPS…' : coverageQuery.data}
       error={coverageQuery.isError && 'The cards with GPS could not be counted.'}
     >
-      <SwitchRow
-        title="KMZ"
-        subtitle="Each export adds a file for globe viewers"
-        value={report.kmz}
-        onValueChange={(kmz) => changeReport({ kmz })}
-      />
-      <SwitchRow
-        title="GIS bundle"
-        subtitle="Each export adds GeoJSON and tables"
-        value={report.gisBundle}
-        onValueChange={(gisBundle) => changeReport({ gisBundle })}
-      />
+      {GEO_EXPORTERS.map(({ format, label, mappingToggle: { reportField, description } }) => (
+        <SwitchRow
+          key={format}
+          title={label}
+          subtitle={description}
+          value={report[reportField]}
+          onValueChange={(value) => changeReport({ [reportField]: value })}
+        />
+      ))}
     </Section>
   );
 }

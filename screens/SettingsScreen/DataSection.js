@@ -6,8 +6,6 @@ import { ExportResults } from '../../components/ui/ExportResults';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAction } from '../../hooks/ui/useAction';
-import { useExportJob } from '../../hooks/ui/useJob';
-import { exportAllData } from '../../services/settings/exportAllData';
 import { formatCount } from '../../utils/formatCount';
 import { DeleteAllDataButton } from './DeleteAllDataButton';
 import { SettingsSection } from './SettingsSection';
@@ -15,9 +13,7 @@ import { SettingsSection } from './SettingsSection';
 export function DataSection() {
   const navigation = useNavigation();
   const [includePhotos, setIncludePhotos] = useState(false);
-  const exportJob = useExportJob((runtime, options) =>
-    exportAllData(runtime, { ...options, includePhotos }),
-  );
+  const exportJob = useDataExport({ includePhotos });
   const { result, isRunning: isExporting } = exportJob;
 
   const [pickPacket, isPicking] = useAction(async ({ documentPicker }) => {

@@ -17,7 +17,7 @@ export function PacketForm({ activities, cardIds, initialActivityIds }) {
   );
   const selection = useSelection({ initialItems: proposedIds });
   const { selectedItems: activityIds, isItemSelected, setItemsSelected } = selection;
-  const { estimate, exportJob } = usePacketExport({ cardIds, activityIds });
+  const { estimateQuery, exportJob } = usePacketExport({ cardIds, activityIds });
 
   if (exportJob.result) {
     return <PacketFiles files={exportJob.result.files} />;
@@ -28,7 +28,7 @@ export function PacketForm({ activities, cardIds, initialActivityIds }) {
   const header = (
     <View style={styles.header}>
       <PacketSize
-        estimate={estimate}
+        estimateQuery={estimateQuery}
         cardCount={cardIds.length}
         activityCount={activityIds.length}
       />

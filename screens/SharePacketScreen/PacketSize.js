@@ -1,19 +1,20 @@
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
+import { getErrorMessage } from '../../hooks/ui/toasts';
 import { formatItemCounts } from '../../models/reports/reportItems';
 import { formatCount } from '../../utils/formatCount';
 import { formatFileSize } from '../../utils/formatFileSize';
 
-/** The size and content of a packet. `estimate` comes from usePacketExport. */
-export function PacketSize({ estimate, cardCount, activityCount }) {
-  const { photoCount, volumeCount, missingPhotoCount } = estimate.data ?? {};
+/** The size and content of a packet. `estimateQuery` comes from usePacketExport. */
+export function PacketSize({ estimateQuery, cardCount, activityCount }) {
+  const { photoCount, volumeCount, missingPhotoCount } = estimateQuery.data ?? {};
   const isEmpty = cardCount + activityCount === 0;
   return (
     <>
       <ListRow
         leading={<IconTile icon="cube-outline" />}
-        title={isEmpty ? 'Choose an activity to share' : describeSize(estimate)}
+        title={isEmpty ? 'Choose an activity to share' : describeSize(estimateQuery)}
         titleLineCount={2}
         subtitle={!isEmpty && formatItemCounts({ cardCount, activityCount, photoCount })}
       />
@@ -28,14 +29,19 @@ export function PacketSize({ estimate, cardCount, activityCount }) {
           message={`${formatCount(missingPhotoCount, 'photo')} could not be read and will be left out.`}
         />
       )}
-      {estimate.errorMessage && <Notice tone="error" message={estimate.errorMessage} />}
+      {estimateQuery.isError && (
+        <Notice
+          tone="error"
+          message={getErrorMessage(estimateQuery.error, 'The size could not be worked out.')}
+        />
+      )}
     </>
   );
 }
 
-function describeSize({ data, errorMessage }) {
+function describeSize({ data, isError }) {
   if (data) {
     return formatFileSize(data.byteCount);
   }
-  return errorMessage ? 'Size unknown' : 'Working out the size…';
+  return isError ? 'Size unknown' : 'Working out the size…';
 }

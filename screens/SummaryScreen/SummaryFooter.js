@@ -6,9 +6,9 @@ import { sharedStyles } from '../../theme';
 
 /** The progress of a generation, otherwise `children` beside the Save button, below its error. */
 export function SummaryFooter({ form, children }) {
-  const { isRunning, percent, cancelAction } = form.generation;
+  const { isRunning, percent, cancelJob } = form.generation;
   if (isRunning) {
-    return <JobProgress title="Generating…" percent={percent} onCancel={cancelAction} />;
+    return <JobProgress title="Generating…" percent={percent} onCancel={cancelJob} />;
   }
   return (
     <>

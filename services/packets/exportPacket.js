@@ -23,6 +23,7 @@ export async function estimatePacket(runtime, { cardIds, activityIds, signal }) 
  * `{ files, missingPhotoCount }`, which counts the photos left out because they have no file.
  */
 export async function exportPacket(runtime, { cardIds, activityIds, onProgress, signal }) {
+  await rejectOnAbort(convertPendingPhotos(runtime), signal);
   const plan = await planPacket(runtime, { cardIds, activityIds, signal });
   if (plan.volumes.length === 0) {
     throw new UserError('Choose a card or an activity to share');
@@ -43,7 +44,6 @@ export async function exportPacket(runtime, { cardIds, activityIds, onProgress, 
 }
 
 async function planPacket(runtime, { cardIds = [], activityIds = [], signal }) {
-  await rejectOnAbort(convertPendingPhotos(runtime), signal);
   const stored = await loadPacketItems(runtime, { cardIds, activityIds, signal });
   const labels = await getLabels(runtime.keyValueStore);
   const volumes = await buildPacketVolumes(stored.items, { labels, now: new Date(), signal });

@@ -9,7 +9,7 @@ import {
   getPhotoUri,
   MAX_PHOTO_COUNT,
 } from '../../models/photos/photo';
-import { classifyWriteError } from '../../utils/diskSpace';
+import { classifyWriteError, DiskFullError } from '../../utils/diskSpace';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { UserError } from '../../utils/UserError';
 import { confirmRetry, explainCameraDenial } from './cameraDialogs';
@@ -88,8 +88,8 @@ async function storeCameraImageWithRetry(runtime, owner, image, takenAt) {
   try {
     await storeCameraImage(runtime, owner, image, takenAt);
   } catch (error) {
-    // The UserError for a full disk has a cause. A refusal has none, and would be repeated.
-    if (error instanceof UserError && !error.cause) {
+    // A retry would repeat a validation error.
+    if (error instanceof UserError && !(error instanceof DiskFullError)) {
       throw error;
     }
     if (await confirmRetry(runtime, error)) {

@@ -1,8 +1,10 @@
 import { listMissingPhotoReferences } from '../../exporters/buildReportDocument';
 import { getExporter, listMappingExporters } from '../../exporters/registry';
+import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { splitProgress } from '../../utils/splitProgress';
 import { sumBy } from '../../utils/sumBy';
 import { UserError } from '../../utils/UserError';
+import { convertPendingPhotos } from '../photos/convertPendingPhotos';
 import { runExportJob } from '../runExportJob';
 import { loadReportDocument } from './loadReportDocument';
 import { estimateSmallPhotos, writeSmallPhotos } from './smallPhotos';
@@ -20,6 +22,7 @@ export async function exportReport(
   { reportId, format, options = {}, onProgress, signal },
 ) {
   const exporter = getExporter(format);
+  await rejectOnAbort(convertPendingPhotos(runtime), signal);
   const document = await loadReportDocument(runtime, reportId, signal);
   if (document.items.length === 0) {
     throw new UserError('This report has no cards. Add a card, then export it.');
@@ -29,7 +32,7 @@ export async function exportReport(
   const estimatedDocument = hasSmallPhotos ? estimateSmallPhotos(document) : document;
   exporter.assertExportable?.(estimatedDocument);
 
-  const mappingExporters = listMappingExporters(format, report);
+  const { mappingExporters, skippedFormats } = checkMappingFormats(format, document);
   const byteCounts = [
     exporter.estimateByteCount(estimatedDocument, options),
     ...mappingExporters.map((mappingExporter) =>
@@ -38,20 +41,6 @@ export async function exportReport(
   ];
   const [onMainProgress, ...mappingProgressHandlers] = splitProgress(onProgress, byteCounts);
   const estimatedByteCount = sumBy(byteCounts, (byteCount) => byteCount);
-  const skippedFormats = [];
-
-  async function writeMappingFormat(mappingExporter, request) {
-    try {
-      return await writeFormat(mappingExporter, request);
-    } catch (error) {
-      // An exporter throws a UserError only to refuse a report, before it writes a file.
-      if (!(error instanceof UserError)) {
-        throw error;
-      }
-      skippedFormats.push({ format: mappingExporter.format, reason: error.message });
-      return [];
-    }
-  }
 
   async function writeFiles(outputDirectory) {
     const request = { document, options, adapters: runtime, outputDirectory, signal };
@@ -62,7 +51,7 @@ export async function exportReport(
     });
     for (const [index, mappingExporter] of mappingExporters.entries()) {
       const mappingRequest = { ...request, onProgress: mappingProgressHandlers[index] };
-      writtenFiles.push(...(await writeMappingFormat(mappingExporter, mappingRequest)));
+      writtenFiles.push(...(await writeFormat(mappingExporter, mappingRequest)));
     }
     return writtenFiles;
   }
@@ -70,6 +59,24 @@ export async function exportReport(
   const files = await runExportJob(runtime, { estimatedByteCount, signal }, writeFiles);
   onProgress?.(1);
   return { files, missingPhotoReferences: listMissingPhotoReferences(document), skippedFormats };
+}
+
+/** Splits the formats that are written with `format` into those that accept `document` and the rest. */
+function checkMappingFormats(format, document) {
+  const mappingExporters = [];
+  const skippedFormats = [];
+  for (const exporter of listMappingExporters(format, document.content.report)) {
+    try {
+      exporter.assertExportable(document);
+      mappingExporters.push(exporter);
+    } catch (error) {
+      if (!(error instanceof UserError)) {
+        throw error;
+      }
+      skippedFormats.push({ format: exporter.format, reason: error.message });
+    }
+  }
+  return { mappingExporters, skippedFormats };
 }
 
 async function writeFormat(exporter, request) {

@@ -10,7 +10,8 @@ import { loadReportDocument } from './loadReportDocument';
 
 export const REQUEST_TIMEOUT_MS = 90_000;
 
-const FAILURE_MESSAGE = 'The summary could not be generated. Try again, or write it yourself.';
+export const GENERATION_FAILURE_MESSAGE =
+  'The summary could not be generated. Try again, or write it yourself.';
 const TIMEOUT_MESSAGE = 'The summary took too long. Try again, or write it yourself.';
 
 /**
@@ -59,7 +60,7 @@ function getMaxRequestCount(requestCount) {
 async function runRequest(summarizer, request, { style, photosByReference, signal }) {
   throwIfAborted(signal);
   const response = summarizer.generateSummary(request).catch((error) => {
-    throw new UserError(FAILURE_MESSAGE, { cause: error });
+    throw new UserError(GENERATION_FAILURE_MESSAGE, { cause: error });
   });
   const output = await rejectOnTimeout(
     rejectOnAbort(response, signal),
@@ -72,7 +73,7 @@ async function runRequest(summarizer, request, { style, photosByReference, signa
   );
   const summary = normalizeModelOutput(output, style, new Set(references));
   if (summary === '') {
-    throw new UserError(FAILURE_MESSAGE);
+    throw new UserError(GENERATION_FAILURE_MESSAGE);
   }
   return summary;
 }

@@ -1,14 +1,14 @@
 import { buildReportDocument } from '../../exporters/buildReportDocument';
 import { getReportContent } from '../../storage/reports';
 import { getLabels } from '../../storage/settings';
-import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { UserError } from '../../utils/UserError';
-import { convertPendingPhotos } from '../photos/convertPendingPhotos';
 
-/** Returns the ReportDocument of `reportId`, after every pending photo has been converted. */
-export async function loadReportDocument(runtime, reportId, signal) {
-  const { database, fileSystem, keyValueStore } = runtime;
-  await rejectOnAbort(convertPendingPhotos(runtime), signal);
+/** Returns the ReportDocument of `reportId`. It only reads, so a pending photo has no files yet. */
+export async function loadReportDocument(
+  { database, fileSystem, keyValueStore },
+  reportId,
+  signal,
+) {
   const content = await getReportContent(database, reportId);
   if (!content) {
     throw new UserError('This report was deleted');

@@ -1,4 +1,4 @@
-import { isGeoFormat } from '../../models/reports/exportNotices';
+import { isGeoFormat } from '../../exporters/registry';
 import { incrementGeoExportCount, getSettings } from '../../storage/settings';
 
 /**

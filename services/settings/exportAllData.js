@@ -72,7 +72,7 @@ export async function exportAllData(runtime, { includePhotos = false, onProgress
 async function writeDataFile({ database, fileSystem, keyValueStore }, request, getPhotoFields) {
   const { outputDirectory, fileBaseName, onProgress, signal } = request;
   const labels = await getLabels(keyValueStore);
-  const context = { now: new Date(), labels, includeTimestamps: true, getPhotoFields };
+  const context = { exportedAt: new Date().toISOString(), labels, getPhotoFields };
   const file = describeOutputFile(outputDirectory, `${fileBaseName}.json`, 'application/json');
   const header = serializeHeader(context);
   const arrays = await describeArrays(database, context);
@@ -94,7 +94,7 @@ async function describeArrays(database, context) {
 
   async function loadReport([id]) {
     const content = await getReportContent(database, id);
-    return content ? [serializeReport(content, context)] : [];
+    return content ? [serializeReport(content)] : [];
   }
 
   return [
