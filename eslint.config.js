@@ -86,7 +86,7 @@ module.exports = [
       globals: Object.fromEntries(HERMES_GLOBALS.map((name) => [name, 'readonly'])),
     },
     rules: {
-      'no-console': ['error', { allow: ['error'] }],
+      'no-console': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
       'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
@@ -98,6 +98,11 @@ module.exports = [
             ...LAYER_ZONES,
             { target: 'exporters', from: 'storage', message: 'Exporters receive loaded data.' },
             { target: 'storage', from: 'exporters' },
+            {
+              target: ['App.js', 'navigation', 'screens', 'components'],
+              from: 'storage',
+              message: 'Read and write through a hook or a service.',
+            },
             { target: '.', from: ['dev', 'e2e'], message: 'App code must work without dev/.' },
           ],
         },
@@ -152,6 +157,7 @@ module.exports = [
       ],
     },
   },
+  { files: ['utils/logError.js'], rules: { 'no-console': 'off' } },
   { files: TOOLING_FILES, languageOptions: { globals: { ...globals.node, ...globals.browser } } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
 ];

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { logError } from '../utils/logError';
 
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.Highest,
@@ -48,7 +49,7 @@ function watchPosition(onFix) {
 
   // A watch that fails to start delivers no fix, which the caller's timeout already handles.
   const subscriptionPromise = Location.watchPositionAsync(WATCH_OPTIONS, handlePosition).catch(
-    (error) => console.error(error),
+    logError,
   );
 
   return function stopWatch() {

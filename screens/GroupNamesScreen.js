@@ -6,12 +6,9 @@ import { ListRow } from '../components/ui/ListRow';
 import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { TextEditModal } from '../components/ui/TextEditModal';
-import { useGroupsQuery } from '../hooks/cards/useGroups';
+import { useGroupActions, useGroupsQuery } from '../hooks/cards/useGroups';
 import { useLabels } from '../hooks/settings/useSettings';
-import { renameGroup, renameSubgroup } from '../storage/groups';
 import { sharedStyles, spacing } from '../theme';
-
-const RENAME_FUNCTIONS = { group: renameGroup, subgroup: renameSubgroup };
 
 function flattenGroups(groups) {
   return groups.flatMap((group) => [
@@ -23,6 +20,7 @@ function flattenGroups(groups) {
 export function GroupNamesScreen() {
   const query = useGroupsQuery();
   const labels = useLabels();
+  const { changeName } = useGroupActions();
   const [editedItem, setEditedItem] = useState(null);
 
   function renderItem({ item }) {
@@ -38,10 +36,6 @@ export function GroupNamesScreen() {
         />
       </View>
     );
-  }
-
-  function saveName({ database }, name) {
-    return RENAME_FUNCTIONS[editedItem.level](database, editedItem.id, name);
   }
 
   return (
@@ -68,7 +62,7 @@ export function GroupNamesScreen() {
           fieldTitle={`${labels[editedItem.level]} name`}
           hint="The new name shows on every card, activity and report that uses it."
           initialText={editedItem.name}
-          onSave={saveName}
+          onSave={(_, name) => changeName(editedItem, name)}
           onClose={() => setEditedItem(null)}
         />
       )}

@@ -42,6 +42,8 @@ export async function launchApp(adapters, onBackgroundError) {
     runtimesByAdapters.set(adapters, newRuntime);
   }
   const runtime = runtimesByAdapters.get(adapters);
+  // A prompt of a destroyed Android activity never settles.
+  runtime.openPrompts.clear();
 
   // Saved cards must open even if these writes fail, as on a full disk.
   await recoverCameraPhotos(runtime).catch(onBackgroundError);

@@ -23,6 +23,8 @@ export async function openRuntime(adapters) {
     enqueuePhotoTask: createSerialQueue(),
     /** Serializes the scheduling and cancellation of notifications. */
     enqueueNotificationUpdate: createSerialQueue(),
+    /** The promises of the open dialogs and pickers; see trackPrompt. */
+    openPrompts: new Set(),
     /** Camera photos that failed to decode. They are retried at the next launch. */
     undecodablePhotoIds: new Set(),
     /** Maps a card or event id to the AbortController of its pending GPS request. */

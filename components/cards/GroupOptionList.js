@@ -1,23 +1,23 @@
-import { useGroups } from '../../hooks/cards/useGroups';
+import { useGroupActions, useGroups } from '../../hooks/cards/useGroups';
 import { useLabels } from '../../hooks/settings/useSettings';
 import { useAction } from '../../hooks/ui/useAction';
-import { findOrCreateGroup, findOrCreateSubgroup } from '../../storage/groups';
 import { OptionList } from '../ui/OptionList';
 
 /** Selects or creates a name of `level`, 'group' or 'subgroup'. Calls `onSelect({ groupId, subgroupId })`. */
 export function GroupOptionList({ level, groupId, subgroupId, onSelect }) {
   const labels = useLabels();
   const { groups, group } = useGroups({ groupId });
+  const groupActions = useGroupActions();
 
   const selectGroup = (id) =>
     onSelect({ groupId: id, subgroupId: id === groupId ? subgroupId : null });
   const selectSubgroup = (id) => onSelect({ groupId, subgroupId: id });
 
-  const [createGroup] = useAction(async ({ database }, name) => {
-    selectGroup((await findOrCreateGroup(database, name)).id);
+  const [createGroup] = useAction(async (_, name) => {
+    selectGroup((await groupActions.createGroup(name)).id);
   });
-  const [createSubgroup] = useAction(async ({ database }, name) => {
-    selectSubgroup((await findOrCreateSubgroup(database, groupId, name)).id);
+  const [createSubgroup] = useAction(async (_, name) => {
+    selectSubgroup((await groupActions.createSubgroup(groupId, name)).id);
   });
 
   return level === 'group' ? (

@@ -42,6 +42,7 @@ export function TagInput({ tags, tagInput, onChange }) {
               title={tag}
               label={`Remove tag ${tag}`}
               trailingIcon="close"
+              isDestructive
               isActive
               onPress={() => removeTag(tag)}
             />

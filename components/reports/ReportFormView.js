@@ -2,14 +2,14 @@ import { useReportForm } from '../../hooks/reports/useReports';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 
-/** Renders `children({ report, changeReport })` once the report `reportId` has loaded. */
+/** Renders `children(form)`, with the result of useReportForm, once `reportId` has loaded. */
 export function ReportFormView({ reportId, children }) {
-  const { query, report, changeReport } = useReportForm(reportId);
+  const { query, ...form } = useReportForm(reportId);
   return (
     <QueryView query={query}>
       {() =>
-        report ? (
-          children({ report, changeReport })
+        form.report ? (
+          children(form)
         ) : (
           <EmptyState icon="reader-outline" title="This report was deleted" />
         )

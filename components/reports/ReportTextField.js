@@ -4,24 +4,23 @@ import { TextField } from '../ui/TextField';
 
 /**
  * A one-line field that passes its text, with spaces normalized, to `onSave` on every change. If it
- * `isRequired`, clearing it saves the `value` from before the edit. `onSave` resolves to whether it
- * succeeded, and a failed save is repeated on blur.
+ * `isRequired`, clearing it saves the `value` from before the edit.
  */
 export function ReportTextField({ value, isRequired, onSave, ...fieldProps }) {
   const [text, setText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
-  const [isSaved, setIsSaved] = useState(true);
+
   const fallbackValue = isRequired ? previousValue : '';
 
-  async function changeText(nextText) {
+  function changeText(nextText) {
     setText(nextText);
-    setIsSaved(await onSave(normalizeSpaces(nextText) || fallbackValue));
+    onSave(normalizeSpaces(nextText) || fallbackValue);
   }
 
   function finishEditing() {
     const finalValue = normalizeSpaces(text) || fallbackValue;
     setPreviousValue(finalValue);
-    if (finalValue !== text || !isSaved) {
+    if (finalValue !== text) {
       changeText(finalValue);
     }
   }
@@ -31,7 +30,7 @@ export function ReportTextField({ value, isRequired, onSave, ...fieldProps }) {
       value={text}
       maxLength={MAX_TITLE_LENGTH}
       hint={text.length >= MAX_TITLE_LENGTH && `Maximum ${MAX_TITLE_LENGTH} characters`}
-      error={!isSaved && 'This change is not saved'}
+
       placeholder={fallbackValue}
       returnKeyType="done"
       onChangeText={changeText}

@@ -14,6 +14,7 @@ export function FilterChip({ title, value, icon, onOpen, onClear }) {
       label={`Remove filter ${value}`}
       icon={icon}
       trailingIcon="close"
+      isDestructive
       isActive
       onPress={onClear}
     />

@@ -21,7 +21,12 @@ export function Button({
 }) {
   const color = TEXT_COLORS[variant];
   return (
-    <Touchable label={label} style={[styles.button, styles[variant], style]} {...touchableProps}>
+    <Touchable
+      label={label}
+      isDestructive={variant === 'danger'}
+      style={[styles.button, styles[variant], style]}
+      {...touchableProps}
+    >
       {icon && <Icon name={icon} color={color} />}
       <Text style={[typography.title, styles.title, { color }]}>{title}</Text>
     </Touchable>

@@ -2,9 +2,9 @@ import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 
 /** A Screen whose `children` are in a FormScrollView. */
-export function FormScreen({ footer, children }) {
+export function FormScreen({ children, ...screenProps }) {
   return (
-    <Screen footer={footer}>
+    <Screen {...screenProps}>
       <FormScrollView>{children}</FormScrollView>
     </Screen>
   );

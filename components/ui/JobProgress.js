@@ -31,7 +31,7 @@ export function JobProgress({ title, percent, onCancel }) {
           unfilledColor={colors.border}
         />
       </View>
-      <Button title="Cancel" variant="secondary" onPress={onCancel} />
+      <Button title="Cancel" isDestructive variant="secondary" onPress={onCancel} />
     </View>
   );
 }

@@ -4,10 +4,14 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sharedStyles, spacing } from '../../theme';
+import { Notice } from './Notice';
 import { RefetchErrorNotice } from './RefetchErrorNotice';
 
-/** A screen's root. It keeps `children` and the fixed `footer` above the keyboard and the home bar. */
-export function Screen({ footer, children }) {
+/**
+ * A screen's root. It keeps `children` and the fixed `footer` above the keyboard and the home bar.
+ * The optional `errorMessage`, as from useAutoSave, stays at the top.
+ */
+export function Screen({ footer, errorMessage, children }) {
   const headerHeight = useContext(HeaderHeightContext);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
@@ -21,6 +25,7 @@ export function Screen({ footer, children }) {
         style={sharedStyles.screen}
       >
         <RefetchErrorNotice />
+        {Boolean(errorMessage) && <Notice tone="error" message={errorMessage} />}
         <View style={sharedStyles.fill}>{children}</View>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

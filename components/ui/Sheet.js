@@ -1,20 +1,20 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/ui/useAction';
-import { colors, sharedStyles, spacing, typography } from '../../theme';
+import { isBackAction } from '../../hooks/ui/useDiscardGuard';
+import { colors, sharedStyles, spacing } from '../../theme';
 import { Button } from './Button';
 
 const CLOSE_DURATION_MS = 300;
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
  * A bottom sheet that is open while it is mounted. Done, the backdrop, a swipe down and the back
- * button all call `onClose`, unless `confirmClose()` resolves to false.
+ * button all call `onClose`, unless the optional `confirmClose()` resolves to false.
  */
-export function Sheet({ title, subtitle, confirmClose, onClose, children }) {
+export function Sheet({ header, confirmClose = () => true, onClose, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
@@ -33,7 +33,7 @@ export function Sheet({ title, subtitle, confirmClose, onClose, children }) {
   });
 
   usePreventRemove(true, ({ data: { action } }) =>
-    BACK_ACTION_TYPES.includes(action.type) ? closeSheet() : navigation.dispatch(action),
+    isBackAction(action) ? closeSheet() : navigation.dispatch(action),
   );
 
   // While the sheet opens, the backdrop ignores the second tap of a double tap.
@@ -72,12 +72,7 @@ export function Sheet({ title, subtitle, confirmClose, onClose, children }) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
           <View style={sharedStyles.row}>
-            <View style={sharedStyles.fill}>
-              <Text role="heading" style={typography.heading}>
-                {title}
-              </Text>
-              <Text style={typography.caption}>{subtitle}</Text>
-            </View>
+            <View style={sharedStyles.fill}>{header}</View>
             <Button title="Done" style={styles.doneButton} onPress={closeSheet} />
           </View>
           {children}
@@ -87,7 +82,21 @@ export function Sheet({ title, subtitle, confirmClose, onClose, children }) {
   );
 }
 
+/** Lays `sheet`, a Sheet or a falsy value, over `children`, which then take no touch or focus. */
+export function SheetHost({ sheet, children }) {
+  const isCovered = Boolean(sheet);
+  return (
+    <View style={sharedStyles.fill}>
+      <View aria-hidden={isCovered} style={[sharedStyles.fill, isCovered && styles.inert]}>
+        {children}
+      </View>
+      {sheet}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   background: { backgroundColor: colors.background },
   handleIndicator: { backgroundColor: colors.textSecondary },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },

@@ -78,9 +78,9 @@ async function importSecondDeviceItems(runtime) {
 /** Captures a card with a fix and one that inherits it. Returns the id of the first. */
 async function captureCards(runtime, groupIds) {
   const cardId = await openDraft(runtime, null);
-  await addDraftPhotos(runtime, 'library');
-  await addDraftPhotos(runtime, 'camera');
-  await removeDraftPhoto(runtime, (await getDraft(runtime.database)).photos[0].id);
+  await addDraftPhotos(runtime, cardId, 'library');
+  await addDraftPhotos(runtime, cardId, 'camera');
+  await removeDraftPhoto(runtime, cardId, (await getDraft(runtime.database)).photos[0].id);
   await advanceOneMinute();
   await saveCard(runtime, {
     text: 'Seal leaks [P2].\n漏水 🔧',
@@ -135,9 +135,9 @@ async function createPendingState(runtime, eventId) {
   await updateDraft(runtime.database, cardId, { text: 'Unsaved', tags: ['roof'], tagInput: 'gut' });
   await refreshDraftLocation(runtime, cardId);
   runtime.fileSystem.setAvailableBytes(1_000_000);
-  await addDraftPhotos(runtime, 'camera');
+  await addDraftPhotos(runtime, cardId, 'camera');
   runtime.imagePicker.keepCameraOpen();
-  addDraftPhotos(runtime, 'camera');
+  addDraftPhotos(runtime, cardId, 'camera');
   await waitForPendingCalls();
   runtime.imagePicker.keepCameraOpen();
   addEventPhotos(runtime, eventId, 'camera');

@@ -8,7 +8,7 @@ import { waitForPendingCalls } from './trackPendingCalls';
 export async function captureCard(runtime, { photoCount = 0, ...fields } = {}) {
   const cardId = await openDraft(runtime, null);
   for (let index = 0; index < photoCount; index += 1) {
-    await addDraftPhotos(runtime, 'camera');
+    await addDraftPhotos(runtime, cardId, 'camera');
   }
   await saveCard(runtime, { text: 'Seal leaks', ...fields });
   return cardId;

@@ -1,6 +1,7 @@
 // Importing this module turns on Jest's fake timers, so that no timer of the app outlives its test.
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { PRESS_GUARD_MS } from '../../hooks/ui/usePressGuard';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { waitForPendingCalls } from './trackPendingCalls';
 
@@ -21,10 +22,24 @@ export async function restartApp(runtime) {
   await renderApp(runtime);
 }
 
-/** Waits for the enabled control named `name`, and presses it. */
+/** Waits until the control named `name` accepts a press, and presses it. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const findControl = () => screen.findByRole(role, { name, disabled: false });
+  if (isDestructive(await findControl())) {
+    await advanceTime(PRESS_GUARD_MS);
+  }
+  fireEvent.press(await findControl());
   await flushUpdates();
+}
+
+/** Presses the button `name` at once, as the second tap of a double tap does. */
+export async function pressImmediately(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushUpdates();
+}
+
+function isDestructive(element) {
+  return element !== null && (element.props.isDestructive ?? isDestructive(element.parent));
 }
 
 export async function openTab(name) {

@@ -1,6 +1,12 @@
 import fs from 'node:fs/promises';
 import { expect, test } from './fixtures';
-import { captureCard, downloadSharedFile, openTab, pressButton } from './steps';
+import {
+  captureCard,
+  downloadSharedFile,
+  openTab,
+  pressButton,
+  pressDestructiveButton,
+} from './steps';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -24,7 +30,7 @@ test('Export all data as JSON shares the cards', async ({ page }) => {
 });
 
 test('Delete all data leaves an empty Timeline after a reload', async ({ page }) => {
-  await pressButton(page, 'Delete all data');
+  await pressDestructiveButton(page, 'Delete all data');
   await pressButton(page, 'Delete everything');
   await expect(page.getByText('All data deleted')).toBeVisible();
 

@@ -1,10 +1,18 @@
 import fs from 'node:fs/promises';
+import { PRESS_GUARD_MS } from '../../hooks/ui/usePressGuard';
 import { expect } from './fixtures';
 
 const EXPORT_TIMEOUT_MS = 90_000;
 
 export async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses a control that cancels, clears or deletes, once it no longer ignores a double tap. */
+export async function pressDestructiveButton(page, name) {
+  await expect(page.getByRole('button', { name, exact: true })).toBeVisible();
+  await page.waitForTimeout(PRESS_GUARD_MS);
+  await pressButton(page, name);
 }
 
 export async function openTab(page, name) {

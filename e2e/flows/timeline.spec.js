@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { pressButton, selectCard } from './steps';
+import { pressButton, pressDestructiveButton, selectCard } from './steps';
 
 // "Card 1" is the newest of 300 cards, which fill more than one page.
 const INSERT_CARDS_SQL = `
@@ -43,7 +43,7 @@ test('Select all and Delete also remove the cards that are not loaded', async ({
   await pressButton(page, 'Select all');
   await expect(page.getByText('300 selected')).toBeVisible();
 
-  await pressButton(page, 'Delete');
+  await pressDestructiveButton(page, 'Delete');
   await pressButton(page.getByRole('alertdialog'), 'Delete');
 
   await expect(page.getByText('No cards yet')).toBeVisible();

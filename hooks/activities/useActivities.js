@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useReducer, useRef, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { formatClock, isFinished } from '../../models/activities/activity';
@@ -12,8 +12,8 @@ import {
 import { createActivity } from '../../services/activities/activityTransitions';
 import { saveEventNote } from '../../services/activities/saveEventNote';
 import { getActivity, listRecentActivities } from '../../storage/activities';
-import { UserError } from '../../utils/UserError';
 import { useAction } from '../ui/useAction';
+import { useAutoSave } from '../ui/useAutoSave';
 import { useDataQuery, useFormQuery } from '../ui/useDataQuery';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 
@@ -70,38 +70,20 @@ export function useActivityForm() {
 }
 
 /**
- * Holds the typed `note` of `event`, and persists it on every change. `flushNote()` retries a
- * failed write, reloads the queries, and resolves to whether the typed note is stored.
+ * Holds the typed `note` of `event`, and saves it on every change. `flushNote()` retries a failed
+ * write, reloads the queries, and resolves to whether the typed note is stored.
  */
 export function useEventNote(event) {
-  const runtime = useRuntime();
-  const [note, setNote] = useState(event.note ?? '');
-  const [errorMessage, setErrorMessage] = useState(null);
-  const lastWriteRef = useRef(Promise.resolve(true));
-
-  async function writeNote(text) {
-    try {
-      await saveEventNote(runtime, event.id, text);
-      setErrorMessage(null);
-      return true;
-    } catch (error) {
-      setErrorMessage(error instanceof UserError ? error.message : 'This note could not be saved');
-      return false;
-    }
-  }
-
-  function changeNote(text) {
-    setNote(text);
-    lastWriteRef.current = writeNote(text);
-  }
-
-  async function flushNote() {
-    const isStored = (await lastWriteRef.current) || (await writeNote(note));
-    runtime.dataChanges.emit();
-    return isStored;
-  }
-
-  return { note, errorMessage, changeNote, flushNote };
+  const { dataChanges } = useRuntime();
+  const { edits, changeFields, flushEdits, errorMessage } = useAutoSave((runtime, { note }) =>
+    saveEventNote(runtime, event.id, note),
+  );
+  return {
+    note: edits.note ?? event.note ?? '',
+    errorMessage,
+    changeNote: (note) => changeFields({ note }),
+    flushNote: () => flushEdits().finally(dataChanges.emit),
+  };
 }
 
 const TICK_MS = 1000;

@@ -1,8 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useRuntime } from '../../contexts/RuntimeContext';
 import { EMPTY_FILTER } from '../../models/search/cardFilter';
-import { countCards, listCardIds } from '../../storage/cards';
+import { countCards, listCardIds, setGroupOfCards, sortCardIds } from '../../storage/cards';
+import { addTagsToCards } from '../../storage/tags';
 import { useAction } from '../ui/useAction';
 import { useDataQuery } from '../ui/useDataQuery';
 import { useSelection } from '../ui/useSelection';
@@ -64,5 +66,15 @@ export function useCardSelection() {
     selectNone,
     startSelection,
     endSelection,
+  };
+}
+
+/** Returns the functions that read and write all of the cards `cardIds` at once. */
+export function useBulkCardActions(cardIds) {
+  const { database, deviceId } = useRuntime();
+  return {
+    listSortedIds: () => sortCardIds(database, cardIds),
+    setGroup: (groupIds) => setGroupOfCards(database, cardIds, groupIds, deviceId),
+    addTags: (tags) => addTagsToCards(database, cardIds, tags, deviceId),
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { isDisposable } from '../../models/cards/draft';
 import { deleteCards } from '../../services/cards/deleteCards';
@@ -11,6 +11,7 @@ import { addDraftPhotos, removeDraftPhoto } from '../../services/photos/draftPho
 import { getDraft, updateDraft } from '../../storage/draft';
 import { applyInheritedLocations } from '../../storage/inheritedLocations';
 import { useAction } from '../ui/useAction';
+import { useAutoSave } from '../ui/useAutoSave';
 import { useFormQuery } from '../ui/useDataQuery';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 
@@ -29,25 +30,19 @@ export function useDraftQuery(cardId) {
   });
 }
 
-/**
- * Returns the card editor's `draft` and actions. Typed values live in React state, so that typing
- * never waits for the database, and are persisted on every change.
- */
+/** Returns the card editor's `draft`, with the edits that useAutoSave holds, and its actions. */
 export function useDraftForm(storedDraft) {
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const [editedFields, setEditedFields] = useState({});
-  const draft = { ...storedDraft, ...editedFields };
-  const { cardId } = draft;
+  const { cardId } = storedDraft;
+  const autoSave = useAutoSave(({ database }, fields) => updateDraft(database, cardId, fields));
+  const draft = { ...storedDraft, ...autoSave.edits };
+  const changeFields = (fields) => autoSave.changeFields({ ...fields, isEdited: true });
 
-  function changeFields(changes) {
-    const fields = { ...changes, isEdited: true };
-    setEditedFields((previousFields) => ({ ...previousFields, ...fields }));
-    updateDraft(runtime.database, cardId, fields).catch(runtime.backgroundErrors.emit);
-  }
-
-  const [addPhotos, isAddingPhotos] = useAction(addDraftPhotos);
-  const [removePhoto] = useAction(removeDraftPhoto);
+  const [addPhotos, isAddingPhotos] = useAction((_, source) =>
+    addDraftPhotos(runtime, cardId, source),
+  );
+  const [removePhoto] = useAction((_, photoId) => removeDraftPhoto(runtime, cardId, photoId));
 
   const hasChanges = !isDisposable(draft) || isAddingPhotos;
   const leaveScreen = useDiscardGuard(hasChanges, () => discardDraft(runtime, cardId));
@@ -62,7 +57,7 @@ export function useDraftForm(storedDraft) {
   );
 
   const [saveDraft] = useAction(async () => {
-    await saveCard(runtime, editedFields);
+    await saveCard(runtime, { ...autoSave.edits, cardId });
     leaveScreen();
   });
 
@@ -77,5 +72,14 @@ export function useDraftForm(storedDraft) {
     }
   });
 
-  return { draft, changeFields, addPhotos, isAddingPhotos, removePhoto, saveDraft, deleteCard };
+  return {
+    draft,
+    errorMessage: autoSave.errorMessage,
+    changeFields,
+    addPhotos,
+    isAddingPhotos,
+    removePhoto,
+    saveDraft,
+    deleteCard,
+  };
 }

@@ -1,4 +1,11 @@
-import { listGroups } from '../../storage/groups';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import {
+  findOrCreateGroup,
+  findOrCreateSubgroup,
+  listGroups,
+  renameGroup,
+  renameSubgroup,
+} from '../../storage/groups';
 import { useDataQuery } from '../ui/useDataQuery';
 
 export function useGroupsQuery() {
@@ -11,4 +18,15 @@ export function useGroups({ groupId, subgroupId } = {}) {
   const group = groups.find(({ id }) => id === groupId);
   const subgroup = group?.subgroups.find(({ id }) => id === subgroupId);
   return { groups, group, subgroup };
+}
+
+/** Returns the functions that write groups and subgroups. `level` is 'group' or 'subgroup'. */
+export function useGroupActions() {
+  const { database } = useRuntime();
+  return {
+    createGroup: (name) => findOrCreateGroup(database, name),
+    createSubgroup: (groupId, name) => findOrCreateSubgroup(database, groupId, name),
+    changeName: ({ level, id }, name) =>
+      level === 'group' ? renameGroup(database, id, name) : renameSubgroup(database, id, name),
+  };
 }

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useRuntime } from '../../contexts/RuntimeContext';
 import { listAddableItems } from '../../services/reports/addReportItems';
 import { getActivities } from '../../storage/activities';
 import { getCards } from '../../storage/cards';
 import { listReportItemRows, replaceReportItems } from '../../storage/reportItems';
+import { useAutoSave } from '../ui/useAutoSave';
 import { useBlurListener } from '../ui/useBlurListener';
 import { useDataQuery, usePagedQuery } from '../ui/useDataQuery';
 
@@ -21,32 +21,30 @@ export function useReportItemsQuery(reportId) {
  * the next change.
  */
 export function useReportItems(reportId) {
-  const { database, backgroundErrors, dataChanges } = useRuntime();
   const queryClient = useQueryClient();
   const query = useReportItemsQuery(reportId);
-  // A dropped row must not return to its old index while the write or an older read is pending.
-  const [unsavedItems, setUnsavedItems] = useState(null);
+  const autoSave = useAutoSave(async ({ database, dataChanges }, fields) => {
+    await replaceReportItems(database, reportId, fields.items);
+    // A dropped row must not return to its old index while the query reloads.
+    queryClient.setQueryData(getQueryKey(reportId), fields.items);
+    dataChanges.emit();
+  });
   const [undoableChange, setUndoableChange] = useState(null);
-  const items = unsavedItems ?? query.data;
+  const items = autoSave.edits.items ?? query.data;
 
   // Another screen can add or delete items, which restoring an older list would reverse.
-  useBlurListener(() => setUndoableChange(null));
+  useBlurListener(() => {
+    setUndoableChange(null);
+    autoSave.clearSavedEdits();
+  });
 
   async function changeItems(nextItems, message) {
-    setUnsavedItems(nextItems);
     setUndoableChange(message ? { message, undoChange: () => changeItems(items) } : null);
-    try {
-      await replaceReportItems(database, reportId, nextItems);
-      queryClient.setQueryData(getQueryKey(reportId), nextItems);
-    } catch (error) {
-      backgroundErrors.emit(error);
-      setUndoableChange(null);
-    }
-    setUnsavedItems((latestItems) => (latestItems === nextItems ? null : latestItems));
-    dataChanges.emit();
+    await autoSave.changeFields({ items: nextItems });
+    autoSave.clearSavedEdits();
   }
 
-  return { query, items, changeItems, undoableChange };
+  return { query, items, changeItems, undoableChange, errorMessage: autoSave.errorMessage };
 }
 
 function getQueryKey(reportId) {

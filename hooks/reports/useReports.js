@@ -1,6 +1,8 @@
-import { useState } from 'react';
-import { useRuntime } from '../../contexts/RuntimeContext';
-import { getReport, listReportRows, updateReport } from '../../storage/reports';
+import { useNavigation } from '@react-navigation/native';
+import { confirmDestructiveAction } from '../../services/dialogs';
+import { deleteReport, getReport, listReportRows, updateReport } from '../../storage/reports';
+import { useAction } from '../ui/useAction';
+import { useAutoSave } from '../ui/useAutoSave';
 import { useDataQuery, useFormQuery } from '../ui/useDataQuery';
 
 export function useReportRowsQuery() {
@@ -8,28 +10,31 @@ export function useReportRowsQuery() {
 }
 
 /**
- * Returns the `query` for `reportId`, the `report` with this screen's edits, and
- * `changeReport(changes)`, which shows and saves an edit at once, and resolves to whether it was saved.
- * `report` is null if it was deleted.
+ * Returns the `query` for `reportId`, the `report` with this screen's edits, and `changeReport` and
+ * `errorMessage` from useAutoSave. `report` is null if it was deleted.
  */
 export function useReportForm(reportId) {
-  const { database, backgroundErrors, dataChanges } = useRuntime();
-  const query = useFormQuery(['report', reportId], () => getReport(database, reportId));
-  const [editedFields, setEditedFields] = useState({});
-
+  const query = useFormQuery(['report', reportId], ({ database }) => getReport(database, reportId));
   // Other screens reload when they regain focus, so a keystroke need not reload any query.
-  async function changeReport(changes) {
-    setEditedFields((previousFields) => ({ ...previousFields, ...changes }));
-    try {
-      await updateReport(database, reportId, changes);
-      return true;
-    } catch (error) {
-      backgroundErrors.emit(error);
-      setEditedFields({});
-      dataChanges.emit();
-      return false;
-    }
-  }
+  const { edits, changeFields, errorMessage } = useAutoSave(({ database }, fields) =>
+    updateReport(database, reportId, fields),
+  );
+  const report = query.data && { ...query.data, ...edits };
+  return { query, report, changeReport: changeFields, errorMessage };
+}
 
-  return { query, report: query.data && { ...query.data, ...editedFields }, changeReport };
+/** Returns the action that asks the user, deletes `reportId` and closes the screen. */
+export function useReportDeletion(reportId) {
+  const navigation = useNavigation();
+  const [confirmDeletion] = useAction(async (runtime) => {
+    const isConfirmed = await confirmDestructiveAction(runtime, {
+      title: 'Delete this report?',
+      message: 'Its order, settings and summary are deleted. Its cards stay on this phone.',
+    });
+    if (isConfirmed) {
+      await deleteReport(runtime.database, reportId);
+      navigation.goBack();
+    }
+  });
+  return confirmDeletion;
 }

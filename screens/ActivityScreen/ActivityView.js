@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { CountdownAlertNotice } from '../../components/activities/CountdownAlertNotice';
 import { Screen } from '../../components/ui/Screen';
+import { SheetHost } from '../../components/ui/Sheet';
 import { useAction } from '../../hooks/ui/useAction';
 import { isRunningCountdown } from '../../models/activities/activity';
 import { recordEvent } from '../../services/activities/activityTransitions';
@@ -34,32 +35,27 @@ export function ActivityView({ activity, initialEventId }) {
     </View>
   );
 
-  // The render that replaces Pause with Resume also disables touches, so a double tap acts once.
+  const sheet = editedEvent && (
+    <EventSheet key={editedEvent.id} event={editedEvent} onClose={() => setOpenEventId(null)} />
+  );
+
+  // The render that replaces Pause with Resume also opens the sheet, so a double tap acts once.
   return (
-    <View style={sharedStyles.fill}>
-      <View
-        aria-hidden={Boolean(editedEvent)}
-        style={[sharedStyles.fill, editedEvent && styles.inert]}
-      >
-        <Screen footer={<ActivityFooter activityId={activity.id} />}>
-          <FlatList
-            data={[...activity.events].reverse()}
-            renderItem={({ item }) => (
-              <EventLogRow event={item} onPress={() => setOpenEventId(item.id)} />
-            )}
-            ListHeaderComponent={header}
-            contentContainerStyle={sharedStyles.listContent}
-          />
-        </Screen>
-      </View>
-      {editedEvent && (
-        <EventSheet key={editedEvent.id} event={editedEvent} onClose={() => setOpenEventId(null)} />
-      )}
-    </View>
+    <SheetHost sheet={sheet}>
+      <Screen footer={<ActivityFooter activityId={activity.id} />}>
+        <FlatList
+          data={[...activity.events].reverse()}
+          renderItem={({ item }) => (
+            <EventLogRow event={item} onPress={() => setOpenEventId(item.id)} />
+          )}
+          ListHeaderComponent={header}
+          contentContainerStyle={sharedStyles.listContent}
+        />
+      </Screen>
+    </SheetHost>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg },
-  inert: { pointerEvents: 'none' },
 });

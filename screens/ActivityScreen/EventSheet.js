@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { PhotoViewer } from '../../components/photos/PhotoViewer';
 import { Sheet } from '../../components/ui/Sheet';
@@ -13,6 +13,7 @@ import { formatCaptureTime } from '../../models/captureTime';
 import { formatCoordinates } from '../../models/location/location';
 import { confirmDestructiveAction } from '../../services/dialogs';
 import { addEventPhotos, deleteEventPhoto } from '../../services/photos/eventPhotos';
+import { typography } from '../../theme';
 
 const DISCARD_NOTE_DIALOG = {
   title: 'Your latest changes to this note are not saved',
@@ -35,7 +36,7 @@ export function EventSheet({ event, onClose }) {
   const viewedPhoto = event.photos.find((photo) => photo.id === openPhotoId);
 
   const [addPhotos] = useAction((_, source) => addEventPhotos(runtime, event.id, source));
-  const [removePhoto] = useAction(() => deleteEventPhoto(runtime, openPhotoId));
+  const [removePhoto] = useAction(() => deleteEventPhoto(runtime, event.id, openPhotoId));
 
   async function confirmClose() {
     return (await flushNote()) || confirmDestructiveAction(runtime, DISCARD_NOTE_DIALOG);
@@ -44,8 +45,14 @@ export function EventSheet({ event, onClose }) {
   return (
     <>
       <Sheet
-        title={EVENT_LABELS[event.type]}
-        subtitle={formatSubtitle(event)}
+        header={
+          <>
+            <Text role="heading" style={typography.heading}>
+              {EVENT_LABELS[event.type]}
+            </Text>
+            <Text style={typography.caption}>{formatSubtitle(event)}</Text>
+          </>
+        }
         confirmClose={confirmClose}
         onClose={onClose}
       >

@@ -14,6 +14,7 @@ export function SelectAllRow({ items, selection }) {
       <Button
         title={isAllSelected ? 'Deselect all' : 'Select all'}
         variant="text"
+        isDestructive={isAllSelected}
         onPress={() => selection.setItemsSelected(items, !isAllSelected)}
       />
     </View>

@@ -15,8 +15,16 @@ import { SITE_CONFIRMED, SitePrompt } from './SitePrompt';
 
 export function CardForm({ draft: storedDraft, mode }) {
   const navigation = useNavigation();
-  const { draft, changeFields, addPhotos, isAddingPhotos, removePhoto, saveDraft, deleteCard } =
-    useDraftForm(storedDraft);
+  const {
+    draft,
+    errorMessage,
+    changeFields,
+    addPhotos,
+    isAddingPhotos,
+    removePhoto,
+    saveDraft,
+    deleteCard,
+  } = useDraftForm(storedDraft);
   const [openPhotoId, setOpenPhotoId] = useState(null);
   const inputRef = useRef(null);
   const { setCursorOffset, insertAtCursor } = useCursorInsertion(draft.text, insertPhotoReference);
@@ -47,7 +55,10 @@ export function CardForm({ draft: storedDraft, mode }) {
   }
 
   return (
-    <FormScreen footer={<Button title="Done" disabled={isAddingPhotos} onPress={saveDraft} />}>
+    <FormScreen
+      errorMessage={errorMessage}
+      footer={<Button title="Done" disabled={isAddingPhotos} onPress={saveDraft} />}
+    >
       <GroupFields
         groupId={draft.groupId}
         subgroupId={draft.subgroupId}

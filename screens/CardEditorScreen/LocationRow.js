@@ -42,7 +42,13 @@ export function LocationRow({ draft }) {
             onPress={refreshLocation}
           />
           {(draft.hasStoredLocation || isRequestPending) && (
-            <Button title="Clear" label="Clear location" variant="text" onPress={clearLocation} />
+            <Button
+              title="Clear"
+              label="Clear location"
+              isDestructive
+              variant="text"
+              onPress={clearLocation}
+            />
           )}
         </View>
       </View>

@@ -19,6 +19,7 @@ export function SitePrompt({ draft, onChange }) {
     <Notice message={`Still at ${(subgroup ?? group).name}?`}>
       <Button
         title="No"
+        isDestructive
         variant="text"
         onPress={() => onChange({ ...clearedIds, ...SITE_CONFIRMED })}
       />

@@ -14,7 +14,7 @@ import { FormatOptions } from './FormatOptions';
 import { FormatRow } from './FormatRow';
 import { ReportHeading } from './ReportHeading';
 
-export function ExportForm({ report, changeReport }) {
+export function ExportForm({ report, changeReport, errorMessage }) {
   const [selectedExporter, setSelectedExporter] = useState(EXPORTERS[0]);
   const [options, setOptions] = useState({});
   const { format, label } = selectedExporter;
@@ -32,6 +32,7 @@ export function ExportForm({ report, changeReport }) {
 
   return (
     <Screen
+      errorMessage={errorMessage}
       footer={
         <ExportFooter
           exportJob={exportJob}

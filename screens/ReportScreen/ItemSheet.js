@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { Sheet } from '../../components/ui/Sheet';
 import { useOpenEntry } from '../../hooks/cards/useCards';
+import { useBlurListener } from '../../hooks/ui/useBlurListener';
 import { sharedStyles, spacing } from '../../theme';
 import { ItemDescription } from './ItemDescription';
-import { ModalSheet } from './ModalSheet';
+
 import { PositionField } from './PositionField';
 
 /** The actions on `item`. Each one closes the sheet. `onMove` receives the new position, from 1. */
 export function ItemSheet({ item, position, itemCount, onMove, onRemove, onClose }) {
   const openEntry = useOpenEntry();
+  useBlurListener(onClose);
 
   function openItem() {
     onClose();
@@ -26,7 +29,7 @@ export function ItemSheet({ item, position, itemCount, onMove, onRemove, onClose
   }
 
   return (
-    <ModalSheet
+    <Sheet
       header={<ItemDescription item={item} position={position} titleLineCount={2} />}
       onClose={onClose}
     >
@@ -69,7 +72,7 @@ export function ItemSheet({ item, position, itemCount, onMove, onRemove, onClose
           onPress={removeItem}
         />
       </View>
-    </ModalSheet>
+    </Sheet>
   );
 }
 

@@ -14,7 +14,7 @@ export function OmissionsNotice({ omissions, onAdd, onChoose, onClose }) {
   return (
     <Notice message={describeOmissions(omissions)}>
       <View style={styles.buttons}>
-        <Button title="Dismiss" variant="text" onPress={onClose} />
+        <Button title="Dismiss" isDestructive variant="text" onPress={onClose} />
         <Button title="Choose" label="Choose what to add" variant="text" onPress={onChoose} />
         {omissions.todayItems.length > 0 && (
           <Button title="Add today’s" variant="text" onPress={addTodayItems} />

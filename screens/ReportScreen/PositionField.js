@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
@@ -26,6 +27,7 @@ export function PositionField({ itemCount, onSubmit }) {
     >
       <View style={sharedStyles.row}>
         <TextField
+          InputComponent={BottomSheetTextInput}
           label="Move to position"
           placeholder={`1 to ${itemCount}`}
           inputMode="numeric"

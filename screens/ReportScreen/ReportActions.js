@@ -18,7 +18,7 @@ export function ReportActions({ reportId, undoableChange }) {
     <>
       {undoableChange && (
         <Notice message={undoableChange.message}>
-          <Button title="Undo" variant="text" onPress={undoableChange.undoChange} />
+          <Button title="Undo" isDestructive variant="text" onPress={undoableChange.undoChange} />
         </Notice>
       )}
       <View style={sharedStyles.row}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReportTextField } from '../../components/reports/ReportTextField';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { SheetHost } from '../../components/ui/Sheet';
 import { useReportItems } from '../../hooks/reports/useReportItems';
 import { describeItems, getItemKey, moveItem } from '../../models/reports/reportItems';
 import { spacing, typography } from '../../theme';
@@ -14,17 +15,20 @@ import { ItemToolbar } from './ItemToolbar';
 import { OmissionsNotice } from './OmissionsNotice';
 import { ReportActions } from './ReportActions';
 
-export function ReportBuilder({ report, changeReport, omissions }) {
+export function ReportBuilder({ report, changeReport, errorMessage, omissions }) {
   const navigation = useNavigation();
   const reportId = report.id;
-  const { query, items = [], changeItems, undoableChange } = useReportItems(reportId);
+  const itemsForm = useReportItems(reportId);
+  const { query, items = [], changeItems, undoableChange } = itemsForm;
   const [openItemKey, setOpenItemKey] = useState(null);
   const openIndex = items.findIndex((item) => getItemKey(item) === openItemKey);
 
-  useLayoutEffect(
-    () => navigation.setOptions({ headerRight: () => <DeleteReportButton reportId={reportId} /> }),
-    [navigation, reportId],
-  );
+  const isSheetOpen = openIndex >= 0;
+
+  useLayoutEffect(() => {
+    const headerRight = () => !isSheetOpen && <DeleteReportButton reportId={reportId} />;
+    navigation.setOptions({ headerRight });
+  }, [navigation, reportId, isSheetOpen]);
 
   const openItemPicker = () => navigation.navigate('AddReportItems', { reportId });
 
@@ -65,32 +69,38 @@ export function ReportBuilder({ report, changeReport, omissions }) {
     </View>
   );
 
+  const sheet = isSheetOpen && (
+    <ItemSheet
+      item={items[openIndex]}
+      position={openIndex + 1}
+      itemCount={items.length}
+      onMove={moveOpenItem}
+      onRemove={removeOpenItem}
+      onClose={() => setOpenItemKey(null)}
+    />
+  );
+
   return (
-    <Screen footer={<ReportActions reportId={reportId} undoableChange={undoableChange} />}>
-      <QueryView query={query}>
-        {() => (
-          <ItemList
-            // The list caches the offsets of its rows, which the notice's height is part of.
-            key={Boolean(omissions)}
-            items={items}
-            header={header}
-            onAdd={openItemPicker}
-            onOpenItem={setOpenItemKey}
-            onMoveItem={(fromIndex, toIndex) => changeItems(moveItem(items, fromIndex, toIndex))}
-          />
-        )}
-      </QueryView>
-      {openIndex >= 0 && (
-        <ItemSheet
-          item={items[openIndex]}
-          position={openIndex + 1}
-          itemCount={items.length}
-          onMove={moveOpenItem}
-          onRemove={removeOpenItem}
-          onClose={() => setOpenItemKey(null)}
-        />
-      )}
-    </Screen>
+    <SheetHost sheet={sheet}>
+      <Screen
+        errorMessage={errorMessage ?? itemsForm.errorMessage}
+        footer={<ReportActions reportId={reportId} undoableChange={undoableChange} />}
+      >
+        <QueryView query={query}>
+          {() => (
+            <ItemList
+              // The list caches the offsets of its rows, which the notice's height is part of.
+              key={Boolean(omissions)}
+              items={items}
+              header={header}
+              onAdd={openItemPicker}
+              onOpenItem={setOpenItemKey}
+              onMoveItem={(fromIndex, toIndex) => changeItems(moveItem(items, fromIndex, toIndex))}
+            />
+          )}
+        </QueryView>
+      </Screen>
+    </SheetHost>
   );
 }
 

@@ -10,7 +10,7 @@ export function ReportSettingsScreen({ route }) {
   return (
     <ReportFormView reportId={route.params.reportId}>
       {(form) => (
-        <FormScreen>
+        <FormScreen errorMessage={form.errorMessage}>
           <NameSettings {...form} />
           <ContentSettings {...form} />
           <LayoutSettings {...form} />

@@ -28,6 +28,7 @@ export function SearchField({ text, onChangeText }) {
           icon="close-circle"
           color={colors.textSecondary}
           label="Clear search"
+          isDestructive
           onPress={() => onChangeText('')}
         />
       )}

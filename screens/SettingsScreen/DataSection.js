@@ -5,6 +5,7 @@ import { ExportFooter } from '../../components/ui/ExportFooter';
 import { ExportResults } from '../../components/ui/ExportResults';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useDataExport } from '../../hooks/settings/useSettings';
 import { useAction } from '../../hooks/ui/useAction';
 import { formatCount } from '../../utils/formatCount';
 import { DeleteAllDataButton } from './DeleteAllDataButton';

@@ -1,44 +1,30 @@
 import { useState } from 'react';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TextEditModal } from '../../components/ui/TextEditModal';
-import { useAction } from '../../hooks/ui/useAction';
-import { parseInheritRadius } from '../../models/location/inheritance';
-import { updateSettings } from '../../storage/settings';
+import { useSettingsForm } from '../../hooks/settings/useSettings';
 import { formatCount } from '../../utils/formatCount';
 import { SettingsSection } from './SettingsSection';
 
 const RADIUS_EXPLANATION =
   'A card inherits no GPS if the cards before and after it are farther apart than this.';
 
-function saveRadius({ database }, input) {
-  return updateSettings(database, { inheritRadiusM: parseInheritRadius(input) });
-}
-
-export function GpsSection({ settings }) {
+export function GpsSection({ settings: storedSettings }) {
+  const { settings, changeSettings, saveInheritRadius, errorMessage } =
+    useSettingsForm(storedSettings);
   const [isEditingRadius, setIsEditingRadius] = useState(false);
-  // A native Switch reverts unless its value changes in the same render as the gesture.
-  const [switchValue, setSwitchValue] = useState(null);
-
-  const [changeAutoAttachGps] = useAction(async ({ database }, isEnabled) => {
-    setSwitchValue(isEnabled);
-    try {
-      await updateSettings(database, { autoAttachGps: isEnabled });
-    } catch (error) {
-      setSwitchValue(null);
-      throw error;
-    }
-  });
 
   return (
     <SettingsSection title="GPS">
       <SwitchRow
         title="Auto-Attach GPS"
         subtitle="Records where you are with each new card."
-        value={switchValue ?? settings.autoAttachGps}
-        onValueChange={changeAutoAttachGps}
+        value={settings.autoAttachGps}
+        onValueChange={(autoAttachGps) => changeSettings({ autoAttachGps })}
       />
+      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
       <ListRow
         leading={<Icon name="locate-outline" />}
         title={`Inherit radius: ${formatCount(settings.inheritRadiusM, 'm', 'm')}`}
@@ -54,7 +40,7 @@ export function GpsSection({ settings }) {
           initialText={String(settings.inheritRadiusM)}
           inputMode="numeric"
           selectTextOnFocus
-          onSave={saveRadius}
+          onSave={saveInheritRadius}
           onClose={() => setIsEditingRadius(false)}
         />
       )}

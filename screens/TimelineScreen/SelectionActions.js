@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useBulkCardActions } from '../../hooks/cards/useCardSelection';
 import { useLabels } from '../../hooks/settings/useSettings';
 import { showSuccessToast } from '../../hooks/ui/toasts';
 import { useAction } from '../../hooks/ui/useAction';
 import { DEFAULT_LABELS } from '../../models/names';
 import { deleteCards } from '../../services/cards/deleteCards';
 import { confirmDestructiveAction } from '../../services/dialogs';
-import { sortCardIds } from '../../storage/cards';
 import { colors } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { ActionBar } from './ActionBar';
@@ -18,17 +18,18 @@ import { SetGroupModal } from './SetGroupModal';
 export function SelectionActions({ cardIds, onDone }) {
   const navigation = useNavigation();
   const labels = useLabels();
+  const { listSortedIds } = useBulkCardActions(cardIds);
   const [modal, setModal] = useState(null);
   const modalProps = { cardIds: modal?.cardIds, onDone, onClose: () => setModal(null) };
   // The user's own label keeps its letter case.
   const groupActionTitle = `Set ${labels.group === DEFAULT_LABELS.group ? 'group' : labels.group}`;
 
-  const [openModal] = useAction(async ({ database }, name) => {
-    setModal({ name, cardIds: await sortCardIds(database, cardIds) });
+  const [openModal] = useAction(async (_, name) => {
+    setModal({ name, cardIds: await listSortedIds() });
   });
 
-  const [sharePacket] = useAction(async ({ database }) => {
-    const sortedIds = await sortCardIds(database, cardIds);
+  const [sharePacket] = useAction(async () => {
+    const sortedIds = await listSortedIds();
     navigation.navigate('SharePacket', { cardIds: sortedIds, activityIds: [] });
   });
 
@@ -49,7 +50,13 @@ export function SelectionActions({ cardIds, onDone }) {
     { title: 'Share packet', icon: 'share-outline', onPress: sharePacket },
     { title: groupActionTitle, icon: 'folder-outline', onPress: () => openModal('group') },
     { title: 'Tag', icon: 'pricetag-outline', onPress: () => openModal('tags') },
-    { title: 'Delete', icon: 'trash-outline', color: colors.danger, onPress: confirmDeletion },
+    {
+      title: 'Delete',
+      icon: 'trash-outline',
+      color: colors.danger,
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
     { title: 'Add to report', icon: 'document-text-outline', onPress: () => openModal('report') },
   ];
 

@@ -5,11 +5,11 @@ import { GroupSelectFields } from '../../components/cards/GroupSelectFields';
 import { Button } from '../../components/ui/Button';
 import { FormScrollView } from '../../components/ui/FormScrollView';
 import { ModalScreen } from '../../components/ui/ModalScreen';
+import { useBulkCardActions } from '../../hooks/cards/useCardSelection';
 import { useLabels } from '../../hooks/settings/useSettings';
 import { useUnmountToast } from '../../hooks/ui/toasts';
 import { useAction } from '../../hooks/ui/useAction';
 import { useBlurListener } from '../../hooks/ui/useBlurListener';
-import { setGroupOfCards } from '../../storage/cards';
 import { typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 
@@ -18,23 +18,31 @@ const NO_GROUP = { groupId: null, subgroupId: null };
 export function SetGroupModal({ title, cardIds, onDone, onClose }) {
   const labels = useLabels();
   const scheduleToast = useUnmountToast();
+  const { setGroup } = useBulkCardActions(cardIds);
   const [selectedIds, setSelectedIds] = useState(NO_GROUP);
+  const [isCleared, setIsCleared] = useState(false);
   const [openLevel, setOpenLevel] = useState(null);
   const countText = formatCount(cardIds.length, 'card');
   useBlurListener(onClose);
 
-  const [applyGroup, isApplying] = useAction(async ({ database, deviceId }, groupIds) => {
-    await setGroupOfCards(database, cardIds, groupIds, deviceId);
+  const [applyGroup, isApplying] = useAction(async () => {
+    await setGroup(selectedIds);
     scheduleToast(`Updated ${countText}`);
     onDone();
   });
 
   function selectIds(groupIds) {
     setSelectedIds(groupIds);
+    setIsCleared(false);
     setOpenLevel(null);
   }
 
-  // The list replaces the form in the same native modal, because NativeModal cannot be nested.
+  function clearIds() {
+    setSelectedIds(NO_GROUP);
+    setIsCleared(true);
+  }
+
+  // The list replaces the form in the same native modal, because ModalScreen cannot be nested.
   if (openLevel) {
     return (
       <ModalScreen title={labels[openLevel]} onClose={() => setOpenLevel(null)}>
@@ -47,18 +55,21 @@ export function SetGroupModal({ title, cardIds, onDone, onClose }) {
       <FormScrollView>
         <GroupSelectFields {...selectedIds} onOpen={setOpenLevel} />
         <Text style={typography.caption}>
-          This replaces the {labels.group} and {labels.subgroup} of every selected card.
+          This {isCleared ? 'removes' : 'replaces'} the {labels.group} and {labels.subgroup} of
+          every selected card.
         </Text>
         <Button
           title={`Apply to ${countText}`}
-          disabled={selectedIds.groupId === null || isApplying}
-          onPress={() => applyGroup(selectedIds)}
+          // It replaces stored names, and appears where the list of names was pressed.
+          isDestructive
+          disabled={(selectedIds.groupId === null && !isCleared) || isApplying}
+          onPress={applyGroup}
         />
         <Button
           title={`Clear ${labels.group} and ${labels.subgroup}`}
           variant="danger"
-          disabled={isApplying}
-          onPress={() => applyGroup(NO_GROUP)}
+          disabled={isCleared || isApplying}
+          onPress={clearIds}
         />
       </FormScrollView>
     </ModalScreen>

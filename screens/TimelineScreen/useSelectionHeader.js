@@ -24,10 +24,12 @@ export function useSelectionHeader(selection, canSelect) {
     navigation.setOptions({
       headerTitle: formatCount(selectedIds.length, 'selected', 'selected'),
       headerTitleAlign: 'left',
-      headerLeft: () => <IconButton icon="close" label="Cancel selection" onPress={endSelection} />,
+      headerLeft: () => (
+        <IconButton icon="close" label="Cancel selection" isDestructive onPress={endSelection} />
+      ),
       headerRight: () =>
         isAllSelected ? (
-          <HeaderButton title="None" label="Select none" onPress={selectNone} />
+          <HeaderButton title="None" label="Select none" isDestructive onPress={selectNone} />
         ) : (
           <HeaderButton title="Select all" onPress={selectAll} />
         ),

@@ -75,9 +75,9 @@ describe('a failing launch task', () => {
 
 describe('camera recovery', () => {
   beforeEach(async () => {
-    await openDraft(runtime, null);
+    const cardId = await openDraft(runtime, null);
     runtime.imagePicker.keepCameraOpen();
-    addDraftPhotos(runtime, 'camera');
+    addDraftPhotos(runtime, cardId, 'camera');
     await waitForPendingCalls();
   });
 

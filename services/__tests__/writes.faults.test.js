@@ -47,15 +47,15 @@ async function openEditThatReplacesPhoto() {
   const [card] = visit.cards;
   await discardDraft(source, visit.draftCardId);
   await openDraft(source, card.id);
-  await removeDraftPhoto(source, card.photos[0].id);
-  await addDraftPhotos(source, 'camera');
+  await removeDraftPhoto(source, card.id, card.photos[0].id);
+  await addDraftPhotos(source, card.id, 'camera');
 }
 
 describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   it('never loses a camera photo of a draft', async () => {
     const results = await assertRecoveryFromEachFault(source, mode, (runtime, fakes) => {
       queuePhoto(fakes);
-      return addDraftPhotos(runtime, 'camera');
+      return addDraftPhotos(runtime, visit.draftCardId, 'camera');
     });
 
     expect(listRunsWithLostPhoto(results)).toEqual([]);
@@ -73,7 +73,7 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   it('adds a library photo atomically', async () => {
     await assertRecoveryFromEachFault(source, mode, (runtime, fakes) => {
       queuePhoto(fakes);
-      return addDraftPhotos(runtime, 'library');
+      return addDraftPhotos(runtime, visit.draftCardId, 'library');
     });
   });
 

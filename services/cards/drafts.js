@@ -5,6 +5,7 @@ import { NO_LOCATION, pickLocation } from '../../models/location/location';
 import { getLatestCard, getStoredCards } from '../../storage/cards';
 import { deleteDraftRows, getDraft, insertDraft } from '../../storage/draft';
 import { UserError } from '../../utils/UserError';
+import { showDialog } from '../dialogs';
 import { requestAutomaticFix } from '../location/draftLocation';
 import { cancelLocationRequest } from '../location/locationRequests';
 import { deletePhotoFiles } from '../photos/photoCleanup';
@@ -18,7 +19,7 @@ import { saveCard } from './saveCard';
 export async function openDraft(runtime, cardId) {
   const draft = await getDraft(runtime.database);
   if (draft) {
-    const resolution = await chooseResolution(runtime.dialogs, draft, cardId);
+    const resolution = await chooseResolution(runtime, draft, cardId);
     if (resolution === 'keep') {
       return draft.cardId;
     }
@@ -28,7 +29,7 @@ export async function openDraft(runtime, cardId) {
 }
 
 /** Returns what to do with the open `draft`: 'keep', 'save' or 'discard'. */
-async function chooseResolution(dialogs, draft, requestedCardId) {
+async function chooseResolution(runtime, draft, requestedCardId) {
   if (draft.cardId === requestedCardId) {
     return 'keep';
   }
@@ -39,7 +40,7 @@ async function chooseResolution(dialogs, draft, requestedCardId) {
   if (draft.isNew && requestedCardId === null) {
     return 'keep';
   }
-  const choice = await dialogs.showDialog({
+  const choice = await showDialog(runtime, {
     title: 'Save your changes?',
     message: 'The card you have open has unsaved changes.',
     buttons: [

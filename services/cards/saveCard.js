@@ -12,13 +12,13 @@ import { deletePhotoFiles } from '../photos/photoCleanup';
  * repeated call, it does nothing.
  *
  * `fields` are the editor's current values. They override the stored draft, which is outdated if
- * persisting it failed.
+ * persisting it failed. If they name another `cardId`, their draft is gone, and nothing is saved.
  */
 export async function saveCard(runtime, fields = {}) {
   await retryDraftPhotoRecovery(runtime);
   const removedPhotoIds = await runtime.database.runTransaction(async (transaction) => {
     const storedDraft = await getDraft(transaction);
-    if (!storedDraft) {
+    if (!storedDraft || (fields.cardId ?? storedDraft.cardId) !== storedDraft.cardId) {
       return [];
     }
     const draft = { ...storedDraft, ...fields };

@@ -1,8 +1,9 @@
 import { UserError } from '../../utils/UserError';
+import { showDialog } from '../dialogs';
 
 /** Returns whether to repeat the write of a camera photo, which failed with `error`. */
-export async function confirmRetry({ dialogs }, error) {
-  const choice = await dialogs.showDialog({
+export async function confirmRetry(runtime, error) {
+  const choice = await showDialog(runtime, {
     title: 'The photo is not saved yet',
     message:
       error instanceof UserError
@@ -16,8 +17,8 @@ export async function confirmRetry({ dialogs }, error) {
   return choice !== 'discard';
 }
 
-export async function explainCameraDenial({ dialogs, linking }) {
-  const shouldOpenSettings = await dialogs.showDialog({
+export async function explainCameraDenial(runtime) {
+  const shouldOpenSettings = await showDialog(runtime, {
     title: 'Camera access is off',
     message:
       'To take photos, allow the camera in your phone’s settings. You can still add photos from your library.',
@@ -27,6 +28,6 @@ export async function explainCameraDenial({ dialogs, linking }) {
     ],
   });
   if (shouldOpenSettings) {
-    await linking.openSystemSettings();
+    await runtime.linking.openSystemSettings();
   }
 }

@@ -4,9 +4,8 @@ import { requestAutomaticFix } from '../location/draftLocation';
 import { convertPendingPhotos } from './convertPendingPhotos';
 import { addPickedPhotos, recoverCameraPhoto, retryCameraRecovery } from './pickedPhotos';
 
-/** Adds photos from `source`, 'camera' or 'library', to the draft. */
-export async function addDraftPhotos(runtime, source) {
-  const { cardId } = await getDraft(runtime.database);
+/** Adds photos from `source`, 'camera' or 'library', to the draft of `cardId`. */
+export async function addDraftPhotos(runtime, cardId, source) {
   await addPickedPhotos(runtime, createPhotoOwner(cardId), source);
   // Android suspends the GPS watch while a picker is open.
   await requestAutomaticFix(runtime);
@@ -29,10 +28,13 @@ export async function retryDraftPhotoRecovery(runtime) {
   }
 }
 
-/** Hides the photo in the draft. Its row and files are deleted when the draft is saved. */
-export function removeDraftPhoto(runtime, photoId) {
+/** Hides the photo in the draft of `cardId`. Saving the draft deletes its row and files. */
+export function removeDraftPhoto(runtime, cardId, photoId) {
   return runtime.database.runTransaction(async (transaction) => {
     const draft = await getDraft(transaction);
+    if (draft?.cardId !== cardId || !draft.photos.some((photo) => photo.id === photoId)) {
+      throw new UserError('This photo is not on the open card, so it was not removed');
+    }
     const removedPhotoIds = [...draft.removedPhotoIds, photoId];
     await updateDraft(transaction, draft.cardId, { removedPhotoIds, isEdited: true });
   });

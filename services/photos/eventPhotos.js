@@ -24,7 +24,11 @@ export async function recoverEventPhotos(runtime) {
   }
 }
 
-export async function deleteEventPhoto(runtime, photoId) {
+export async function deleteEventPhoto(runtime, eventId, photoId) {
+  const event = await getEvent(runtime.database, eventId);
+  if (!event?.photos.some((photo) => photo.id === photoId)) {
+    throw new UserError('This photo is not on the open event, so it was not removed');
+  }
   await deletePhotoRows(runtime.database, [photoId]);
   deletePhotoFiles(runtime, [photoId]);
 }

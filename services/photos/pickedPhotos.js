@@ -12,6 +12,7 @@ import {
 import { classifyWriteError, DiskFullError } from '../../utils/diskSpace';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { UserError } from '../../utils/UserError';
+import { trackPrompt } from '../dialogs';
 import { confirmRetry, explainCameraDenial } from './cameraDialogs';
 import { convertPendingPhotos } from './convertPendingPhotos';
 
@@ -25,9 +26,9 @@ export async function addPickedPhotos(runtime, owner, source) {
     const { photos } = await owner.getEntity(runtime.database);
     assertPhotoCount(photos.length + 1);
     if (source === 'library') {
-      await addLibraryPhotos(runtime, owner, MAX_PHOTO_COUNT - photos.length);
+      await trackPrompt(runtime, addLibraryPhotos(runtime, owner, MAX_PHOTO_COUNT - photos.length));
     } else if (await runtime.imagePicker.requestCameraPermission()) {
-      await addCameraPhoto(runtime, owner);
+      await trackPrompt(runtime, addCameraPhoto(runtime, owner));
     } else {
       await explainCameraDenial(runtime);
     }

@@ -1,7 +1,8 @@
 import { readCard } from '../../dev/testing/captureCard';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { storeCard } from '../../dev/testing/storeEntities';
-import { addTagsToCards, setGroupOfCards } from '../cards';
+import { setGroupOfCards } from '../cards';
+import { addTagsToCards } from '../tags';
 
 let runtime;
 

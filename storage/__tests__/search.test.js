@@ -5,9 +5,10 @@ import { storeCardSeries } from '../../dev/testing/storeCardSeries';
 import { storeActivity, storeCard } from '../../dev/testing/storeEntities';
 import { EMPTY_FILTER } from '../../models/search/cardFilter';
 import { parseSearchTerms } from '../../models/search/searchText';
-import { addTagsToCards, deleteCardRows, updateCardContent } from '../cards';
+import { deleteCardRows, updateCardContent } from '../cards';
 import { renameGroup } from '../groups';
 import { getSearchPage } from '../search';
+import { addTagsToCards } from '../tags';
 
 let runtime;
 

@@ -35,6 +35,6 @@ export async function storeSiteVisit(runtime) {
 
   const draftCardId = await openDraft(runtime, null);
   await updateDraft(runtime.database, draftCardId, { text: 'Unsaved', tags: ['roof'] });
-  await addDraftPhotos(runtime, 'camera');
+  await addDraftPhotos(runtime, draftCardId, 'camera');
   return { cards, activity, report, draftCardId };
 }

@@ -1,5 +1,6 @@
 import { createNodeAdapters } from '../../../dev/fakes/createNodeAdapters';
 import { buildActivity, buildCard, buildEvent, buildPhotos } from '../../../dev/testing/builders';
+import { EXPORT_DATE } from '../../../dev/testing/createReportDocument';
 import { exportEntities } from '../../../dev/testing/exportEntities';
 import { readJsonFile } from '../../../dev/testing/readJsonFile';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
@@ -81,12 +82,12 @@ describe('jsonExporter', () => {
   });
 
   it('adds the running interval to accumulatedSec with timestamps off', async () => {
-    const lastStartedAt = new Date(Date.now() - 3_600_000).toISOString();
+    const lastStartedAt = new Date(EXPORT_DATE - 3_600_000).toISOString();
     const entities = [buildActivity({ state: 'running', accumulatedSec: 600, lastStartedAt })];
 
     const data = await exportJson({ entities, report: { includeTimestamps: false } });
 
-    expect(data.activities[0].accumulatedSec).toBeCloseTo(4200, -2);
+    expect(data.activities[0].accumulatedSec).toBe(4200);
   });
 
   it('leaves out the summary when includeSummary is off', async () => {

@@ -96,7 +96,7 @@ describe('the event sheet', () => {
     await openPauseSheet();
     jest.spyOn(eventRepository, 'updateEventNote').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
     await enterText('Event note', 'Gauge stuck');
-    await screen.findByText('This note could not be saved');
+    await screen.findByText('This change is not saved. Trying again…');
 
     await closeEventSheet();
 

@@ -75,15 +75,15 @@ describe('dragging', () => {
     expect(listItemTitles()).toEqual(['Roof', 'Valve', 'Pump']);
   });
 
-  it('restores the saved order, with a message, if the disk is full', async () => {
+  it('keeps the new order, with a message, if the disk is full', async () => {
     runtime.fileSystem.setAvailableBytes(0);
     await runtime.database.executeScript('PRAGMA query_only = ON');
 
     dropItem(3, 1);
     await flushUpdates();
 
-    expect(await screen.findByText('Not enough space')).toBeOnTheScreen();
-    expect(listItemTitles()).toEqual(['Pump', 'Roof', 'Valve']);
+    expect(await screen.findByText('This change is not saved. Not enough space')).toBeOnTheScreen();
+    expect(listItemTitles()).toEqual(['Valve', 'Pump', 'Roof']);
   });
 });
 

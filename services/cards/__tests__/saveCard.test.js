@@ -23,8 +23,8 @@ async function listPhotoDirectories() {
 async function replaceLastPhoto(photoCount) {
   const card = await storeCard(runtime, { photos: buildPhotos(photoCount) });
   await openDraft(runtime, card.id);
-  await removeDraftPhoto(runtime, card.photos.at(-1).id);
-  await addDraftPhotos(runtime, 'camera');
+  await removeDraftPhoto(runtime, card.id, card.photos.at(-1).id);
+  await addDraftPhotos(runtime, card.id, 'camera');
   return card;
 }
 

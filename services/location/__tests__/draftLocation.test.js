@@ -129,7 +129,7 @@ describe('the automatic GPS request', () => {
       const cardId = await openDraft(runtime, null);
       await advanceClock(delayMs);
 
-      await addDraftPhotos(runtime, 'camera');
+      await addDraftPhotos(runtime, cardId, 'camera');
       await emitFix();
       await saveCard(runtime);
 
@@ -147,7 +147,7 @@ describe('the position of an edited card', () => {
   });
 
   it('is unchanged by an edit 5 km away', async () => {
-    await addDraftPhotos(runtime, 'camera');
+    await addDraftPhotos(runtime, cardId, 'camera');
     await emitFix({ lat: LAT_5_KM_NORTH });
 
     await saveCard(runtime, { text: 'Edited' });

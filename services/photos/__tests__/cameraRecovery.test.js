@@ -10,12 +10,13 @@ import { addDraftPhotos } from '../draftPhotos';
 import { addEventPhotos } from '../eventPhotos';
 
 let runtime;
+let cardId;
 let eventId;
 
 describe.each([
   {
     owner: 'a draft',
-    takePhoto: () => addDraftPhotos(runtime, 'camera'),
+    takePhoto: () => addDraftPhotos(runtime, cardId, 'camera'),
     getOwner: () => getDraft(runtime.database),
   },
   {
@@ -31,7 +32,7 @@ describe.each([
   beforeEach(async () => {
     runtime = await createTestRuntime();
     eventId = (await storeActivity(runtime)).events[0].id;
-    await openDraft(runtime, null);
+    cardId = await openDraft(runtime, null);
     runtime.imagePicker.keepCameraOpen();
     takePhoto();
     await waitForPendingCalls();

@@ -5,10 +5,11 @@ import { openDraft } from '../../cards/drafts';
 import { addDraftPhotos } from '../draftPhotos';
 
 let runtime;
+let cardId;
 
 beforeEach(async () => {
   runtime = await createTestRuntime();
-  await openDraft(runtime, null);
+  cardId = await openDraft(runtime, null);
 });
 
 describe('a camera photo that could not be stored', () => {
@@ -20,7 +21,7 @@ describe('a camera photo that could not be stored', () => {
     jest.spyOn(runtime.fileSystem, 'copyFile').mockRejectedValueOnce(new Error('I/O error'));
     runtime.dialogs.queueButtonPress(label);
 
-    await addDraftPhotos(runtime, 'camera');
+    await addDraftPhotos(runtime, cardId, 'camera');
 
     expect((await getDraft(runtime.database)).photos).toHaveLength(expectedCount);
   });
@@ -30,7 +31,7 @@ describe('a camera photo that could not be stored', () => {
     runtime.fileSystem.setAvailableBytes(1_000_000);
     runtime.dialogs.queueButtonPress('Try again');
 
-    await addDraftPhotos(runtime, 'camera');
+    await addDraftPhotos(runtime, cardId, 'camera');
 
     expect(runtime.dialogs.getShownDialogs()).toMatchObject([
       { message: 'Not enough space. Free some space on this phone, then try again.' },
@@ -43,7 +44,7 @@ describe('addDraftPhotos', () => {
     jest.spyOn(runtime.fileSystem, 'moveFile').mockRejectedValue(new Error('Move failed'));
     jest.spyOn(runtime.fileSystem, 'deleteEntry').mockRejectedValue(new Error('Deletion failed'));
 
-    await expect(addDraftPhotos(runtime, 'library')).rejects.toThrow('Move failed');
+    await expect(addDraftPhotos(runtime, cardId, 'library')).rejects.toThrow('Move failed');
   });
 
   it('adds no photo to a card that was opened while the picker was loading', async () => {
@@ -54,7 +55,7 @@ describe('addDraftPhotos', () => {
       return pickPhotos(selectionLimit);
     });
 
-    await expect(addDraftPhotos(runtime, 'library')).rejects.toThrow('The card was closed');
+    await expect(addDraftPhotos(runtime, cardId, 'library')).rejects.toThrow('The card was closed');
 
     expect(await getDraft(runtime.database)).toMatchObject({ cardId: otherCard.id, photos: [] });
   });

@@ -34,7 +34,7 @@ describe('event photos', () => {
 
   it('never reuse the shortId of a deleted photo', async () => {
     const { events } = await storeActivityWithPhotos(2);
-    await deleteEventPhoto(runtime, events[0].photos[1].id);
+    await deleteEventPhoto(runtime, events[0].id, events[0].photos[1].id);
 
     await addEventPhotos(runtime, events[0].id, 'camera');
 

@@ -66,8 +66,8 @@ describe('deleteAllData', () => {
 
   it('deletes saved photos and photos that are being converted', async () => {
     await storeCard(runtime, { photos: buildPhotos(1) });
-    await createNewCardDraft(runtime);
-    await addDraftPhotos(runtime, 'library');
+    const cardId = await createNewCardDraft(runtime);
+    await addDraftPhotos(runtime, cardId, 'library');
 
     await deleteAllData(runtime);
 
