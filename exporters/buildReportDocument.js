@@ -1,12 +1,17 @@
 import { describeActivity, EVENT_LABELS } from '../models/activities/activity';
 import { getLocalDate, getUtcOffsetMinutes } from '../models/captureTime';
-import { NO_LOCATION, pickLocation } from '../models/location/location';
+import { DEFAULT_INHERIT_RADIUS_M } from '../models/location/inheritance';
+import { getDistanceMeters, NO_LOCATION, pickLocation } from '../models/location/location';
+import { normalizeSpaces } from '../models/names';
 import { getPhotoUri, RENDITIONS } from '../models/photos/photo';
 import { formatReportPhotoId } from '../models/photos/photoReferences';
+import { EMPTY_LETTERHEAD, getLogoUri } from '../models/reports/letterhead';
 import { mapWithYields } from '../utils/mapWithYields';
 import { sanitizeFileName } from '../utils/sanitizeFileName';
 import { omitTimestamps } from './redactContent';
 import { joinSegments, resolveReferences } from './resolveReferences';
+
+const MAX_SAME_TIME_INTERVAL_MS = 60 * 60_000;
 
 /**
  * Builds the ReportDocument that every exporter renders from `content`, the result of
@@ -14,11 +19,14 @@ import { joinSegments, resolveReferences } from './resolveReferences';
  *
  * A time is `{ utc, utcOffsetMinutes }`, or null with timestamps off. `text` has its references
  * printed as photo IDs, and `typedText` is as stored. A photo's `files` maps each rendition to
- * `{ uri, byteCount }`, and is null if a file is missing.
+ * `{ uri, byteCount }`, and is null if a file is missing. Its `takenAt` and `location` are its own, and
+ * `hasDistinctTime` and `hasDistinctLocation` say whether they are far from those of its card or event.
  */
 export async function buildReportDocument({
   content: storedContent,
   labels,
+  letterhead = EMPTY_LETTERHEAD,
+  inheritRadiusM = DEFAULT_INHERIT_RADIUS_M,
   fileSystem,
   now = new Date(),
   signal,
@@ -26,12 +34,16 @@ export async function buildReportDocument({
   const { includeTimestamps } = storedContent.report;
   const content = includeTimestamps ? storedContent : omitTimestamps(storedContent, now);
   const { report, summary } = content;
-  const context = { fileSystem, now };
+  const context = { fileSystem, now, inheritRadiusM };
   return {
     title: report.title,
     fileBaseName: buildFileBaseName(report, now),
     preparedBy: report.preparedBy,
     preparedFor: report.preparedFor,
+    jobReference: report.jobReference,
+    letterhead: buildLetterhead(fileSystem, letterhead),
+    layout: report.layout,
+    includeCardList: report.includeCardList,
     paperSize: report.paperSize,
     photosPerRow: report.photosPerRow,
     includeOverview: report.aiOverview,
@@ -59,12 +71,29 @@ function buildFileBaseName(report, now) {
   return report.includeTimestamps ? `${name} ${getLocalDate(now)}` : name;
 }
 
+function buildLetterhead(
+  fileSystem,
+  { companyName, companyDetails, logoId, logoWidth, logoHeight },
+) {
+  const uri = logoId && getLogoUri(fileSystem, logoId);
+  const byteCount = uri && fileSystem.getFileSize(uri);
+  return {
+    companyName,
+    detailLines: companyDetails
+      .split(/[\r\n]/)
+      .map(normalizeSpaces)
+      .filter(Boolean),
+    logo: byteCount ? { uri, byteCount, width: logoWidth, height: logoHeight } : null,
+  };
+}
+
 function buildItem(context, item) {
   return item.itemType === 'card' ? buildCardItem(context, item) : buildActivityItem(context, item);
 }
 
 function buildCardItem(context, { sortOrder, card }) {
-  const photos = card.photos.map((photo) => buildPhoto(context, sortOrder, photo));
+  const owner = { ...card, at: card.createdAt };
+  const photos = card.photos.map((photo) => buildPhoto(context, sortOrder, photo, owner));
   return {
     itemType: 'card',
     sortOrder,
@@ -82,7 +111,10 @@ function buildCardItem(context, { sortOrder, card }) {
 function buildActivityItem(context, { sortOrder, activity }) {
   // shortId counts across the events, so a note can reference the photo of another event.
   const photos = activity.events.flatMap((event) =>
-    event.photos.map((photo) => ({ ...buildPhoto(context, sortOrder, photo), eventId: event.id })),
+    event.photos.map((photo) => ({
+      ...buildPhoto(context, sortOrder, photo, event),
+      eventId: event.id,
+    })),
   );
   return {
     itemType: 'activity',
@@ -97,14 +129,17 @@ function buildActivityItem(context, { sortOrder, activity }) {
 }
 
 function buildEvent(context, event, activityPhotos) {
-  const { lat, lon } = event;
   return {
     id: event.id,
     label: EVENT_LABELS[event.type],
     at: buildTime(event.at, event.utcOffsetMinutes),
     ...buildText(event.note ?? '', activityPhotos),
-    location: lat === null ? null : { ...NO_LOCATION, lat, lon, gpsSource: 'device' },
+    location: buildPoint(event),
   };
+}
+
+function buildPoint({ lat, lon }) {
+  return lat === null ? null : { ...NO_LOCATION, lat, lon, gpsSource: 'device' };
 }
 
 function pickGroupFields({ groupName, subgroupId, subgroupName }) {
@@ -119,13 +154,26 @@ function buildTime(utc, utcOffsetMinutes) {
   return utc && { utc, utcOffsetMinutes };
 }
 
-function buildPhoto({ fileSystem }, sortOrder, { id, shortId, status, width, height }) {
+/** `owner` has the `at`, `utcOffsetMinutes`, `lat` and `lon` of the photo's card or event. */
+function buildPhoto({ fileSystem, inheritRadiusM }, sortOrder, photo, owner) {
+  const { id, shortId, status, width, height, caption } = photo;
+  const takenAt = buildTime(photo.takenAt, photo.utcOffsetMinutes ?? owner.utcOffsetMinutes);
+  const location = buildPoint(photo);
   return {
     id,
     shortId,
     reference: formatReportPhotoId(sortOrder, shortId),
     width,
     height,
+    caption,
+    takenAt,
+    location,
+    hasDistinctTime:
+      takenAt !== null &&
+      Math.abs(Date.parse(takenAt.utc) - Date.parse(owner.at)) > MAX_SAME_TIME_INTERVAL_MS,
+    hasDistinctLocation:
+      location !== null &&
+      (owner.lat === null || getDistanceMeters(location, owner) > inheritRadiusM),
     files: status === 'ready' ? findPhotoFiles(fileSystem, id) : null,
   };
 }

@@ -1,4 +1,5 @@
 import { INITIAL_TIMER } from '../models/activities/activity';
+import { OPTIONAL_FIELD_DEFAULTS } from '../models/packets/dataFormat';
 import { pickFields } from '../utils/pickFields';
 import { getEventsByActivityId, insertEvent } from './activityEvents';
 import { getRowsWithGroupNames } from './groups';
@@ -16,6 +17,7 @@ const COLUMNS = [
   'createdAt',
   'nextShortId',
   ...TIMER_COLUMNS,
+  ...Object.keys(OPTIONAL_FIELD_DEFAULTS.activity),
 ];
 
 /** Returns the activities that exist among `ids`, in that order, each with its events. */
@@ -75,7 +77,11 @@ export function listRecentCountdownIds(database, now) {
 /** Inserts `activity` with its events. Their photos are inserted separately, with insertPhoto. */
 export function insertActivity(database, activity) {
   return database.runTransaction(async (transaction) => {
-    await insertRow(transaction, 'activities', pickFields(activity, COLUMNS));
+    await insertRow(
+      transaction,
+      'activities',
+      pickFields({ ...OPTIONAL_FIELD_DEFAULTS.activity, ...activity }, COLUMNS),
+    );
     await indexTexts(transaction, 'activityId', [{ id: activity.id, text: activity.title }]);
     for (const [eventIndex, event] of activity.events.entries()) {
       await insertEvent(transaction, { ...event, activityId: activity.id, eventIndex });

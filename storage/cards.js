@@ -1,5 +1,6 @@
 import { NO_LOCATION } from '../models/location/location';
 import { getNameKey } from '../models/names';
+import { OPTIONAL_FIELD_DEFAULTS } from '../models/packets/dataFormat';
 import { normalizeDateRange } from '../models/search/cardFilter';
 import { pickFields } from '../utils/pickFields';
 import { getRowsWithGroupNames } from './groups';
@@ -10,7 +11,12 @@ import { indexTexts } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
 
 const EDITABLE_COLUMNS = ['text', 'groupId', 'subgroupId', 'nextShortId', 'updatedAt', 'deviceId'];
-const COLUMN_DEFAULTS = { isLocationOff: false };
+const COLUMN_DEFAULTS = {
+  ...OPTIONAL_FIELD_DEFAULTS.card,
+  isLocationOff: false,
+  enteredAt: null,
+  siteConfirmedAt: null,
+};
 const COLUMNS = [
   'id',
   'createdAt',
@@ -34,6 +40,7 @@ export async function getStoredCards(database, ids) {
   return rows.map((row) => ({
     ...row,
     isLocationOff: row.isLocationOff === 1,
+    isInheritanceExcluded: row.isInheritanceExcluded === 1,
     tags: tagsByCardId.get(row.id),
     photos: photosByCardId.get(row.id),
   }));
@@ -42,7 +49,8 @@ export async function getStoredCards(database, ids) {
 /** Returns the newest card that the device `originDeviceId` captured up to `now`, or null. */
 export async function getLatestCard(database, originDeviceId, now) {
   const row = await database.getRow(
-    'SELECT id FROM cards WHERE originDeviceId = ? AND createdAt <= ? ORDER BY createdAt DESC LIMIT 1',
+    `SELECT id FROM cards WHERE originDeviceId = ? AND coalesce(enteredAt, createdAt) <= ?
+     ORDER BY coalesce(enteredAt, createdAt) DESC LIMIT 1`,
     [originDeviceId, now.toISOString()],
   );
   return row && (await getCards(database, [row.id]))[0];

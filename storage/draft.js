@@ -1,7 +1,13 @@
 import { getPhotosByOwnerId, insertPhoto } from './photos';
 import { decodeBooleans, insertRow, updateRows } from './rows';
 
-const BOOLEAN_COLUMNS = ['isNew', 'isEdited', 'isLocationEdited', 'isLocationOff'];
+const BOOLEAN_COLUMNS = [
+  'isNew',
+  'isEdited',
+  'isLocationEdited',
+  'isLocationOff',
+  'isInheritanceExcluded',
+];
 
 /** Returns the one draft, or null. Its `photos` are the card's remaining photos plus added ones. */
 export function getDraft(database) {

@@ -1,8 +1,19 @@
+import { OPTIONAL_FIELD_DEFAULTS } from '../models/packets/dataFormat';
 import { groupByKey } from '../utils/groupByKey';
 import { pickFields } from '../utils/pickFields';
 import { decodeBooleans, insertRows, selectIds, updateRows } from './rows';
 
-const PHOTO_FIELDS = ['id', 'shortId', 'status', 'width', 'height', 'takenAt', 'lat', 'lon'];
+const PHOTO_FIELDS = [
+  'id',
+  'shortId',
+  'status',
+  'width',
+  'height',
+  'takenAt',
+  'lat',
+  'lon',
+  ...Object.keys(OPTIONAL_FIELD_DEFAULTS.photo),
+];
 const COLUMN_DEFAULTS = { cardId: null, eventId: null, draftCardId: null, isCameraCapture: false };
 const INSERTED_COLUMNS = [...PHOTO_FIELDS, ...Object.keys(COLUMN_DEFAULTS)];
 
@@ -16,7 +27,7 @@ export function insertPhotos(database, photos) {
 }
 
 function buildPhotoRow(photo) {
-  const row = { ...COLUMN_DEFAULTS, ...photo };
+  const row = { ...COLUMN_DEFAULTS, ...OPTIONAL_FIELD_DEFAULTS.photo, ...photo };
   return { ...pickFields(row, INSERTED_COLUMNS), hasSourceFile: photo.status === 'pending' };
 }
 
@@ -30,7 +41,8 @@ export async function getPhotosByOwnerId(database, ownerColumn, ownerIds) {
      FROM photos WHERE ${ownerColumn} IN (SELECT value FROM json_each(?)) ORDER BY shortId`,
     [ownerIds],
   );
-  const photosByOwnerId = groupByKey(rows, (row) => row.ownerId);
+  const photos = rows.map((row) => ({ ...row, markup: JSON.parse(row.markup) }));
+  const photosByOwnerId = groupByKey(photos, (photo) => photo.ownerId);
   return new Map(ownerIds.map((id) => [id, photosByOwnerId.get(id) ?? []]));
 }
 

@@ -6,7 +6,15 @@ import { decodeThumbnailPhotos, THUMBNAIL_PHOTOS_JSON } from './photos';
 import { listReportItems } from './reportItems';
 import { decodeBooleans, insertRow, updateRows } from './rows';
 
-const BOOLEAN_COLUMNS = ['includeTimestamps', 'includeSummary', 'aiOverview', 'kmz', 'gisBundle'];
+const BOOLEAN_COLUMNS = [
+  'includeTimestamps',
+  'includeSummary',
+  'aiOverview',
+  'kmz',
+  'gisBundle',
+  'includeCardList',
+  'includeCoordinates',
+];
 
 /**
  * Returns `{ id, title, createdAt, cardCount, activityCount, thumbnailPhotos }` for every report,

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { DEFAULT_LABELS, normalizeSpaces } from '../models/names';
+import { EMPTY_LETTERHEAD } from '../models/reports/letterhead';
 import { decodeBooleans, insertRow, updateRows } from './rows';
 
 /** Creates the settings row, with a new device id, unless it exists. */
@@ -12,6 +13,11 @@ export async function initializeSettings(database) {
 export async function getSettings(database) {
   const row = await database.getRow('SELECT deviceId, autoAttachGps, inheritRadiusM FROM settings');
   return decodeBooleans(row, ['autoAttachGps']);
+}
+
+/** Returns the fields of EMPTY_LETTERHEAD. updateSettings writes them. */
+export function getLetterhead(database) {
+  return database.getRow(`SELECT ${Object.keys(EMPTY_LETTERHEAD).join(', ')} FROM settings`);
 }
 
 export function updateSettings(database, changes) {

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatCaptureTime } from '../../models/captureTime';
 import { NO_LOCATION } from '../../models/location/location';
+import { OPTIONAL_FIELD_DEFAULTS } from '../../models/packets/dataFormat';
 
 const DEVICE_ID = '0e9c1a34-58d2-4b6f-8c11-7a2e5d9f4b03';
 const CREATED_AT = '2027-03-01T16:05:00.000Z';
@@ -29,6 +30,7 @@ export function buildPhoto(overrides = {}) {
     takenAt: CREATED_AT,
     lat: null,
     lon: null,
+    ...OPTIONAL_FIELD_DEFAULTS.photo,
     ...overrides,
   };
 }
@@ -49,6 +51,9 @@ export function buildCard(overrides = {}) {
     tags: [],
     ...NO_LOCATION,
     isLocationOff: false,
+    ...OPTIONAL_FIELD_DEFAULTS.card,
+    enteredAt: null,
+    siteConfirmedAt: null,
     createdAt,
     updatedAt: createdAt,
     utcOffsetMinutes,
@@ -92,6 +97,7 @@ export function buildActivity(overrides = {}) {
     state: 'stopped',
     accumulatedSec: 42 * 60,
     lastStartedAt: null,
+    ...OPTIONAL_FIELD_DEFAULTS.activity,
     ...NO_GROUP,
     createdAt: CREATED_AT,
     nextShortId: getNextShortId(events.flatMap((event) => event.photos)),
@@ -115,6 +121,10 @@ function buildReport(overrides = {}) {
     paperSize: 'a4',
     photosPerRow: 2,
     photoSize: 'standard',
+    layout: 'detailed',
+    jobReference: '',
+    includeCardList: false,
+    includeCoordinates: true,
     ...overrides,
   };
 }

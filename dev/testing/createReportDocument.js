@@ -13,7 +13,13 @@ export const EXPORT_DATE = new Date(2027, 2, 2, 12);
  */
 export async function createReportDocument(
   fileSystem,
-  { labels = DEFAULT_LABELS, now = EXPORT_DATE, missingReferences = [], ...contentOptions } = {},
+  {
+    labels = DEFAULT_LABELS,
+    letterhead,
+    now = EXPORT_DATE,
+    missingReferences = [],
+    ...contentOptions
+  } = {},
 ) {
   const content = buildReportContent(contentOptions);
   for (const photo of listReportPhotos(content.items)) {
@@ -21,5 +27,5 @@ export async function createReportDocument(
       await writePhotoFiles(fileSystem, photo);
     }
   }
-  return buildReportDocument({ content, labels, fileSystem, now });
+  return buildReportDocument({ content, labels, letterhead, fileSystem, now });
 }

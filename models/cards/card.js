@@ -23,7 +23,7 @@ export function assertCardContent({ text, photos }) {
   }
 }
 
-/** Returns the first line of the card's text, or its photo count if it has no text. */
-export function getCardTitle({ text, photos }) {
-  return text.match(/\S.*/)?.[0].trim() ?? formatCount(photos.length, 'photo');
+/** Returns the first line of the card's text, or "Photos only" if it has no text. */
+export function getCardTitle({ text }) {
+  return text.match(/\S.*/)?.[0].trim() ?? 'Photos only';
 }

@@ -2,6 +2,8 @@ import { formatCount } from '../../utils/formatCount';
 import { UserError } from '../../utils/UserError';
 import { getDistanceMeters, NO_LOCATION, pickLocation } from './location';
 
+export const DEFAULT_INHERIT_RADIUS_M = 500;
+
 const MAX_SOURCE_INTERVAL_MS = 2 * 60 * 60_000;
 const UNCONDITIONAL_SOURCE_INTERVAL_MS = 10 * 60_000;
 

@@ -1,5 +1,8 @@
 const EARTH_RADIUS_M = 6_371_009;
 
+/** A fix with a larger `accuracyM` is coarse. */
+export const MAX_PRECISE_ACCURACY_M = 100;
+
 export const NO_LOCATION = {
   lat: null,
   lon: null,
@@ -12,6 +15,10 @@ export const NO_LOCATION = {
 /** Returns only the location fields of a card or draft. */
 export function pickLocation({ lat, lon, accuracyM, altitudeM, altitudeDatum, gpsSource }) {
   return { lat, lon, accuracyM, altitudeM, altitudeDatum, gpsSource };
+}
+
+export function isCoarseFix({ accuracyM }) {
+  return accuracyM > MAX_PRECISE_ACCURACY_M;
 }
 
 /** Returns the great-circle distance between two `{ lat, lon }` points, by the haversine formula. */
@@ -31,12 +38,13 @@ export function formatCoordinates({ lat, lon }) {
   return `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 }
 
-/** Returns "±5 m · altitude 271 m" without the unknown parts, or "inherited". */
+/** Returns "±5 m · altitude 271 m" without the unknown parts, "Approximate · ±900 m" or "inherited". */
 export function formatLocationDetails({ accuracyM, altitudeM, gpsSource }) {
   if (gpsSource === 'inherited') {
     return 'inherited';
   }
   return [
+    isCoarseFix({ accuracyM }) && 'Approximate',
     accuracyM !== null && `±${Math.ceil(accuracyM)} m`,
     altitudeM !== null && `altitude ${Math.round(altitudeM)} m`,
   ]

@@ -5,6 +5,9 @@ import { OPTIONAL_FIELD_DEFAULTS } from './dataFormat';
 // imported_items stores content hashes, so neither this value nor the hashed fields may change.
 const HASH_NAMESPACE = '3f6c1d0e-7a52-4b89-9c34-e1b8a5d27f60';
 
+// Neither is an edit by the user, and a phone with release 1.0.0 drops both from what it sends back.
+const UNHASHED_OPTIONAL_FIELDS = ['originId', 'utcOffsetMinutes'];
+
 /**
  * Returns a hash that is equal for two items with the same content. Content excludes ids,
  * `deviceId`, `updatedAt`, file paths, inherited coordinates and the letter case of group names.
@@ -72,6 +75,7 @@ function getPhotoContent(photo) {
 function getOptionalContent(entityType, entity) {
   const defaults = OPTIONAL_FIELD_DEFAULTS[entityType];
   return Object.keys(defaults)
+    .filter((field) => !UNHASHED_OPTIONAL_FIELDS.includes(field))
     .filter((field) => JSON.stringify(entity[field]) !== JSON.stringify(defaults[field]))
     .map((field) => [field, entity[field]]);
 }

@@ -5,11 +5,11 @@ export const SCHEMA_VERSION = 1;
 
 /**
  * The keys that release 1.0.0 did not write, each with the value that a reader gives it when it is
- * missing. The serializer, the schema and the content hash all take them from here.
+ * missing. The repositories, the serializer, the schema and the content hash take them from here.
  */
 export const OPTIONAL_FIELD_DEFAULTS = {
-  photo: {},
-  card: {},
+  photo: { utcOffsetMinutes: null, caption: null, markup: [] },
+  card: { isInheritanceExcluded: false, originId: null },
   event: {},
-  activity: {},
+  activity: { originId: null },
 };

@@ -3,8 +3,8 @@ import { sanitizeText } from '../../utils/sanitizeText';
 import { MAX_TEXT_LENGTH } from '../cards/card';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../cards/tags';
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, normalizeSpaces } from '../names';
-import { MAX_PHOTO_COUNT } from '../photos/photo';
-import { FORMAT_NAME, SCHEMA_VERSION } from './dataFormat';
+import { MAX_CAPTION_LENGTH, MAX_PHOTO_COUNT, MAX_SHAPE_COUNT } from '../photos/photo';
+import { FORMAT_NAME, OPTIONAL_FIELD_DEFAULTS, SCHEMA_VERSION } from './dataFormat';
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_SHORT_ID = 999_999;
@@ -28,6 +28,21 @@ const coordinateFields = {
   lat: z.number().min(-90).max(90).nullable(),
   lon: z.number().min(-180).max(180).nullable(),
 };
+
+const fraction = z.number().min(0).max(1);
+const shape = z.object({
+  type: z.enum(['arrow', 'ellipse']),
+  x1: fraction,
+  y1: fraction,
+  x2: fraction,
+  y2: fraction,
+});
+const caption = z
+  .string()
+  .overwrite(normalizeSpaces)
+  .max(MAX_CAPTION_LENGTH)
+  .nullable()
+  .overwrite((value) => value || null);
 
 const groupFields = {
   group: createLineSchema(MAX_NAME_LENGTH).nullable(),
@@ -58,6 +73,14 @@ function createLineSchema(maxLength) {
   return z.string().overwrite(normalizeSpaces).min(1).max(maxLength);
 }
 
+/** Gives each of the `schemas` of the optional fields of `entityType` its default. */
+function applyDefaults(entityType, schemas) {
+  const defaults = Object.entries(OPTIONAL_FIELD_DEFAULTS[entityType]);
+  return Object.fromEntries(
+    defaults.map(([field, value]) => [field, schemas[field].default(value)]),
+  );
+}
+
 function createDataSchema({ isPacket }) {
   const requireInPacket = (schema) => (isPacket ? schema : schema.nullable());
 
@@ -70,6 +93,11 @@ function createDataSchema({ isPacket }) {
     height: requireInPacket(edgePx),
     takenAt: requireInPacket(timestamp),
     ...coordinateFields,
+    ...applyDefaults('photo', {
+      utcOffsetMinutes: utcOffsetMinutes.nullable(),
+      caption,
+      markup: z.array(shape).max(MAX_SHAPE_COUNT),
+    }),
   });
   const photos = z.array(photo).max(MAX_PHOTO_COUNT);
 
@@ -89,6 +117,7 @@ function createDataSchema({ isPacket }) {
     deviceId,
     originDeviceId: deviceId,
     nextShortId,
+    ...applyDefaults('card', { isInheritanceExcluded: z.boolean(), originId: id.nullable() }),
     photos,
   });
 
@@ -113,6 +142,7 @@ function createDataSchema({ isPacket }) {
     ...groupFields,
     createdAt: requireInPacket(timestamp),
     nextShortId,
+    ...applyDefaults('activity', { originId: id.nullable() }),
     events: z.array(event),
   });
 

@@ -1,6 +1,8 @@
 import { UserError } from '../../utils/UserError';
 
 export const MAX_PHOTO_COUNT = 12;
+export const MAX_CAPTION_LENGTH = 200;
+export const MAX_SHAPE_COUNT = 50;
 
 /** JPEG renditions of every photo, largest first. */
 export const RENDITIONS = {

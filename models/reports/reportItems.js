@@ -1,5 +1,6 @@
 import { formatCount } from '../../utils/formatCount';
 import { sumBy } from '../../utils/sumBy';
+import { getCardTitle } from '../cards/card';
 
 // The functions take item rows; see storage/reportItems.js.
 
@@ -9,7 +10,7 @@ export function getItemKey({ itemType, itemId }) {
 
 /** Returns the first line of the item's text, or "Photos only" for a card without text. */
 export function getItemTitle({ excerpt }) {
-  return excerpt.split(/[\r\n]/)[0].trim() || 'Photos only';
+  return getCardTitle({ text: excerpt });
 }
 
 /** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */

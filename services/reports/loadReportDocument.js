@@ -1,6 +1,6 @@
 import { buildReportDocument } from '../../exporters/buildReportDocument';
 import { getReportContent } from '../../storage/reports';
-import { getLabels } from '../../storage/settings';
+import { getLabels, getLetterhead, getSettings } from '../../storage/settings';
 import { UserError } from '../../utils/UserError';
 
 /** Returns the ReportDocument of `reportId`. It only reads, so a pending photo has no files yet. */
@@ -14,5 +14,7 @@ export async function loadReportDocument(
     throw new UserError('This report was deleted');
   }
   const labels = await getLabels(keyValueStore);
-  return buildReportDocument({ content, labels, fileSystem, signal });
+  const letterhead = await getLetterhead(database);
+  const { inheritRadiusM } = await getSettings(database);
+  return buildReportDocument({ content, labels, letterhead, inheritRadiusM, fileSystem, signal });
 }

@@ -111,6 +111,8 @@ describe('the event sheet', () => {
     await pressControl('Done');
     await advanceTime(1000);
 
-    expect(screen.getByText('Maximum 50,000 characters. Remove 1 character.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('This change is not saved. Maximum 50,000 characters. Remove 1 character.'),
+    ).toBeOnTheScreen();
   });
 });
