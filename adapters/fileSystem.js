@@ -30,6 +30,16 @@ async function deleteEntry(uri) {
   }
 }
 
+async function readByteRange(uri, offset, byteCount) {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
 function openNewFile(uri) {
   const file = new File(uri);
   file.create();
@@ -65,6 +75,7 @@ export const fileSystem = {
   copyFile: async (sourceUri, destinationUri) => new File(sourceUri).copy(new File(destinationUri)),
   moveFile: async (sourceUri, destinationUri) => new File(sourceUri).move(new File(destinationUri)),
   readBytes: async (uri) => new File(uri).bytes(),
+  readByteRange,
   readBase64: async (uri) => new File(uri).base64(),
   writeBytes,
   openWriter,

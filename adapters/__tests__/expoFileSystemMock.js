@@ -49,6 +49,9 @@ export class File extends Entry {
       readBytesSync(length) {
         return Uint8Array.from(content.slice(this.offset, this.offset + length));
       },
+      async readBytes(length) {
+        return this.readBytesSync(length);
+      },
       writeBytes: async (bytes) => content.push(...bytes),
       writeBytesSync: (bytes) => content.push(...bytes),
       close: () => {},

@@ -40,6 +40,12 @@ it('rejects a write to an existing file', async () => {
   await expect(fileSystem.writeBytes(FILE_URI, Uint8Array.of(2))).rejects.toThrow('Cannot create');
 });
 
+it('reads a byte range', async () => {
+  bytesByUri.set(FILE_URI, [1, 2, 3, 4]);
+
+  expect(await fileSystem.readByteRange(FILE_URI, 1, 2)).toEqual(Uint8Array.of(2, 3));
+});
+
 it('writes the chunks of a writer in order', () => {
   const writer = fileSystem.openWriter(FILE_URI);
   writer.writeBytes(Uint8Array.of(1, 2));

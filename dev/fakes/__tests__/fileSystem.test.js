@@ -76,6 +76,16 @@ describe('readBytes', () => {
   });
 });
 
+describe('readByteRange', () => {
+  it('returns fewer bytes at the end of the file', async () => {
+    expect(await fileSystem.readByteRange(sourceUri, 2, 10)).toEqual(Uint8Array.of(3, 4));
+  });
+
+  it('rejects a negative offset', async () => {
+    await expect(fileSystem.readByteRange(sourceUri, -1, 2)).rejects.toThrow('offset=-1');
+  });
+});
+
 describe('listDirectory', () => {
   it('returns a directory as an encoded URI that ends with a slash', async () => {
     const directoryUri = `${fileSystem.documentDirectory}site%20visit/`;

@@ -1,4 +1,9 @@
-import { assertBytes, assertEncodedUri, assertWritableUri } from '../shared/fileAssertions';
+import {
+  assertByteRange,
+  assertBytes,
+  assertEncodedUri,
+  assertWritableUri,
+} from '../shared/fileAssertions';
 import { openEntryStore } from './openEntryStore';
 
 const AVAILABLE_BYTES = 64_000_000_000;
@@ -82,6 +87,11 @@ export async function createBrowserFileSystem() {
       await deleteEntry(sourceUri);
     },
     readBytes: async (uri) => new Uint8Array(await getBlob(uri).arrayBuffer()),
+    async readByteRange(uri, offset, byteCount) {
+      assertByteRange(offset, byteCount);
+      const range = getBlob(uri).slice(offset, offset + byteCount);
+      return new Uint8Array(await range.arrayBuffer());
+    },
     readBase64: async (uri) => encodeBase64(getBlob(uri)),
     async writeBytes(uri, bytes) {
       assertBytes(bytes);

@@ -1,7 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { assertBytes, assertEncodedUri, assertWritableUri } from '../shared/fileAssertions';
+import {
+  assertByteRange,
+  assertBytes,
+  assertEncodedUri,
+  assertWritableUri,
+} from '../shared/fileAssertions';
 
 const DEFAULT_AVAILABLE_BYTES = 64_000_000_000;
 
@@ -93,6 +98,7 @@ export function createNodeFileSystem(rootDirectory) {
       fs.renameSync(getWritablePath(sourceUri), destinationPath);
     },
     readBytes,
+    readByteRange,
     readBase64: async (uri) => fs.promises.readFile(getPath(uri), 'base64'),
     writeBytes,
     openWriter,
@@ -120,6 +126,17 @@ async function readBytes(uri) {
   const buffer = await fs.promises.readFile(getPath(uri));
   // The phone returns a plain Uint8Array, without the methods of Buffer.
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
+}
+
+async function readByteRange(uri, offset, byteCount) {
+  assertByteRange(offset, byteCount);
+  const descriptor = fs.openSync(getPath(uri), 'r');
+  try {
+    const bytes = new Uint8Array(byteCount);
+    return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, byteCount, offset));
+  } finally {
+    fs.closeSync(descriptor);
+  }
 }
 
 function getEntrySize(entryPath) {

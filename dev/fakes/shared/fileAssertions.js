@@ -19,3 +19,9 @@ export function assertBytes(bytes) {
     throw new Error(`bytes must be a Uint8Array: type=${bytes?.constructor.name}`);
   }
 }
+
+export function assertByteRange(offset, byteCount) {
+  if (![offset, byteCount].every((value) => Number.isSafeInteger(value) && value >= 0)) {
+    throw new Error(`Invalid byte range: offset=${offset}, byteCount=${byteCount}`);
+  }
+}
