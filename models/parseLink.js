@@ -1,4 +1,5 @@
-const APP_LINK_PATTERN = /^app:\/{2,3}([^?#]*?)\/?(?:\?([^#]*))?(?:#.*)?$/;
+// The widgets use the scheme `fieldnotescapture`, because other apps also register `app`.
+const APP_LINK_PATTERN = /^(?:fieldnotescapture|app):\/{2,3}([^?#]*?)\/?(?:\?([^#]*))?(?:#.*)?$/;
 const FILE_LINK_PATTERN = /^(file|content):\/\//i;
 
 /**

@@ -8,9 +8,9 @@ jest.mock('react-native-android-widget', () => ({
 }));
 
 it.each([
-  ['Take a photo for a new card', 'app://capture?mode=camera'],
-  ['Write a new card', 'app://capture?mode=compose'],
-  ['Start a stopwatch or countdown', 'app://activities/new'],
+  ['Take a photo for a new card', 'fieldnotescapture://capture?mode=camera'],
+  ['Write a new card', 'fieldnotescapture://capture?mode=compose'],
+  ['Start a stopwatch or countdown', 'fieldnotescapture://activities/new'],
 ])('renders the button "%s", which opens %s', async (label, uri) => {
   await handleWidgetTask({ widgetAction: 'WIDGET_ADDED', renderWidget: render });
 
