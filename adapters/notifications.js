@@ -64,6 +64,21 @@ async function cancelAllNotifications() {
   await Notifications.dismissAllNotificationsAsync();
 }
 
+// The library keeps the last tap. Each is cleared on delivery, or a remounted app would repeat it.
+function subscribeToTaps(listener) {
+  function deliverResponse(response) {
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.identifier);
+  }
+  const subscription = Notifications.addNotificationResponseReceivedListener(deliverResponse);
+  // The tap that launches the app precedes this subscription.
+  const undeliveredResponse = Notifications.getLastNotificationResponse();
+  if (undeliveredResponse) {
+    deliverResponse(undeliveredResponse);
+  }
+  return () => subscription.remove();
+}
+
 export const notifications = {
   requestPermission,
   getPermission,
@@ -71,4 +86,5 @@ export const notifications = {
   scheduleNotification,
   cancelNotification,
   cancelAllNotifications,
+  subscribeToTaps,
 };

@@ -11,6 +11,9 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
 }));
 
 function scheduleAt(timestamp) {
@@ -54,4 +57,41 @@ it('cancels instead of scheduling for a past date', async () => {
 
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('a');
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+describe('subscribeToTaps', () => {
+  const response = {
+    actionIdentifier: 'expo.modules.notifications.actions.DEFAULT',
+    notification: { request: { identifier: 'a' } },
+  };
+  const listener = jest.fn();
+
+  function emitResponse() {
+    const [responseListener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    responseListener(response);
+  }
+
+  it('delivers the id of a tapped notification', () => {
+    notifications.subscribeToTaps(listener);
+
+    emitResponse();
+
+    expect(listener.mock.calls).toEqual([['a']]);
+  });
+
+  it('delivers the tap that launched the app', () => {
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+
+    notifications.subscribeToTaps(listener);
+
+    expect(listener.mock.calls).toEqual([['a']]);
+  });
+
+  it('clears a delivered tap', () => {
+    notifications.subscribeToTaps(listener);
+
+    emitResponse();
+
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,6 +1,13 @@
 export function createFakeNotifications() {
   const notificationsById = new Map();
+  const tapListeners = new Set();
   let permission = { isGranted: true, isExact: true };
+  let undeliveredTapId = null;
+
+  function tapNotification(id) {
+    undeliveredTapId = tapListeners.size === 0 ? id : null;
+    tapListeners.forEach((listener) => listener(id));
+  }
 
   return {
     requestPermission: async () => permission,
@@ -21,6 +28,15 @@ export function createFakeNotifications() {
     async cancelAllNotifications() {
       notificationsById.clear();
     },
+    subscribeToTaps(listener) {
+      tapListeners.add(listener);
+      if (undeliveredTapId) {
+        tapNotification(undeliveredTapId);
+      }
+      return () => {
+        tapListeners.delete(listener);
+      };
+    },
 
     // Test controls
     /** `changes` holds `isGranted`, `isExact` or both. */
@@ -28,5 +44,7 @@ export function createFakeNotifications() {
       permission = { ...permission, ...changes };
     },
     getScheduledNotifications: () => [...notificationsById.values()],
+    /** A tap before the app is launched is delivered to the first subscriber. */
+    tapNotification,
   };
 }
