@@ -1,14 +1,10 @@
 import { useLayoutEffect, useRef } from 'react';
+import { createEmitter } from '../../utils/createEmitter';
 
 export const PRESS_GUARD_MS = 400;
 
-let lastPress = { control: null, timeMs: -Infinity };
-
-function isRecent(timeMs) {
-  // The age is negative after the device clock was set back.
-  const ageMs = Date.now() - timeMs;
-  return ageMs >= 0 && ageMs < PRESS_GUARD_MS;
-}
+// Emits the state object of each control that accepts a press.
+const presses = createEmitter();
 
 /**
  * Returns the `onPress` and `onLayout` props of a control. If `isDestructive`, the control ignores a
@@ -22,7 +18,16 @@ export function usePressGuard(onPress, isDestructive) {
   const controlRef = useRef({ movedAtMs: null, position: null });
 
   useLayoutEffect(() => {
-    controlRef.current.movedAtMs = Date.now();
+    if (!isDestructive) {
+      return undefined;
+    }
+    const control = controlRef.current;
+    control.movedAtMs = Date.now();
+    return presses.addListener((pressedControl) => {
+      if (pressedControl !== control) {
+        control.movedAtMs = Date.now();
+      }
+    });
   }, [isDestructive]);
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -36,10 +41,11 @@ export function usePressGuard(onPress, isDestructive) {
 
   function handlePress() {
     const control = controlRef.current;
-    const hasMoved =
-      isRecent(control.movedAtMs) || (lastPress.control !== control && isRecent(lastPress.timeMs));
-    if (!isDestructive || !hasMoved) {
-      lastPress = { control, timeMs: Date.now() };
+    // The duration is negative after the device clock was set back.
+    const stationaryMs = Date.now() - control.movedAtMs;
+    const isGuarded = isDestructive && stationaryMs >= 0 && stationaryMs < PRESS_GUARD_MS;
+    if (!isGuarded) {
+      presses.emit(control);
       // The press event is withheld, so that it cannot become an argument of an action.
       onPress();
     }
