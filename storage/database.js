@@ -19,11 +19,18 @@ export async function openDatabase(databaseAdapter) {
 
   await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
   for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
-    await database.runTransaction((transaction) =>
-      transaction.executeScript(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1};`),
-    );
+    await database.runTransaction(async (transaction) => {
+      await runMigration(transaction, MIGRATIONS[version]);
+      await transaction.executeScript(`PRAGMA user_version = ${version + 1}`);
+    });
   }
   return database;
+}
+
+function runMigration(transaction, migration) {
+  return typeof migration === 'string'
+    ? transaction.executeScript(migration)
+    : migration(transaction);
 }
 
 /**
