@@ -4,7 +4,7 @@ import { OPTIONAL_FIELD_DEFAULTS } from '../models/packets/dataFormat';
 import { normalizeDateRange } from '../models/search/cardFilter';
 import { pickFields } from '../utils/pickFields';
 import { getRowsWithGroupNames } from './groups';
-import { applyInheritedLocations } from './inheritedLocations';
+import { applyInheritedLocations, HAS_PRECISE_FIX } from './inheritedLocations';
 import { getPhotosByOwnerId } from './photos';
 import { insertRows, joinWithAnd, selectIds, updateRows } from './rows';
 import { indexTexts } from './searchIndex';
@@ -54,6 +54,17 @@ export async function getLatestCard(database, originDeviceId, now) {
     [originDeviceId, now.toISOString()],
   );
   return row && (await getCards(database, [row.id]))[0];
+}
+
+/** Returns the `{ lat, lon }` of the first precise fix of `originDeviceId` from `timestamp` on, or null. */
+export function getFirstFixSince(database, originDeviceId, timestamp) {
+  return database.getRow(
+    `SELECT lat, lon FROM cards
+     WHERE originDeviceId = ? AND coalesce(enteredAt, createdAt) >= ?
+       AND enteredAt IS NULL AND ${HAS_PRECISE_FIX}
+     ORDER BY coalesce(enteredAt, createdAt) LIMIT 1`,
+    [originDeviceId, timestamp],
+  );
 }
 
 /** Inserts `card` with its tags. Its photos are inserted separately, with insertPhoto. */

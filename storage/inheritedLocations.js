@@ -1,10 +1,15 @@
 import { resolveCardLocation } from '../models/location/inheritance';
+import { MAX_PRECISE_ACCURACY_M } from '../models/location/location';
 import { groupByKey } from '../utils/groupByKey';
 import { getSettings } from './settings';
 
+/** Holds for a row of `cards` with a measured position that is not coarse. */
+export const HAS_PRECISE_FIX = `gpsSource = 'device' AND coalesce(accuracyM, 0) <= ${MAX_PRECISE_ACCURACY_M}`;
+
 function selectNearestSourceId(comparison, direction) {
   return `SELECT id FROM cards
-    WHERE gpsSource = 'device' AND subgroupId = target.value ->> 'subgroupId'
+    WHERE ${HAS_PRECISE_FIX} AND subgroupId = target.value ->> 'subgroupId'
+      AND id <> target.value ->> 'id'
       AND createdAt ${comparison} target.value ->> 'createdAt'
     ORDER BY createdAt ${direction} LIMIT 1`;
 }
@@ -12,7 +17,10 @@ function selectNearestSourceId(comparison, direction) {
 /** Returns `cards` with resolveCardLocation applied to each that has no location of its own. */
 export async function applyInheritedLocations(database, cards) {
   const targets = cards
-    .filter((card) => card.gpsSource === 'none' && card.subgroupId !== null)
+    .filter(
+      (card) =>
+        card.gpsSource === 'none' && card.subgroupId !== null && !card.isInheritanceExcluded,
+    )
     .map(({ id, subgroupId, createdAt }) => ({ id, subgroupId, createdAt }));
   if (targets.length === 0) {
     return cards;

@@ -4,6 +4,8 @@ import { UserError } from '../../utils/UserError';
 
 export const MAX_TEXT_LENGTH = 50_000;
 
+const MAX_RECENT_AGE_MS = 2 * 60 * 60_000;
+
 /** Returns the message for a card text or event note that is too long, otherwise null. */
 export function getTextLengthError(text) {
   const excessLength = text.length - MAX_TEXT_LENGTH;
@@ -12,9 +14,13 @@ export function getTextLengthError(text) {
     : null;
 }
 
+export function hasCardContent({ text, photos }) {
+  return photos.length > 0 || sanitizeText(text).trim() !== '';
+}
+
 /** Throws a UserError if a card with this `text` and these `photos` cannot be saved. */
 export function assertCardContent({ text, photos }) {
-  if (sanitizeText(text).trim() === '' && photos.length === 0) {
+  if (!hasCardContent({ text, photos })) {
     throw new UserError('Add some text or a photo first');
   }
   const lengthError = getTextLengthError(text);
@@ -26,4 +32,14 @@ export function assertCardContent({ text, photos }) {
 /** Returns the first line of the card's text, or "Photos only" if it has no text. */
 export function getCardTitle({ text }) {
   return text.match(/\S.*/)?.[0].trim() ?? 'Photos only';
+}
+
+/** Returns when a card or draft was made. Its `createdAt` is earlier if it came from an old photo. */
+export function getEntryTime({ enteredAt, createdAt }) {
+  return enteredAt ?? createdAt;
+}
+
+/** Returns whether a card or draft was made under 2 h before `now`. */
+export function isRecentlyEntered(card, now) {
+  return now.getTime() - Date.parse(getEntryTime(card)) < MAX_RECENT_AGE_MS;
 }

@@ -1,5 +1,8 @@
 import { getDistanceMeters } from '../location/location';
 
+/** The changes that record that the user chose or confirmed the group and subgroup on this card. */
+export const SITE_CONFIRMED = { siteConfirmedAt: null, previousLat: null, previousLon: null };
+
 /** Returns whether discarding `draft` would lose user input. */
 function hasUnsavedChanges(draft) {
   if (!draft.isNew) {

@@ -8,10 +8,11 @@ import { Button } from '../../components/ui/Button';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { useDraftForm } from '../../hooks/cards/useDraft';
 import { useCursorInsertion } from '../../hooks/ui/useCursorInsertion';
+import { SITE_CONFIRMED } from '../../models/cards/draft';
 import { insertPhotoReference } from '../../models/photos/photoReferences';
 import { CardTextField } from './CardTextField';
 import { LocationRow } from './LocationRow';
-import { SITE_CONFIRMED, SitePrompt } from './SitePrompt';
+import { SitePrompt } from './SitePrompt';
 
 export function CardForm({ draft: storedDraft, mode }) {
   const navigation = useNavigation();

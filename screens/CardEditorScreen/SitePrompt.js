@@ -2,10 +2,7 @@ import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useGroups } from '../../hooks/cards/useGroups';
 import { useSettingsQuery } from '../../hooks/settings/useSettings';
-import { hasLeftPreviousSite } from '../../models/cards/draft';
-
-/** The draft changes that end the comparison with the previous card's position. */
-export const SITE_CONFIRMED = { previousLat: null, previousLon: null };
+import { hasLeftPreviousSite, SITE_CONFIRMED } from '../../models/cards/draft';
 
 /** Asks whether the default group still applies when the fix is far from the previous card. */
 export function SitePrompt({ draft, onChange }) {
