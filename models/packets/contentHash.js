@@ -1,5 +1,4 @@
 import { v5 as createNameBasedUuid } from 'uuid';
-import { getNameKey } from '../names';
 import { OPTIONAL_FIELD_DEFAULTS } from './dataFormat';
 
 // imported_items stores content hashes, so neither this value nor the hashed fields may change.
@@ -80,6 +79,9 @@ function getOptionalContent(entityType, entity) {
     .map((field) => [field, entity[field]]);
 }
 
+/** The name keys of release 1.0.0. It does not call getNameKey, whose result can change. */
 function getGroupKeys({ groupName, subgroupName }) {
-  return [groupName, subgroupName].map((name) => name && getNameKey(name));
+  return [groupName, subgroupName].map(
+    (name) => name && name.toUpperCase().toLowerCase().normalize('NFC'),
+  );
 }
