@@ -5,6 +5,7 @@ const BOOLEAN_COLUMNS = [
   'isNew',
   'isEdited',
   'isLocationEdited',
+  'isLocationCleared',
   'isLocationOff',
   'isInheritanceExcluded',
 ];
