@@ -143,7 +143,7 @@ module.exports = {
   name: 'Field Notes Capture',
   slug: 'field-notes-capture',
   version,
-  scheme: 'app',
+  scheme: ['fieldnotescapture', 'app'],
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',

@@ -63,6 +63,9 @@ export function createAndroidChecks(projectDirectory) {
     'Android: app:// URLs open the app'() {
       assert.ok(findViewFilter('app'));
     },
+    'Android: the widget’s URLs open the app'() {
+      assert.ok(findViewFilter('fieldnotescapture'));
+    },
     'Android: packets open the app'() {
       assert.deepEqual(listAttributeValues(findViewFilter('content'), 'data', 'android:mimeType'), [
         PACKET_FILE_TYPE.mimeType,

@@ -55,6 +55,13 @@ export function createIosChecks(projectDirectory) {
       const source = readTextFile(sourceDirectory, 'AppDelegate.swift');
       assert.match(source, /isExcludedFromBackup = true.*return super\.application/s);
     },
+    'iOS: the widgets’ URLs open the app'() {
+      assert.ok(
+        infoPlist.CFBundleURLTypes.some((type) =>
+          type.CFBundleURLSchemes.includes('fieldnotescapture'),
+        ),
+      );
+    },
     'iOS: app:// URLs open the app'() {
       assert.ok(infoPlist.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('app')));
     },

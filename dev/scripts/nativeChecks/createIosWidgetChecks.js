@@ -6,9 +6,9 @@ import { readTextFile } from './readTextFile';
 import { runPackageScript } from './runPackageScript';
 
 const URLS_BY_WIDGET_NAME = {
-  CameraWidget: 'app://capture?mode=camera',
-  ComposeWidget: 'app://capture?mode=compose',
-  ActivityWidget: 'app://activities/new',
+  CameraWidget: 'fieldnotescapture://capture?mode=camera',
+  ComposeWidget: 'fieldnotescapture://capture?mode=compose',
+  ActivityWidget: 'fieldnotescapture://activities/new',
 };
 
 const WIDGET_FAMILIES = ['accessoryCircular', 'accessoryRectangular'];
