@@ -26,3 +26,12 @@ export async function openLink(runtime, navigation, url) {
     navigation.dispatch(StackActions.popTo('Tabs'));
   }
 }
+
+/** Shows the activity `activityId` above the current screen, unless it is already shown. */
+export async function openActivity(runtime, navigation, activityId) {
+  await waitForPrompts(runtime);
+  const { name, params } = navigation.getCurrentRoute();
+  if (name !== 'Activity' || params.activityId !== activityId) {
+    navigation.dispatch(StackActions.push('Activity', { activityId }));
+  }
+}

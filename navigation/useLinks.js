@@ -4,7 +4,7 @@ import { createSerialQueue } from '../utils/createSerialQueue';
 import { openLink } from './openLink';
 
 /**
- * Opens `initialUrl` and every later deep link or file, one at a time, once `isReady` is true.
+ * Opens `initialUrl` and each later link, file or notification, one at a time, once `isReady`.
  * React Navigation's `linking` option is not used: it cannot await the draft or a dialog.
  */
 export function useLinks(navigationRef, { isReady, initialUrl }) {
@@ -14,15 +14,21 @@ export function useLinks(navigationRef, { isReady, initialUrl }) {
       return undefined;
     }
     const enqueue = createSerialQueue();
-    function handleUrl(url) {
-      enqueue(() => openLink(runtime, navigationRef, url)).then(
-        runtime.dataChanges.emit,
-        runtime.backgroundErrors.emit,
-      );
+    function enqueueNavigation(navigate) {
+      enqueue(navigate).then(runtime.dataChanges.emit, runtime.backgroundErrors.emit);
     }
+    const handleUrl = (url) => enqueueNavigation(() => openLink(runtime, navigationRef, url));
     if (initialUrl) {
       handleUrl(initialUrl);
     }
-    return runtime.linking.subscribeToUrls(handleUrl);
+    const unsubscribeFromUrls = runtime.linking.subscribeToUrls(handleUrl);
+    // A countdown's notification has the id of its activity.
+    const unsubscribeFromTaps = runtime.notifications.subscribeToTaps((activityId) =>
+      enqueueNavigation(() => openActivity(runtime, navigationRef, activityId)),
+    );
+    return () => {
+      unsubscribeFromUrls();
+      unsubscribeFromTaps();
+    };
   }, [runtime, navigationRef, isReady, initialUrl]);
 }

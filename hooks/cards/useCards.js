@@ -66,7 +66,12 @@ export function useOpenEntry() {
   const openCardEditor = useOpenCardEditor();
   return useCallback(
     ({ type, id, activityId }) =>
-      type === 'card' ? openCardEditor(id) : navigation.navigate('Activity', { activityId }),
+      type === 'card'
+        ? openCardEditor(id)
+        : navigation.navigate('Activity', {
+            activityId,
+            eventId: type === 'event' ? id : undefined,
+          }),
     [navigation, openCardEditor],
   );
 }
