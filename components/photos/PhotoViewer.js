@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useAction } from '../../hooks/ui/useAction';
-import { getReferencingSpans } from '../../models/photos/photoReferences';
+import { getSpansByShortId } from '../../models/photos/photoSpans';
 import { confirmDestructiveAction } from '../../services/dialogs';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { Button } from '../ui/Button';
@@ -19,7 +19,7 @@ export function PhotoViewer({
   onRemove,
   onClose,
 }) {
-  const spans = getReferencingSpans(text ?? '', photo.shortId);
+  const spans = getSpansByShortId(text ?? '').get(photo.shortId) ?? [];
   const [confirmRemove] = useAction(async (runtime) => {
     const dialog = { title: `Remove photo P${photo.shortId}?`, confirmLabel: 'Remove' };
     if (await confirmDestructiveAction(runtime, dialog)) {

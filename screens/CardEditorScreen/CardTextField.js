@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '../../components/ui/Section';
 import { TextField } from '../../components/ui/TextField';
 import { getTextLengthError } from '../../models/cards/card';
-import { getReferencedShortIds } from '../../models/photos/photoReferences';
+import { getMissingShortIds, getReferencedShortIds } from '../../models/photos/photoReferences';
 import { LinkedText } from './LinkedText';
 
 const MIN_HEIGHT = 128;
@@ -23,10 +23,10 @@ export function CardTextField({
   const [isFocused, setIsFocused] = useState(false);
 
   const photosByShortId = new Map(photos.map((photo) => [photo.shortId, photo]));
-  const shortIds = getReferencedShortIds(text);
-  const missingShortIds = shortIds.filter((shortId) => !photosByShortId.has(shortId));
+  const missingShortIds = getMissingShortIds(text, photos);
   // A TextInput cannot hold links, so LinkedText covers it.
-  const isShowingLinks = !isFocused && shortIds.length > missingShortIds.length;
+  const isShowingLinks =
+    !isFocused && getReferencedShortIds(text).some((shortId) => photosByShortId.has(shortId));
 
   return (
     <Section error={getTextLengthError(text) ?? describeMissingPhotos(missingShortIds)}>

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { joinSegments, resolveReferences } from '../../../exporters/resolveReferences';
 import {
+  getMissingShortIds,
   getReferencedShortIds,
-  getReferencingSpans,
   insertPhotoReference,
   splitByPhotoReferences,
 } from '../photoReferences';
@@ -10,11 +11,37 @@ describe('getReferencedShortIds', () => {
   it('accepts either letter case and the spaces that a keyboard inserts', () => {
     expect(getReferencedShortIds('[P3] [p13] [ P 2 ] [P3] P4 [Q5]')).toEqual([3, 13, 2]);
   });
+
+  it.each([
+    ['[P1, P3]', [1, 3]],
+    ['[p1,3]', [1, 3]],
+    ['[P1 P3]', [1, 3]],
+    ['[P1, P2, and P5]', [1, 2, 5]],
+    ['[P1 & P3]', [1, 3]],
+    ['[P1-P3]', [1, 2, 3]],
+    ['[P1 – 3, P7]', [1, 2, 3, 7]],
+    ['[P3-P1]', [3, 2, 1]],
+    ['[P2-P2]', [2]],
+    ['[P1-P999999]', [1, 999999]],
+    ['[P1 valve] [1, 2] [P1 2]', []],
+  ])('reads %j as %j', (text, expectedShortIds) => {
+    expect(getReferencedShortIds(text)).toEqual(expectedShortIds);
+  });
 });
 
 describe('splitByPhotoReferences', () => {
+  it('gives each number of a list its own segment', () => {
+    expect(splitByPhotoReferences('[P1, P2]')).toEqual([
+      { text: '[P1', shortId: 1 },
+      { text: ', ', shortId: null },
+      { text: 'P2]', shortId: 2 },
+    ]);
+  });
+
   it('returns segments that concatenate to the text', () => {
-    const arbitraryParts = fc.array(fc.oneof(fc.string(), fc.constantFrom('[P1]', '[p', ']')));
+    const arbitraryParts = fc.array(
+      fc.oneof(fc.string(), fc.constantFrom('[P1]', '[p', '[P1-3, P5]', ']')),
+    );
     fc.assert(
       fc.property(arbitraryParts, (parts) => {
         const segments = splitByPhotoReferences(parts.join(''));
@@ -25,18 +52,33 @@ describe('splitByPhotoReferences', () => {
   });
 });
 
-describe('getReferencingSpans', () => {
+describe('getMissingShortIds', () => {
+  it('returns the typed numbers that no photo has, and no gap inside a range', () => {
+    const photos = [{ shortId: 1 }, { shortId: 3 }];
+
+    expect(getMissingShortIds('[P1-P3] [P3, P7] [P3-P9] [P7]', photos)).toEqual([7, 9]);
+  });
+});
+
+describe('resolveReferences', () => {
+  const photos = [1, 2, 4].map((shortId) => ({ shortId, reference: `C7-P${shortId}` }));
+
   it.each([
-    ['Gauge is fine. Seal leaks [P1]. Bolt is loose [P2].', ['Seal leaks [P1].']],
-    ['First line [P1]\r\nSecond line\nThird [p1]', ['First line [P1]', 'Third [p1]']],
-    ['Reads 3.5 bar at approx. 2 m [P1]. Next.', ['Reads 3.5 bar at approx. 2 m [P1].']],
-    ['Seal leaks. [P1] Bolt is loose.', ['Seal leaks. [P1]']],
-    ['Gauge is fine. Seal leaks. [P1]', ['Seal leaks. [P1]']],
-    ['Seal leaks. [P1] shows the drip.', ['[P1] shows the drip.']],
-    ['異常なし。漏水あり[P1]。以上。', ['漏水あり[P1]。']],
-    ['Only [P11] is referenced.', []],
-  ])('finds the spans of P1 in %j', (text, expectedSpans) => {
-    expect(getReferencingSpans(text, 1)).toEqual(expectedSpans);
+    ['See [P1, P2].', 'See C7-P1, C7-P2.'],
+    ['See [p1-4].', 'See C7-P1, C7-P2, C7-P4.'],
+    ['See [P1, P9].', 'See C7-P1, [P9].'],
+    ['See [p8 - p9].', 'See [p8 - p9].'],
+    ['See[P1][P2]', 'See C7-P1 C7-P2'],
+  ])('prints %j as %j', (text, expectedText) => {
+    expect(joinSegments(resolveReferences(text, photos))).toBe(expectedText);
+  });
+
+  it('links each photo of a range', () => {
+    const references = resolveReferences('[P1-P4]', photos).flatMap(
+      (segment) => segment.reference ?? [],
+    );
+
+    expect(references).toEqual(['C7-P1', 'C7-P2', 'C7-P4']);
   });
 });
 
@@ -45,6 +87,9 @@ describe('insertPhotoReference', () => {
     ['', 0, '[P2]'],
     ['Seal leaks.', 10, 'Seal leaks [P2].'],
     ['Seal leaks', 5, 'Seal [P2] leaks'],
+    ['[P1]', 2, '[P1] [P2]'],
+    ['See [P1, P3].', 8, 'See [P1, P3] [P2].'],
+    ['[P1]', 0, '[P2] [P1]'],
   ])('inserts into %j at offset %i', (text, offset, expectedText) => {
     expect(insertPhotoReference(text, offset, 2)).toBe(expectedText);
   });
