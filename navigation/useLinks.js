@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { createSerialQueue } from '../utils/createSerialQueue';
-import { openLink } from './openLink';
+import { openActivity, openLink } from './openLink';
 
 /**
  * Opens `initialUrl` and each later link, file or notification, one at a time, once `isReady`.
