@@ -1,11 +1,8 @@
-/** `companyDetails` has one detail on each line. The logo is a JPEG of that pixel size. */
-export const EMPTY_LETTERHEAD = {
-  companyName: '',
-  companyDetails: '',
-  logoId: null,
-  logoWidth: null,
-  logoHeight: null,
-};
+/** A logo is a JPEG of `logoWidth` by `logoHeight` pixels. */
+export const NO_LOGO = { logoId: null, logoWidth: null, logoHeight: null };
+
+/** `companyDetails` has one detail on each line. */
+export const EMPTY_LETTERHEAD = { companyName: '', companyDetails: '', ...NO_LOGO };
 
 export function getLogoDirectoryUri(fileSystem) {
   return `${fileSystem.documentDirectory}letterhead/`;
