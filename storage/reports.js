@@ -83,7 +83,8 @@ export async function deleteSummary(database, reportId) {
 
 /**
  * Returns one consistent snapshot `{ report, summary, items }` of `reportId`, or null if it does not
- * exist. Each item has its `card` or `activity`, and the summary cites photos by their current ID.
+ * exist. Each item has its `card` or `activity`, and the summary's `text` cites photos by their
+ * current ID.
  */
 export function getReportContent(database, reportId) {
   return database.runTransaction(async (transaction) => {
@@ -95,6 +96,7 @@ export function getReportContent(database, reportId) {
     const storedSummary = await getStoredSummary(transaction, reportId);
     const summary = storedSummary && {
       ...storedSummary,
+      storedText: storedSummary.text,
       text: decodeCitations(storedSummary.text, listReportPhotos(items)),
     };
     return { report, summary, items };

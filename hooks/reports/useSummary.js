@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { getSummaryError } from '../../models/reports/summary';
+import { getTextLengthError } from '../../models/cards/card';
 import { listReportPhotos } from '../../models/reports/summaryCitations';
 import { confirmDestructiveAction } from '../../services/dialogs';
 import {
@@ -56,7 +56,7 @@ export function useSummaryForm({ report, summary, items }) {
 
   const [saveText] = useAction(async (runtime) => {
     setHasSaveAttempt(true);
-    if (getSummaryError(text, photos) === null) {
+    if (getTextLengthError(text) === null) {
       await saveSummary(runtime, report.id, text);
       showSuccessToast(isBlank ? 'Summary removed' : 'Summary saved');
       leaveScreen();
@@ -71,7 +71,7 @@ export function useSummaryForm({ report, summary, items }) {
     photos,
     isBlank,
     hasChanges,
-    errorMessage: (hasSaveAttempt && getSummaryError(text, photos)) || generation.errorMessage,
+    errorMessage: (hasSaveAttempt && getTextLengthError(text)) || generation.errorMessage,
     generation,
     generateText,
     saveText,

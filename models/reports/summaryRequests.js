@@ -1,4 +1,5 @@
 // A request is `{ instructions, prompt, maxTokens }`, the argument of summarizer.generateSummary.
+import { groupByKey } from '../../utils/groupByKey';
 import { estimateTokenCount, joinByTokenCount, splitByTokenCount } from './tokenBudget';
 
 // The model's limit for the instructions, prompt and output of one request together.
@@ -59,7 +60,8 @@ function buildRequests(task, sections, style) {
 function buildItemSections(item, labels) {
   const isCard = item.itemType === 'card';
   const heading = joinLines([
-    `${isCard ? 'Card' : 'Activity'} ${item.sortOrder}`,
+    // The model would repeat an item's number, which a reorder makes wrong.
+    isCard ? 'Card' : 'Activity',
     formatField(labels.group, item.groupName),
     formatField(labels.subgroup, item.subgroupName),
   ]);
@@ -69,19 +71,23 @@ function buildItemSections(item, labels) {
 }
 
 function listCardLines({ tags, photos, text }) {
-  return [formatField('Tags', tags.join(', ')), formatPhotoField(photos), text.trim()];
+  return [formatField('Tags', tags.join(', ')), ...listPhotoLines(photos), text.trim()];
 }
 
 function listActivityLines({ description, events, photos }) {
+  const photosByEventId = groupByKey(photos, (photo) => photo.eventId);
   const eventLines = events.flatMap((event) => [
     formatField(`Note (${event.label})`, event.text.trim()),
-    formatPhotoField(photos.filter((photo) => photo.eventId === event.id)),
+    ...listPhotoLines(photosByEventId.get(event.id) ?? []),
   ]);
   return [description, ...eventLines];
 }
 
-function formatPhotoField(photos) {
-  return formatField('Photos', photos.map((photo) => photo.reference).join(', '));
+function listPhotoLines(photos) {
+  return [
+    formatField('Photos', photos.map((photo) => photo.reference).join(', ')),
+    ...photos.map((photo) => formatField(`Caption of ${photo.reference}`, photo.caption)),
+  ];
 }
 
 function formatField(label, value) {

@@ -1,6 +1,4 @@
-import { listDocumentPhotos } from '../../exporters/buildReportDocument';
 import { normalizeModelOutput } from '../../models/reports/summary';
-import { indexByReference, listCitedReferences } from '../../models/reports/summaryCitations';
 import { buildCombineRequests, buildReportRequests } from '../../models/reports/summaryRequests';
 import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
@@ -33,14 +31,13 @@ export async function generateReportSummary(runtime, { reportId, style, onProgre
 }
 
 function summarizeDocument(summarizer, document, { style, onProgress, signal }) {
-  const photosByReference = indexByReference(listDocumentPhotos(document));
   let completedCount = 0;
 
   async function runRequests(requests) {
     const maxTotalCount = completedCount + getMaxRequestCount(requests.length);
     const summaries = [];
     for (const request of requests) {
-      summaries.push(await runRequest(summarizer, request, { style, photosByReference, signal }));
+      summaries.push(await runRequest(summarizer, request, { style, signal }));
       completedCount += 1;
       onProgress?.(completedCount / maxTotalCount);
     }
@@ -57,7 +54,7 @@ function getMaxRequestCount(requestCount) {
   return requestCount === 1 ? 1 : requestCount + getMaxRequestCount(Math.ceil(requestCount / 2));
 }
 
-async function runRequest(summarizer, request, { style, photosByReference, signal }) {
+async function runRequest(summarizer, request, { style, signal }) {
   throwIfAborted(signal);
   const response = summarizer.generateSummary(request).catch((error) => {
     throw new UserError(GENERATION_FAILURE_MESSAGE, { cause: error });
@@ -67,11 +64,7 @@ async function runRequest(summarizer, request, { style, photosByReference, signa
     REQUEST_TIMEOUT_MS,
     new UserError(TIMEOUT_MESSAGE),
   );
-  // Card text can hold something that looks like an ID and belongs to no photo.
-  const references = listCitedReferences(request.prompt).filter((reference) =>
-    photosByReference.has(reference),
-  );
-  const summary = normalizeModelOutput(output, style, new Set(references));
+  const summary = normalizeModelOutput(output, style, request.prompt);
   if (summary === '') {
     throw new UserError(GENERATION_FAILURE_MESSAGE);
   }

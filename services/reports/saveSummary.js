@@ -1,4 +1,5 @@
-import { detectSummaryStyle, getSummaryError } from '../../models/reports/summary';
+import { getTextLengthError } from '../../models/cards/card';
+import { detectSummaryStyle } from '../../models/reports/summary';
 import { encodeCitations, listReportPhotos } from '../../models/reports/summaryCitations';
 import { getReportContent, deleteSummary, upsertSummary } from '../../storage/reports';
 import { UserError } from '../../utils/UserError';
@@ -17,7 +18,7 @@ export function saveSummary({ database }, reportId, text) {
       throw new UserError('This report was deleted');
     }
     const photos = listReportPhotos(content.items);
-    const errorMessage = getSummaryError(text, photos);
+    const errorMessage = getTextLengthError(text);
     if (errorMessage) {
       throw new UserError(errorMessage);
     }

@@ -184,13 +184,12 @@ describe('a saved summary', () => {
     expect(await screen.findByText(/^Exports leave the summary out/)).toBeVisible();
   });
 
-  it('is not overwritten by text with an unknown ID, which a message names', async () => {
-    await editSavedSummary('Rust c4-p1');
+  it('is replaced by text with a name that resembles a photo ID', async () => {
+    await editSavedSummary('Breaker C7-P4');
 
     await pressControl('Save');
 
-    expect(await screen.findByText(/^This report has no photo C4-P1\./)).toBeVisible();
-    expect((await getSummary()).text).toBe(SAVED_TEXT);
+    expect((await getSummary()).text).toBe('Breaker C7-P4');
   });
 
   it('is removed by saving blank text', async () => {

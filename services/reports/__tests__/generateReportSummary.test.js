@@ -1,4 +1,4 @@
-import { buildEvent, buildPhotos } from '../../../dev/testing/builders';
+import { buildEvent, buildPhoto, buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { storeActivity, storeCard, storeReport } from '../../../dev/testing/storeEntities';
 import { MAX_TEXT_LENGTH } from '../../../models/cards/card';
@@ -44,7 +44,7 @@ function countRequestTokens({ instructions, prompt, maxTokens }) {
 }
 
 describe('the prompt', () => {
-  it('lists the cards in order with their photo IDs, and no timestamp', async () => {
+  it('lists the cards in order with their photo IDs, and no timestamp or card number', async () => {
     const leakCard = await storeCard(runtime, {
       text: 'Leak [P2].',
       tags: ['pump'],
@@ -55,7 +55,7 @@ describe('the prompt', () => {
     await summarizeEntities([roofCard, leakCard]);
 
     expect(getRequests()[0].prompt).toBe(
-      'Card 1\nRoof is sound.\n\nCard 2\nTags: pump\nPhotos: C2-P1, C2-P2\nLeak C2-P2.',
+      'Card\nRoof is sound.\n\nCard\nTags: pump\nPhotos: C2-P1, C2-P2\nLeak C2-P2.',
     );
   });
 
@@ -66,7 +66,17 @@ describe('the prompt', () => {
     await summarizeEntities([await storeActivity(runtime, { events })]);
 
     expect(getRequests()[0].prompt).toBe(
-      'Activity 1\nPump test ran 42 min with 2 pauses\nNote (Stopped): Held C1-P1\nPhotos: C1-P1',
+      'Activity\nPump test ran 42 min with 2 pauses\nNote (Stopped): Held C1-P1\nPhotos: C1-P1',
+    );
+  });
+
+  it('gives the caption of each photo that has one', async () => {
+    const photos = [buildPhoto(), buildPhoto({ shortId: 2, caption: 'Lower flange' })];
+
+    await summarizeEntities([await storeCard(runtime, { text: '', photos })]);
+
+    expect(getRequests()[0].prompt).toBe(
+      'Card\nPhotos: C1-P1, C1-P2\nCaption of C1-P2: Lower flange',
     );
   });
 
@@ -91,10 +101,11 @@ describe('the output', () => {
     expect(summary).toBe('Leak (C1-P1). Rust.');
   });
 
-  it('omits an ID from the card text that belongs to no photo', async () => {
-    setModelOutput(() => 'Leak (C4-P2).');
+  it('keeps a name from the card text that resembles an ID', async () => {
+    setModelOutput(() => 'Breaker C7-P4 trips.');
+    const card = await storeCard(runtime, { text: 'C7-P4 tripped twice' });
 
-    expect(await summarizeEntities([await storeCard(runtime, { text: 'As C4-P2' })])).toBe('Leak.');
+    expect(await summarizeEntities([card])).toBe('Breaker C7-P4 trips.');
   });
 
   it('is refused if it is blank', async () => {
@@ -129,7 +140,7 @@ describe.each([
 
     await summarizeEntities([card]);
 
-    const cardParts = getRequests().map(({ prompt }) => prompt.split('Card 1\n')[1] ?? '');
+    const cardParts = getRequests().map(({ prompt }) => prompt.split('Card\n')[1] ?? '');
     expect(cardParts.join('')).toBe(card.text.trim());
   });
 

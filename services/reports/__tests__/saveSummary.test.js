@@ -48,8 +48,16 @@ describe('saveSummary', () => {
     expect(await getSummary()).toBeNull();
   });
 
-  it('refuses an ID that is not in the report', async () => {
-    await expect(saveSummary(runtime, reportId, 'Rust C4-P1')).rejects.toThrow('no photo C4-P1');
+  it('saves an ID that no photo has as text', async () => {
+    await saveSummary(runtime, reportId, 'Breaker C7-P4');
+
+    expect((await getSummary()).text).toBe('Breaker C7-P4');
+  });
+
+  it('refuses text over the length limit', async () => {
+    await expect(saveSummary(runtime, reportId, 'a'.repeat(50_001))).rejects.toThrow(
+      /^Maximum 50,000/,
+    );
   });
 
   it('drops the citation of a card that is deleted later', async () => {
