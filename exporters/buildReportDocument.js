@@ -4,37 +4,50 @@ import { DEFAULT_INHERIT_RADIUS_M } from '../models/location/inheritance';
 import { getDistanceMeters, NO_LOCATION, pickLocation } from '../models/location/location';
 import { normalizeSpaces } from '../models/names';
 import { getPhotoUri, RENDITIONS } from '../models/photos/photo';
-import { formatReportPhotoId } from '../models/photos/photoReferences';
+import { formatReportPhotoId, getReferencedShortIds } from '../models/photos/photoReferences';
 import { EMPTY_LETTERHEAD, getLogoUri } from '../models/reports/letterhead';
+import {
+  indexByReference,
+  listCitablePhotos,
+  listCitedReferences,
+  listReportPhotos,
+} from '../models/reports/summaryCitations';
 import { mapWithYields } from '../utils/mapWithYields';
 import { sanitizeFileName } from '../utils/sanitizeFileName';
-import { omitTimestamps } from './redactContent';
+import { omitCoordinates, omitTimestamps } from './redactContent';
 import { joinSegments, resolveReferences } from './resolveReferences';
 
 const MAX_SAME_TIME_INTERVAL_MS = 60 * 60_000;
 
 /**
  * Builds the ReportDocument that every exporter renders from `content`, the result of
- * getReportContent. Order, photo IDs, labels and the timestamp setting are applied here only.
+ * getReportContent. Order, photo IDs, labels and the settings for timestamps and coordinates are
+ * applied here only.
  *
- * A time is `{ utc, utcOffsetMinutes }`, or null with timestamps off. `text` has its references
- * printed as photo IDs, and `typedText` is as stored. A photo's `files` maps each rendition to
- * `{ uri, byteCount }`, and is null if a file is missing. Its `takenAt` and `location` are its own, and
- * `hasDistinctTime` and `hasDistinctLocation` say whether they are far from those of its card or event.
+ * A time is `{ utc, utcOffsetMinutes, includeOffset }`, or null with timestamps off. A `location` is
+ * null with coordinates off. `text` has its references printed as photo IDs, `typedText` is as stored,
+ * and `unresolvedShortIds` are the numbers that it references and no photo has.
+ *
+ * A photo's `files` maps each rendition to `{ uri, byteCount }`, and is null if a file is missing. Its
+ * `takenAt` and `location` are its own, and `hasDistinctTime` and `hasDistinctLocation` say whether
+ * they are far from those of its card or event.
  */
 export async function buildReportDocument({
   content: storedContent,
   labels,
   letterhead = EMPTY_LETTERHEAD,
   inheritRadiusM = DEFAULT_INHERIT_RADIUS_M,
+  includeCoordinates = storedContent.report.includeCoordinates,
   fileSystem,
   now = new Date(),
   signal,
 }) {
   const { includeTimestamps } = storedContent.report;
-  const content = includeTimestamps ? storedContent : omitTimestamps(storedContent, now);
+  const timedContent = includeTimestamps ? storedContent : omitTimestamps(storedContent, now);
+  const content = includeCoordinates ? timedContent : omitCoordinates(timedContent);
   const { report, summary } = content;
-  const context = { fileSystem, now, inheritRadiusM };
+  const includeUtcOffsets = hasMultipleUtcOffsets(content.items);
+  const context = { fileSystem, now, inheritRadiusM, includeUtcOffsets };
   return {
     title: report.title,
     fileBaseName: buildFileBaseName(report, now),
@@ -48,8 +61,13 @@ export async function buildReportDocument({
     photosPerRow: report.photosPerRow,
     includeOverview: report.aiOverview,
     includeTimestamps,
-    exportedAt: includeTimestamps ? buildTime(now.toISOString(), getUtcOffsetMinutes(now)) : null,
+    includeCoordinates,
+    includeUtcOffsets,
+    exportedAt: includeTimestamps
+      ? buildTime(context, now.toISOString(), getUtcOffsetMinutes(now))
+      : null,
     summaryText: (report.includeSummary && summary?.text.trim()) || null,
+    summaryReferences: summary ? listSummaryReferences(content) : [],
     labels,
     content,
     // Each photo costs three synchronous calls to the file system.
@@ -64,6 +82,21 @@ export function listDocumentPhotos(document) {
 
 export function listMissingPhotoReferences(document) {
   return listDocumentPhotos(document).flatMap((photo) => (photo.files ? [] : photo.reference));
+}
+
+function hasMultipleUtcOffsets(items) {
+  const offsets = items
+    .flatMap((item) => item.card ?? item.activity.events)
+    .flatMap((owner) => [owner, ...owner.photos])
+    .flatMap((entity) => entity.utcOffsetMinutes ?? []);
+  return new Set(offsets).size > 1;
+}
+
+function listSummaryReferences({ summary: { text, storedText = '' }, items }) {
+  const photosByReference = indexByReference(
+    listCitablePhotos(storedText, listReportPhotos(items)),
+  );
+  return listCitedReferences(text).filter((reference) => photosByReference.has(reference));
 }
 
 function buildFileBaseName(report, now) {
@@ -99,10 +132,10 @@ function buildCardItem(context, { sortOrder, card }) {
     sortOrder,
     id: card.id,
     ...pickGroupFields(card),
-    ...buildText(card.text, photos),
+    ...buildText(card.text, indexByShortId(photos)),
     tags: card.tags,
-    createdAt: buildTime(card.createdAt, card.utcOffsetMinutes),
-    updatedAt: buildTime(card.updatedAt, card.utcOffsetMinutes),
+    createdAt: buildTime(context, card.createdAt, card.utcOffsetMinutes),
+    updatedAt: buildTime(context, card.updatedAt, card.utcOffsetMinutes),
     location: card.gpsSource === 'none' ? null : pickLocation(card),
     photos,
   };
@@ -116,6 +149,7 @@ function buildActivityItem(context, { sortOrder, activity }) {
       eventId: event.id,
     })),
   );
+  const photosByShortId = indexByShortId(photos);
   return {
     itemType: 'activity',
     sortOrder,
@@ -123,17 +157,17 @@ function buildActivityItem(context, { sortOrder, activity }) {
     ...pickGroupFields(activity),
     title: activity.title,
     description: describeActivity(activity, context.now),
-    events: activity.events.map((event) => buildEvent(context, event, photos)),
+    events: activity.events.map((event) => buildEvent(context, event, photosByShortId)),
     photos,
   };
 }
 
-function buildEvent(context, event, activityPhotos) {
+function buildEvent(context, event, photosByShortId) {
   return {
     id: event.id,
     label: EVENT_LABELS[event.type],
-    at: buildTime(event.at, event.utcOffsetMinutes),
-    ...buildText(event.note ?? '', activityPhotos),
+    at: buildTime(context, event.at, event.utcOffsetMinutes),
+    ...buildText(event.note ?? '', photosByShortId),
     location: buildPoint(event),
   };
 }
@@ -146,18 +180,34 @@ function pickGroupFields({ groupName, subgroupId, subgroupName }) {
   return { groupName, subgroupId, subgroupName };
 }
 
-function buildText(typedText, photos) {
-  return { typedText, text: joinSegments(resolveReferences(typedText, photos)) };
+function indexByShortId(photos) {
+  return new Map(photos.map((photo) => [photo.shortId, photo]));
 }
 
-function buildTime(utc, utcOffsetMinutes) {
-  return utc && { utc, utcOffsetMinutes };
+function buildText(typedText, photosByShortId) {
+  // An activity can have thousands of photos, so each note is resolved against its own only.
+  const shortIds = getReferencedShortIds(typedText);
+  const photos = shortIds.flatMap((shortId) => photosByShortId.get(shortId) ?? []);
+  return {
+    typedText,
+    text: joinSegments(resolveReferences(typedText, photos)),
+    unresolvedShortIds: shortIds.filter((shortId) => !photosByShortId.has(shortId)),
+  };
+}
+
+function buildTime({ includeUtcOffsets }, utc, utcOffsetMinutes) {
+  return utc && { utc, utcOffsetMinutes, includeOffset: includeUtcOffsets };
 }
 
 /** `owner` has the `at`, `utcOffsetMinutes`, `lat` and `lon` of the photo's card or event. */
-function buildPhoto({ fileSystem, inheritRadiusM }, sortOrder, photo, owner) {
+function buildPhoto(context, sortOrder, photo, owner) {
+  const { fileSystem, inheritRadiusM } = context;
   const { id, shortId, status, width, height, caption } = photo;
-  const takenAt = buildTime(photo.takenAt, photo.utcOffsetMinutes ?? owner.utcOffsetMinutes);
+  const takenAt = buildTime(
+    context,
+    photo.takenAt,
+    photo.utcOffsetMinutes ?? owner.utcOffsetMinutes,
+  );
   const location = buildPoint(photo);
   return {
     id,

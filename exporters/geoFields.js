@@ -1,4 +1,5 @@
 import { formatCaptureTime } from '../models/captureTime';
+import { formatUtcOffset } from './formatUtcOffset';
 
 export const CARDS_ONLY_NOTICE = 'Geo-exports hold cards only.';
 
@@ -97,8 +98,5 @@ const LOCATION_FIELDS = [
 
 function formatWithOffset({ utc, utcOffsetMinutes }) {
   const localTime = formatCaptureTime(utc, utcOffsetMinutes, "yyyy-MM-dd'T'HH:mm:ss.SSS");
-  const sign = utcOffsetMinutes < 0 ? '-' : '+';
-  const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
-  const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
-  return `${localTime}${sign}${hours}:${minutes}`;
+  return `${localTime}${formatUtcOffset(utcOffsetMinutes)}`;
 }

@@ -1,5 +1,6 @@
 import { getElapsedSeconds } from '../models/activities/activity';
 import { mapItemPhotos } from '../models/item';
+import { NO_LOCATION } from '../models/location/location';
 
 // Each function returns a copy of `content`, a result of getReportContent, without some of its values.
 
@@ -14,7 +15,7 @@ export function omitTimestamps({ report, summary, items }, now) {
 
 function omitItemTimestamps(item, now) {
   const { card, activity } = mapItemPhotos(item, (photos) =>
-    photos.map((photo) => ({ ...photo, takenAt: null })),
+    photos.map((photo) => ({ ...photo, takenAt: null, utcOffsetMinutes: null })),
   );
   if (card) {
     return { ...item, card: { ...card, createdAt: null, updatedAt: null, utcOffsetMinutes: null } };
@@ -30,4 +31,17 @@ function omitItemTimestamps(item, now) {
       events: activity.events.map((event) => ({ ...event, at: null, utcOffsetMinutes: null })),
     },
   };
+}
+
+/** Removes the position of every card, event and photo. */
+export function omitCoordinates(content) {
+  return { ...content, items: content.items.map(omitItemCoordinates) };
+}
+
+function omitItemCoordinates(item) {
+  const omitPoint = (entity) => ({ ...entity, lat: null, lon: null });
+  const { card, activity } = mapItemPhotos(item, (photos) => photos.map(omitPoint));
+  return card
+    ? { ...item, card: { ...card, ...NO_LOCATION } }
+    : { ...item, activity: { ...activity, events: activity.events.map(omitPoint) } };
 }

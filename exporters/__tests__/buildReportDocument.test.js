@@ -89,6 +89,35 @@ describe('buildReportDocument', () => {
     expect(times).toEqual([null, null, null, null]);
   });
 
+  it('holds no position when includeCoordinates is false', async () => {
+    const point = { lat: DEVICE_LOCATION.lat, lon: DEVICE_LOCATION.lon };
+    const entities = [
+      buildCard({ ...DEVICE_LOCATION, photos: buildPhotos(1, point) }),
+      buildActivity({ events: [buildEvent({ ...point, photos: buildPhotos(1, point) })] }),
+    ];
+
+    const document = await createDocument({ entities, report: { includeCoordinates: false } });
+
+    expect(JSON.stringify(document)).not.toMatch(/43\.0735|89\.3838|271\.2/);
+  });
+
+  it.each([
+    [[-360, -360], false],
+    [[-300, -360], true],
+  ])('with the UTC offsets %j, sets includeOffset to %s', async (offsets, expected) => {
+    const events = offsets.map((utcOffsetMinutes) => buildEvent({ utcOffsetMinutes }));
+
+    const item = await createItem(buildActivity({ events }));
+
+    expect(item.events.map((event) => event.at.includeOffset)).toEqual([expected, expected]);
+  });
+
+  it('lists the referenced numbers that no photo has', async () => {
+    const item = await createItem(buildCard({ text: '[P1] [P3]', photos: buildPhotos(2) }));
+
+    expect(item.unresolvedShortIds).toEqual([3]);
+  });
+
   it.each([
     [{ title: 'Unit 3/4: roof' }, 'Unit 3-4 roof 2027-03-02'],
     [{ title: 'Unit 3/4: roof', includeTimestamps: false }, 'Unit 3-4 roof'],
