@@ -83,6 +83,27 @@ export class Directory extends Entry {
     directoryUris.add(this.uri);
   }
 
+  createDirectory(name) {
+    const directory = new Directory(this, name);
+    directory.create({});
+    return directory;
+  }
+
+  createFile(name) {
+    const file = new File(this.uri + name);
+    file.create();
+    return file;
+  }
+
+  async move(destination) {
+    destination.create({});
+    this.delete();
+  }
+
+  info() {
+    return { files: this.list().map((entry) => entry.name) };
+  }
+
   list() {
     return [...directoryUris, ...bytesByUri.keys()]
       .filter((uri) => getParentUri(uri) === this.uri)

@@ -22,6 +22,16 @@ it('lists encoded URIs, with a trailing slash for a directory', async () => {
   ]);
 });
 
+it('moves a directory', async () => {
+  await fileSystem.createDirectory(DIRECTORY_URI);
+
+  await fileSystem.moveDirectory(DIRECTORY_URI, 'file:///cache/moved/');
+
+  expect(await fileSystem.listDirectory(fileSystem.cacheDirectory)).toEqual([
+    'file:///cache/moved/',
+  ]);
+});
+
 it('deletes a directory', async () => {
   await fileSystem.createDirectory(DIRECTORY_URI);
 

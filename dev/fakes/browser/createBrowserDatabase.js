@@ -8,7 +8,7 @@ const CHUNK_LENGTH = 16_384;
  * Keeps the database file in IndexedDB, in chunks. A commit resolves only after the chunks that it
  * changed are stored, so a reload cannot lose it.
  */
-export async function createBrowserDatabase() {
+export async function createBrowserDatabase(fileSystem) {
   const store = await openEntryStore('database');
   let storedChunks = [...(await store.readEntries()).values()];
 
@@ -29,6 +29,7 @@ export async function createBrowserDatabase() {
   return createFakeDatabase({
     wasmBinary: await wasmResponse.arrayBuffer(),
     databaseBytes: storedChunks.length > 0 ? await new Blob(storedChunks).arrayBuffer() : null,
+    fileSystem,
     onCommit: storeChangedChunks,
   });
 }

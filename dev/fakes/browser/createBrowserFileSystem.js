@@ -12,14 +12,15 @@ const AVAILABLE_BYTES = 64_000_000_000;
 export async function createBrowserFileSystem() {
   const documentDirectory = `${window.origin}/files/documents/`;
   const cacheDirectory = `${window.origin}/files/cache/`;
-  const appDirectories = [documentDirectory, cacheDirectory];
+  const driveDirectory = `${window.origin}/files/Drive/`;
+  const rootDirectories = [documentDirectory, cacheDirectory, driveDirectory];
   const store = await openEntryStore('files');
   // A file's value is its Blob, and a directory's is null.
   const entriesByUri = await store.readEntries();
   await startServiceWorker();
 
   function hasEntry(uri) {
-    return entriesByUri.has(uri) || appDirectories.includes(uri);
+    return entriesByUri.has(uri) || rootDirectories.includes(uri);
   }
 
   function getBlob(uri) {
@@ -32,7 +33,7 @@ export async function createBrowserFileSystem() {
 
   function assertCreatable(uri) {
     assertEncodedUri(uri);
-    assertWritableUri(uri, appDirectories);
+    assertWritableUri(uri, rootDirectories);
     if (hasEntry(uri)) {
       throw new Error(`The destination already exists: uri=${uri}`);
     }
@@ -52,7 +53,7 @@ export async function createBrowserFileSystem() {
   }
 
   async function createDirectory(uri) {
-    assertWritableUri(uri, appDirectories);
+    assertWritableUri(uri, rootDirectories);
     const missingUris = [];
     for (let ancestorUri = uri; !hasEntry(ancestorUri); ancestorUri = getParentUri(ancestorUri)) {
       missingUris.unshift(ancestorUri);
@@ -77,6 +78,7 @@ export async function createBrowserFileSystem() {
     cacheDirectory,
     getAvailableBytes: () => AVAILABLE_BYTES,
     getFileSize: (uri) => entriesByUri.get(uri)?.size ?? null,
+    getModifiedMs: (uri) => entriesByUri.get(uri)?.lastModified ?? null,
     listDirectory: async (uri) =>
       [...entriesByUri.keys()].filter((entryUri) => getParentUri(entryUri) === uri),
     createDirectory,
@@ -84,6 +86,14 @@ export async function createBrowserFileSystem() {
     copyFile,
     async moveFile(sourceUri, destinationUri) {
       await copyFile(sourceUri, destinationUri);
+      await deleteEntry(sourceUri);
+    },
+    async moveDirectory(sourceUri, destinationUri) {
+      assertCreatable(destinationUri);
+      const entries = [...entriesByUri].filter(([uri]) => uri.startsWith(sourceUri));
+      await Promise.all(
+        entries.map(([uri, blob]) => setEntry(destinationUri + uri.slice(sourceUri.length), blob)),
+      );
       await deleteEntry(sourceUri);
     },
     readBytes: async (uri) => new Uint8Array(await getBlob(uri).arrayBuffer()),
@@ -95,7 +105,7 @@ export async function createBrowserFileSystem() {
     readBase64: async (uri) => encodeBase64(getBlob(uri)),
     async writeBytes(uri, bytes) {
       assertBytes(bytes);
-      await createEntry(uri, new Blob([bytes]));
+      await createEntry(uri, new File([bytes], ''));
     },
     openWriter(uri) {
       assertCreatable(uri);
@@ -108,11 +118,14 @@ export async function createBrowserFileSystem() {
         },
         close() {
           if (hasEntry(uri)) {
-            setEntry(uri, new Blob(parts));
+            setEntry(uri, new File(parts, ''));
           }
         },
       };
     },
+
+    // For createBrowserExternalStorage
+    driveDirectory,
   };
 }
 

@@ -57,6 +57,14 @@ export function createNodeFileSystem(rootDirectory) {
     }
   }
 
+  async function moveEntry(sourceUri, destinationUri) {
+    const destinationPath = getWritablePath(destinationUri);
+    if (fs.existsSync(destinationPath)) {
+      throw new Error(`The destination already exists: destinationUri=${destinationUri}`);
+    }
+    fs.renameSync(getWritablePath(sourceUri), destinationPath);
+  }
+
   return {
     documentDirectory,
     cacheDirectory,
@@ -65,6 +73,8 @@ export function createNodeFileSystem(rootDirectory) {
       const stats = fs.statSync(getPath(uri), { throwIfNoEntry: false });
       return stats?.isFile() ? stats.size : null;
     },
+    getModifiedMs: (uri) =>
+      fs.statSync(getPath(uri), { throwIfNoEntry: false })?.mtime.getTime() ?? null,
     async listDirectory(uri) {
       const directoryPath = getPath(uri);
       if (!fs.existsSync(directoryPath)) {
@@ -90,13 +100,8 @@ export function createNodeFileSystem(rootDirectory) {
     async copyFile(sourceUri, destinationUri) {
       await writeBytes(destinationUri, await readBytes(sourceUri));
     },
-    async moveFile(sourceUri, destinationUri) {
-      const destinationPath = getWritablePath(destinationUri);
-      if (fs.existsSync(destinationPath)) {
-        throw new Error(`The destination already exists: destinationUri=${destinationUri}`);
-      }
-      fs.renameSync(getWritablePath(sourceUri), destinationPath);
-    },
+    moveFile: moveEntry,
+    moveDirectory: moveEntry,
     readBytes,
     readByteRange,
     readBase64: async (uri) => fs.promises.readFile(getPath(uri), 'base64'),

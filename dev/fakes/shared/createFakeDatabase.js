@@ -9,27 +9,34 @@ let sqlitePromise;
 /**
  * Returns a database adapter over in-memory SQLite. `wasmBinary` is the content of sqlite3.wasm, and
  * the optional `databaseBytes` is the content of a database file. A statement that commits a write
- * awaits the optional `onCommit(databaseBytes)`.
+ * awaits the optional `onCommit(databaseBytes)`. `moveDatabase` writes its file to `fileSystem`.
  */
-export async function createFakeDatabase({ wasmBinary, databaseBytes, onCommit }) {
+export async function createFakeDatabase({ wasmBinary, databaseBytes, fileSystem, onCommit }) {
   sqlitePromise ??= globalThis.sqlite3InitModule({ wasmBinary });
   const sqlite = await sqlitePromise;
-  const handle = new sqlite.oo1.DB(':memory:');
-  if (databaseBytes) {
-    loadDatabaseBytes(sqlite, handle, databaseBytes);
-  }
-
   let transactionOwner = null;
   let commitCount = 0;
+  // SQLite cannot export a corrupt database, so its bytes are kept until the first commit.
+  let unchangedBytes = new Uint8Array(databaseBytes ?? 0);
+  let handle = openHandle();
+
+  function openHandle() {
+    const newHandle = new sqlite.oo1.DB(':memory:');
+    if (unchangedBytes.length > 0) {
+      loadDatabaseBytes(sqlite, newHandle, unchangedBytes);
+    }
+    sqlite.capi.sqlite3_commit_hook(newHandle, countCommit, 0);
+    return newHandle;
+  }
 
   function countCommit() {
     commitCount += 1;
+    unchangedBytes = null;
     return sqlite.capi.SQLITE_OK;
   }
-  sqlite.capi.sqlite3_commit_hook(handle, countCommit, 0);
 
   function exportBytes() {
-    return sqlite.capi.sqlite3_js_db_export(handle);
+    return unchangedBytes?.slice() ?? sqlite.capi.sqlite3_js_db_export(handle);
   }
 
   async function runOnConnection(connectionState, sql, operation) {
@@ -74,6 +81,15 @@ export async function createFakeDatabase({ wasmBinary, databaseBytes, onCommit }
           );
         },
       };
+    },
+    getDatabaseSize: async () => exportBytes().length,
+    async moveDatabase(directoryUri) {
+      await fileSystem.writeBytes(`${directoryUri}field-notes.db`, exportBytes());
+      handle.close();
+      transactionOwner = null;
+      unchangedBytes = new Uint8Array(0);
+      handle = openHandle();
+      await onCommit?.(exportBytes());
     },
 
     // Test controls

@@ -8,7 +8,14 @@ const WRITE_FUNCTION_NAMES = [
   'deleteEntry',
   'copyFile',
   'moveFile',
+  'moveDirectory',
+  'moveDatabase',
   'writeBytes',
+  'createSubdirectory',
+  'createFile',
+  'appendBytes',
+  'closeFile',
+  'deleteFile',
   'writeJpeg',
   'renderPdf',
   'setItem',
@@ -95,20 +102,34 @@ export function createFaultInjector(fakes) {
     };
   }
 
-  const { documentDirectory, cacheDirectory, getAvailableBytes, getFileSize, ...asyncFileSystem } =
-    fileSystem;
+  async function createFile(...args) {
+    const { uri, ...functions } = await fakes.externalStorage.createFile(...args);
+    return { uri, ...wrapAsyncFunctions(functions) };
+  }
+
+  const {
+    documentDirectory,
+    cacheDirectory,
+    getAvailableBytes,
+    getFileSize,
+    getModifiedMs,
+    ...asyncFileSystem
+  } = fileSystem;
   return {
     adapters: {
       ...fakes,
       database: {
+        ...wrapAsyncFunctions(fakes.database),
         openConnection: async () => wrapAsyncFunctions(await fakes.database.openConnection()),
       },
+      externalStorage: wrapAsyncFunctions({ ...fakes.externalStorage, createFile }),
       fileSystem: {
         ...wrapAsyncFunctions(asyncFileSystem),
         documentDirectory,
         cacheDirectory,
         getAvailableBytes,
         getFileSize,
+        getModifiedMs,
         openWriter,
       },
       imagePicker: wrapAsyncFunctions(fakes.imagePicker),

@@ -1,0 +1,76 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode } from 'expo-file-system';
+
+const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+// Android's provider of internal storage, SD cards and USB drives. Its ids are `volume:path`.
+const VOLUME_PROVIDER_URI = 'content://com.android.externalstorage.documents/';
+
+async function pickDirectory() {
+  try {
+    return describeEntry(await Directory.pickDirectoryAsync());
+  } catch (error) {
+    if (CANCELLATION_CODES.includes(error.code)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function pickFiles() {
+  const result = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+  // Android returns the content:// URI of the original. iOS always makes a temporary copy.
+  return (result.assets ?? []).map(({ name, uri }) => ({
+    name,
+    uri,
+    isDirectory: false,
+    isCopy: uri.startsWith('file:'),
+  }));
+}
+
+function describeEntry(entry) {
+  const { name, uri } = entry;
+  return {
+    name: uri.startsWith(VOLUME_PROVIDER_URI) ? name.split(':').at(-1) : name,
+    uri,
+    isDirectory: entry instanceof Directory,
+  };
+}
+
+async function listEntries(directoryUri) {
+  const directory = new Directory(directoryUri);
+  const entries = directory.list().map(describeEntry);
+  if (directoryUri.startsWith('file:') || directoryUri.startsWith(VOLUME_PROVIDER_URI)) {
+    return entries;
+  }
+  // The URIs of other providers hold no name. Only info() has the names, in the order of list(),
+  // and it is slow: it also sums the size of the whole tree.
+  const names = directory.info().files;
+  if (names.length !== entries.length) {
+    throw new Error(`The directory changed while it was listed: directoryUri=${directoryUri}`);
+  }
+  return entries.map((entry, index) => ({ ...entry, name: names[index] }));
+}
+
+async function createSubdirectory(directoryUri, name) {
+  return new Directory(directoryUri).createDirectory(name).uri;
+}
+
+// In a picked Android directory, File.create() throws, and File.copy() keeps the source's name.
+async function createFile(directoryUri, { name, mimeType }) {
+  const file = new Directory(directoryUri).createFile(name, mimeType);
+  const handle = file.open(FileMode.WriteOnly);
+  return {
+    uri: file.uri,
+    appendBytes: (bytes) => handle.writeBytes(bytes),
+    closeFile: async () => handle.close(),
+  };
+}
+
+export const externalStorage = {
+  pickDirectory,
+  pickFiles,
+  listEntries,
+  createSubdirectory,
+  createFile,
+  deleteFile: async (uri) => new File(uri).delete(),
+};
