@@ -110,7 +110,8 @@ function readCentralHeader(reader, offset) {
     byteCount,
     crc32: reader.getUint32(offset + CENTRAL_HEADER.crc32),
     isDeflated: method === DEFLATE_METHOD,
-    packedBytes: reader.getBytes(getContentOffset(reader, localHeaderOffset), packedByteCount),
+    readPackedBytes: async () =>
+      reader.getBytes(getContentOffset(reader, localHeaderOffset), packedByteCount),
   };
   const nextOffset = commentOffset + reader.getUint16(offset + CENTRAL_HEADER.commentLength);
   return { entry, nextOffset };

@@ -6,11 +6,12 @@ import { createYielder } from './createYielder';
 const CHUNK_BYTE_COUNT = 16_384;
 
 /**
- * Returns the content of `entry`, a result of listZipEntries. Rejects if the content has another
+ * Returns the content of `entry`, a result of readZipDirectory. Rejects if the content has another
  * size or CRC-32 than declared, and stops unpacking as soon as it exceeds the declared size.
  */
 export async function readZipEntry(entry, signal) {
-  const bytes = entry.isDeflated ? await inflateEntry(entry, signal) : entry.packedBytes;
+  const packedBytes = await entry.readPackedBytes();
+  const bytes = entry.isDeflated ? await inflateEntry(entry, packedBytes, signal) : packedBytes;
   let crc32 = 0;
   await forEachChunk(bytes, signal, (chunk) => {
     // The library returns a signed integer.
@@ -24,7 +25,7 @@ export async function readZipEntry(entry, signal) {
   return bytes;
 }
 
-async function inflateEntry({ name, byteCount, packedBytes }, signal) {
+async function inflateEntry({ name, byteCount }, packedBytes, signal) {
   const bytes = new Uint8Array(byteCount);
   let offset = 0;
   const inflater = new Inflate((chunk) => {

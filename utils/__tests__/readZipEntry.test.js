@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { zipFiles } from '../../dev/testing/packets';
-import { listZipEntries } from '../listZipEntries';
+import { createBytesSource } from '../byteSources';
+import { readZipDirectory } from '../readZipDirectory';
 import { readZipEntry } from '../readZipEntry';
 
 // Incompressible bytes, then compressible ones. Both span several chunks.
@@ -10,7 +11,8 @@ const CONTENT = Buffer.concat([
 ]);
 
 async function createEntry(compression) {
-  const [entry] = listZipEntries(await zipFiles({ 'a.bin': CONTENT }, { compression }));
+  const bytes = await zipFiles({ 'a.bin': CONTENT }, { compression });
+  const [entry] = await readZipDirectory(createBytesSource(bytes));
   return entry;
 }
 
@@ -21,7 +23,8 @@ describe.each(['STORE', 'DEFLATE'])('readZipEntry with %s', (compression) => {
 
   it('rejects content with one changed bit', async () => {
     const entry = await createEntry(compression);
-    entry.packedBytes[2000] ^= 1;
+    const packedBytes = await entry.readPackedBytes();
+    packedBytes[2000] ^= 1;
 
     await expect(readZipEntry(entry)).rejects.toThrow('differs from its header');
   });
@@ -33,8 +36,8 @@ describe.each(['STORE', 'DEFLATE'])('readZipEntry with %s', (compression) => {
   });
 });
 
-it('stops inflating at the declared size', async () => {
-  const entry = { ...(await createEntry('DEFLATE')), byteCount: 10 };
+it.each([10, 500_000])('stops inflating at the declared size of %d bytes', async (byteCount) => {
+  const entry = { ...(await createEntry('DEFLATE')), byteCount };
 
   await expect(readZipEntry(entry)).rejects.toThrow('exceeds its declared size');
 });
