@@ -4,6 +4,8 @@ import { captionSearch } from './003-caption-search';
 import { reportState } from './004-report-state';
 import { mergeEquivalentNames } from './005-merge-equivalent-names';
 import { clearedLocation } from './006-cleared-location';
+import { photoEdits } from './007-photo-edits';
+import { backupState } from './008-backup-state';
 
 /**
  * The migration at index N takes `user_version` from N to N + 1. It is a SQL script, or an async
@@ -16,4 +18,6 @@ export const MIGRATIONS = [
   reportState,
   mergeEquivalentNames,
   clearedLocation,
+  photoEdits,
+  backupState,
 ];
