@@ -1,10 +1,13 @@
-import { File, FileMode } from 'expo-file-system';
+/* global require */
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { ImageDecodeError } from '../utils/ImageDecodeError';
+import { isCompleteJpeg, isCompletePng, readImageFormat } from '../utils/imageFiles';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
+import { drawJpeg } from './drawJpeg';
 import { fileSystem } from './fileSystem';
 
-const JPEG_END_MARKER = [0xff, 0xd9];
+// Android's JPEG encoder turns the transparent pixels of these formats black.
+const ALPHA_FORMATS = ['png', 'gif', 'webp', 'avif'];
 
 // Both platforms detect the format from the content, and apply the EXIF orientation.
 async function decodeImage(sourceUri, maxEdgePx) {
@@ -21,40 +24,40 @@ async function decodeImage(sourceUri, maxEdgePx) {
   }
 }
 
-// On Android, saveAsync ignores the result of Bitmap.compress, so on a full disk it resolves with
-// a truncated file.
-function assertCompleteJpeg(uri) {
-  const handle = new File(uri).open(FileMode.ReadOnly);
+/** Saves `image` to a temporary file, which exists until `consumeFile(uri)` has settled. */
+async function withEncodedFile(image, saveOptions, consumeFile) {
+  const { uri } = await image.saveAsync(saveOptions);
   try {
-    handle.offset = Math.max(0, handle.size - JPEG_END_MARKER.length);
-    const lastBytes = handle.readBytesSync(JPEG_END_MARKER.length);
-    if (!JPEG_END_MARKER.every((byte, index) => byte === lastBytes[index])) {
-      throw new Error(`The encoded JPEG is truncated: uri=${uri}, size=${handle.size}`);
+    // On Android, saveAsync ignores the result of Bitmap.compress, so on a full disk it resolves
+    // with a truncated file.
+    const isComplete = saveOptions.format === SaveFormat.PNG ? isCompletePng : isCompleteJpeg;
+    if (!(await isComplete(fileSystem, uri))) {
+      throw new Error(`The encoded image is truncated: uri=${uri}`);
     }
+    return await consumeFile(uri);
   } finally {
-    handle.close();
-  }
-}
-
-async function saveJpeg(image, outputUri, quality) {
-  const { uri, width, height } = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: quality,
-  });
-  try {
-    assertCompleteJpeg(uri);
-    await fileSystem.moveFile(uri, outputUri);
-  } catch (error) {
     await tryDeleteEntry(fileSystem, uri);
-    throw error;
   }
-  return { width, height };
 }
 
-async function writeJpeg({ sourceUri, outputUri, maxEdgePx, quality }) {
+async function writeJpeg({ sourceUri, outputUri, maxEdgePx, quality, overlay }) {
   const image = await decodeImage(sourceUri, maxEdgePx);
   try {
-    return await saveJpeg(image, outputUri, quality);
+    if (overlay || ALPHA_FORMATS.includes(await readImageFormat(fileSystem, sourceUri))) {
+      const pngBytes = await withEncodedFile(
+        image,
+        { format: SaveFormat.PNG },
+        fileSystem.readBytes,
+      );
+      // The inline require keeps Skia out of the app's launch.
+      const skia = require('@shopify/react-native-skia');
+      await fileSystem.writeBytes(outputUri, drawJpeg(skia, { pngBytes, overlay, quality }));
+    } else {
+      await withEncodedFile(image, { format: SaveFormat.JPEG, compress: quality }, (uri) =>
+        fileSystem.moveFile(uri, outputUri),
+      );
+    }
+    return { width: image.width, height: image.height };
   } finally {
     image.release();
   }

@@ -12,12 +12,12 @@ export function createBrowserImageProcessor(fileSystem) {
   }
 
   return {
-    async writeJpeg({ sourceUri, outputUri, maxEdgePx, quality }) {
+    async writeJpeg({ sourceUri, outputUri, maxEdgePx, quality, overlay }) {
       const image = await decodeImage(sourceUri);
       const scale = Math.min(1, maxEdgePx / Math.max(image.width, image.height));
       const width = Math.max(1, Math.round(image.width * scale));
       const height = Math.max(1, Math.round(image.height * scale));
-      const bytes = await encodeJpeg(image, { width, height, quality });
+      const bytes = await encodeJpeg(image, { width, height, quality, overlay });
       image.close();
       await fileSystem.writeBytes(outputUri, bytes);
       return { width, height };
