@@ -2,10 +2,16 @@ import { MAX_TAG_COUNT } from '../models/cards/tags';
 import { getNameKey } from '../models/names';
 import { groupByKey } from '../utils/groupByKey';
 
-/** Returns every tag in use, most frequent first. */
-export async function listTags(database) {
+/** Returns every tag in use: those of the optional `groupId` first, then by frequency. */
+export async function listTags(database, groupId = null) {
   const rows = await database.getRows(
-    'SELECT max(tag) AS tag FROM card_tags GROUP BY tagKey ORDER BY count(*) DESC, tagKey',
+    `SELECT tag FROM (SELECT tagKey, max(tag) AS tag, count(*) AS useCount FROM card_tags GROUP BY tagKey)
+     LEFT JOIN (
+       SELECT tagKey, count(*) AS groupUseCount FROM cards JOIN card_tags ON cardId = cards.id
+       WHERE groupId = ? GROUP BY tagKey
+     ) USING (tagKey)
+     ORDER BY groupUseCount DESC, useCount DESC, tagKey`,
+    [groupId],
   );
   return rows.map((row) => row.tag);
 }

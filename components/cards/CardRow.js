@@ -2,10 +2,11 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useLocationStatus } from '../../hooks/location/useLocation';
 import { formatCaptureTime } from '../../models/captureTime';
 import { getCardTitle } from '../../models/cards/card';
-import { sharedStyles, typography } from '../../theme';
+import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { LocationBadge } from '../location/LocationBadge';
 import { RowThumbnail } from '../photos/RowThumbnail';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { GroupChips } from './GroupChips';
 
@@ -27,8 +28,19 @@ export function CardRow({ card, timePattern = 'HH:mm', ...rowProps }) {
         <LocationBadge status={status} />
       </View>
       <GroupChips item={card} />
+      {card.tags.length > 0 && (
+        <View style={styles.tags}>
+          <Icon name="pricetag-outline" size={14} color={colors.textSecondary} />
+          <Text style={[typography.caption, sharedStyles.fill]} numberOfLines={1}>
+            {card.tags.join(', ')}
+          </Text>
+        </View>
+      )}
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ details: { ...sharedStyles.wrappingRow, rowGap: 0 } });
+const styles = StyleSheet.create({
+  details: { ...sharedStyles.wrappingRow, rowGap: 0 },
+  tags: { ...sharedStyles.row, gap: spacing.xs },
+});

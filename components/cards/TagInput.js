@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useKnownTags } from '../../hooks/cards/useCards';
-import { appendTags, MAX_TAG_COUNT, splitTagInput, suggestTags } from '../../models/cards/tags';
+import {
+  appendTags,
+  listTagOptions,
+  MAX_TAG_COUNT,
+  removeTag,
+  splitTagInput,
+} from '../../models/cards/tags';
 import { sharedStyles } from '../../theme';
 import { ChipButton } from '../ui/ChipButton';
 import { Section } from '../ui/Section';
@@ -10,9 +16,10 @@ import { TextField } from '../ui/TextField';
 /**
  * Edits `tags`, and `tagInput`, the text that is not a tag yet. Calls `onChange({ tags, tagInput })`.
  * The caller saves `appendTags(tags, tagInput)`, so that a tag without its comma is not lost.
+ * The tags of the optional `groupId` are suggested first.
  */
-export function TagInput({ tags, tagInput, onChange }) {
-  const suggestions = suggestTags(useKnownTags(), tags, tagInput);
+export function TagInput({ groupId, tags, tagInput, onChange }) {
+  const options = listTagOptions(useKnownTags(groupId), tags, tagInput);
   const [errorMessage, setErrorMessage] = useState(null);
 
   /** Adds the tags of `completedInput`. If they are refused, the field holds `typedText`. */
@@ -26,34 +33,25 @@ export function TagInput({ tags, tagInput, onChange }) {
     }
   }
 
-  function removeTag(removedTag) {
-    onChange({ tags: tags.filter((tag) => tag !== removedTag), tagInput });
+  function deselectTag(tag) {
+    onChange({ tags: removeTag(tags, tag), tagInput });
     setErrorMessage(null);
   }
 
   // The chips are above the field, where the keyboard cannot cover them.
   return (
     <Section title="Tags" detail={tags.length > 0 && `${tags.length} of ${MAX_TAG_COUNT}`}>
-      {tags.length + suggestions.length > 0 && (
+      {options.length > 0 && (
         <View style={sharedStyles.wrappingRow}>
-          {tags.map((tag) => (
+          {options.map(({ tag, isSelected }) => (
             <ChipButton
               key={tag}
               title={tag}
-              label={`Remove tag ${tag}`}
-              trailingIcon="close"
-              isDestructive
-              isActive
-              onPress={() => removeTag(tag)}
-            />
-          ))}
-          {suggestions.map((tag) => (
-            <ChipButton
-              key={tag}
-              title={tag}
-              label={`Add tag ${tag}`}
-              icon="add"
-              onPress={() => addTags({ completedInput: tag })}
+              label={`${isSelected ? 'Remove' : 'Add'} tag ${tag}`}
+              trailingIcon={isSelected ? 'close' : 'add'}
+              isActive={isSelected}
+              isDestructive={isSelected}
+              onPress={() => (isSelected ? deselectTag(tag) : addTags({ completedInput: tag }))}
             />
           ))}
         </View>

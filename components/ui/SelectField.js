@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colors, sharedStyles, typography } from '../../theme';
 import { Icon } from './Icon';
 import { Section } from './Section';
@@ -13,10 +13,7 @@ export function SelectField({ title, value, placeholder = 'None', style, ...touc
         style={[sharedStyles.panel, sharedStyles.field, sharedStyles.row]}
         {...touchableProps}
       >
-        <Text
-          style={[typography.body, sharedStyles.fill, !value && { color: colors.textSecondary }]}
-          numberOfLines={1}
-        >
+        <Text style={[typography.body, styles.value, !value && { color: colors.textSecondary }]}>
           {value ?? placeholder}
         </Text>
         <Icon name="chevron-down" size={16} />
@@ -24,3 +21,5 @@ export function SelectField({ title, value, placeholder = 'None', style, ...touc
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ value: { flexGrow: 1, flexShrink: 1 } });

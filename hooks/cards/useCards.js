@@ -46,9 +46,13 @@ export function useTimeline() {
   return { rowsQuery, entriesQuery, loadNextPage, setVisibleIndex };
 }
 
-/** Returns every tag in use, most frequent first. */
-export function useKnownTags() {
-  return useDataQuery(['tags'], ({ database }) => listTags(database)).data ?? [];
+/** Returns every tag in use: those of the optional `groupId` first, then by frequency. */
+export function useKnownTags(groupId = null) {
+  return (
+    useDataQuery(['tags', groupId], ({ database }) => listTags(database, groupId), {
+      placeholderData: keepPreviousData,
+    }).data ?? []
+  );
 }
 
 /** Returns `openCardEditor(cardId)`, which edits that card, or a new one if `cardId` is null. */

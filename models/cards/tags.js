@@ -7,7 +7,7 @@ export const MAX_TAG_LENGTH = 40;
 
 // Includes the commas of Chinese, Japanese and Arabic keyboards.
 const TAG_SEPARATOR = /[,|\n\r，、،]/;
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 12;
 
 /** Returns `tags` followed by those of `addedTags` that it lacks, ignoring case. */
 function mergeTags(tags, addedTags) {
@@ -38,16 +38,24 @@ export function splitTagInput(input) {
   return { completedInput: input.slice(0, input.length - partialTag.length), partialTag };
 }
 
-/** Returns the first of `knownTags` that contain `input` and are not among `tags`. */
-export function suggestTags(knownTags, tags, input) {
-  const usedKeys = new Set(tags.map(getNameKey));
+/**
+ * Returns `{ tag, isSelected }` for the first of `knownTags` that contain `input`, then for the other
+ * `tags`. Selecting a suggestion leaves every suggestion at its index.
+ */
+export function listTagOptions(knownTags, tags, input) {
   const inputKey = getNameKey(input);
-  return knownTags
-    .filter((tag) => {
-      const key = getNameKey(tag);
-      return key.includes(inputKey) && !usedKeys.has(key);
-    })
+  const suggestions = knownTags
+    .filter((tag) => getNameKey(tag).includes(inputKey))
     .slice(0, MAX_SUGGESTION_COUNT);
+  const selectedKeys = new Set(tags.map(getNameKey));
+  return mergeTags(suggestions, tags).map((tag) => ({
+    tag,
+    isSelected: selectedKeys.has(getNameKey(tag)),
+  }));
+}
+
+export function removeTag(tags, removedTag) {
+  return tags.filter((tag) => getNameKey(tag) !== getNameKey(removedTag));
 }
 
 /** Describes adding `tagCount` tags to `cardCount` cards, `fullCardCount` of which are at the tag limit. */

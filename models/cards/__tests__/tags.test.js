@@ -1,4 +1,4 @@
-import { appendTags, describeTaggingResult, splitTagInput, suggestTags } from '../tags';
+import { appendTags, describeTaggingResult, listTagOptions, splitTagInput } from '../tags';
 
 describe('appendTags', () => {
   it('ends a tag at a comma, a pipe or a line end', () => {
@@ -34,9 +34,29 @@ describe('splitTagInput', () => {
   });
 });
 
-describe('suggestTags', () => {
-  it('returns matching tags that the card lacks', () => {
-    expect(suggestTags(['pump', 'sump', 'leak'], ['PUMP'], 'UM')).toEqual(['sump']);
+describe('listTagOptions', () => {
+  const listNames = (options) => options.map((option) => option.tag);
+
+  it('marks a matching tag that the card has in another letter case', () => {
+    expect(listTagOptions(['pump', 'sump', 'leak'], ['PUMP'], 'UM')).toEqual([
+      { tag: 'pump', isSelected: true },
+      { tag: 'sump', isSelected: false },
+    ]);
+  });
+
+  it('keeps each suggestion at its index when tags are added', () => {
+    expect(listNames(listTagOptions(['pump', 'sump', 'leak'], ['rust', 'leak'], ''))).toEqual([
+      'pump',
+      'sump',
+      'leak',
+      'rust',
+    ]);
+  });
+
+  it('suggests at most 12 tags', () => {
+    const knownTags = Array.from({ length: 20 }, (_, index) => `tag ${index}`);
+
+    expect(listNames(listTagOptions(knownTags, [], ''))).toEqual(knownTags.slice(0, 12));
   });
 });
 

@@ -69,13 +69,13 @@ describe('Timeline rows', () => {
     expect(await screen.findByRole('button', { name: 'Valve' })).toHaveTextContent(/GPS inherited/);
   });
 
-  it('opens the activity of an event', async () => {
+  it('opens the sheet of an event', async () => {
     await storeActivity(runtime, { events: [buildEvent()] });
     await renderApp(runtime);
 
     await pressControl('Pump test');
 
-    expect(await screen.findByRole('button', { name: 'Delete activity' })).toBeVisible();
+    expect(await screen.findByLabelText('Event note')).toBeVisible();
   });
 });
 
