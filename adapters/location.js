@@ -1,61 +1,63 @@
-import * as Location from 'expo-location';
+import {
+  Location,
+  LocationAccuracy,
+  LocationProfile,
+  RequestPermissionsAccuracyOption,
+} from 'expo-location/next';
 import { Platform } from 'react-native';
-import { logError } from '../utils/logError';
 
-const WATCH_OPTIONS = {
-  accuracy: Location.Accuracy.Highest,
-  distanceInterval: 0,
-  mayShowUserSettingsDialog: false,
-};
+async function getAccess() {
+  const permission = await Location.getForegroundPermissions();
+  if (!permission.granted || !Location.hasLocationServicesEnabled()) {
+    return 'none';
+  }
+  return permission.accuracy === LocationAccuracy.FULL ? 'precise' : 'approximate';
+}
 
-const ALTITUDE_DATUM = Platform.OS === 'ios' ? 'msl' : 'wgs84';
-
+// With approximate permission, iOS asks for temporary full accuracy and Android for the upgrade.
 async function requestAccess() {
-  if (!(await Location.hasServicesEnabledAsync())) {
-    return false;
+  if (Location.hasLocationServicesEnabled()) {
+    await Location.requestForegroundPermissions({
+      accuracy: RequestPermissionsAccuracyOption.FULL,
+    });
   }
-  // On Android a request pauses the activity even when the permission is already granted.
-  const currentPermission = await Location.getForegroundPermissionsAsync();
-  if (currentPermission.granted) {
-    return true;
-  }
-  const requestedPermission = await Location.requestForegroundPermissionsAsync();
-  return requestedPermission.granted;
+  return getAccess();
 }
 
-function createFix({ coords, timestamp }) {
-  // An unknown accuracy is negative on iOS, and 0 or null on Android.
-  const hasAltitude = coords.altitudeAccuracy > 0;
-  return {
-    lat: coords.latitude,
-    lon: coords.longitude,
-    accuracyM: coords.accuracy > 0 ? coords.accuracy : null,
-    altitudeM: hasAltitude ? coords.altitude : null,
-    altitudeDatum: hasAltitude ? ALTITUDE_DATUM : null,
-    timestampMs: timestamp,
-  };
+function getAltitude({ mslAltitude, altitude, verticalAccuracy }) {
+  // A network provider reports an altitude of 0 without an accuracy.
+  if (!verticalAccuracy) {
+    return { altitudeM: null, altitudeDatum: null };
+  }
+  // Android knows the altitude above mean sea level only from version 14.
+  return mslAltitude === null
+    ? { altitudeM: altitude, altitudeDatum: 'wgs84' }
+    : { altitudeM: mslAltitude, altitudeDatum: 'msl' };
 }
 
-function watchPosition(onFix) {
-  let isStopped = false;
-
+function watchPosition(onFix, onError) {
   function handlePosition(position) {
-    // iOS marks invalid coordinates with a negative accuracy.
-    const isInvalid = position.coords.accuracy < 0;
-    if (!isStopped && !isInvalid) {
-      onFix(createFix(position));
+    const { coordinates, horizontalAccuracy, timestamp } = position;
+    // On iOS, a position without an accuracy has invalid coordinates.
+    if (Platform.OS === 'ios' && horizontalAccuracy === null) {
+      return;
     }
+    onFix({
+      lat: coordinates.latitude,
+      lon: coordinates.longitude,
+      accuracyM: horizontalAccuracy || null,
+      ...getAltitude(position),
+      timestampMs: timestamp,
+    });
   }
 
-  // A watch that fails to start delivers no fix, which the caller's timeout already handles.
-  const subscriptionPromise = Location.watchPositionAsync(WATCH_OPTIONS, handlePosition).catch(
-    logError,
-  );
-
-  return function stopWatch() {
-    isStopped = true;
-    subscriptionPromise.then((subscription) => subscription?.remove());
-  };
+  const handle = Location.watchPosition({
+    // The default profile has only balanced accuracy on Android.
+    profile: LocationProfile.OTHER_NAVIGATION,
+    onPosition: handlePosition,
+    onError: ({ code, message }) => onError(new Error(`${message}: code=${code}`)),
+  });
+  return () => handle.dispose();
 }
 
-export const location = { requestAccess, watchPosition };
+export const location = { getAccess, requestAccess, watchPosition };

@@ -10,12 +10,15 @@ import { loadSampleData } from './sampleData/loadSampleData';
 // BottomSheetTextInput calls this function on blur, and react-native-web has only its older name.
 TextInput.State.currentlyFocusedInput = () => TextInput.State.currentlyFocusedField();
 
+const LOCATION_ACCESS = { off: 'none', approximate: 'approximate' };
+
 async function startPreview() {
   const adapters = await createBrowserAdapters();
 
   const query = new URLSearchParams(window.location.search);
   adapters.linking.setInitialUrl(query.get('link'));
-  adapters.location.setAccess(query.get('location') !== 'off');
+  adapters.location.setAccess(LOCATION_ACCESS[query.get('location')] ?? 'precise');
+  adapters.location.setFirstFixDelay(Number(query.get('firstFix')) * 1000);
   adapters.notifications.setPermission({ isGranted: query.get('notifications') !== 'off' });
   adapters.summarizer.setModelAvailable(query.get('summary') !== 'off');
   if (query.get('sample') === '1') {

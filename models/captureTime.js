@@ -27,3 +27,8 @@ export function getLocalDate(date) {
 export function formatLocalDate(localDate, pattern) {
   return formatCaptureTime(`${localDate}T00:00:00Z`, 0, pattern);
 }
+
+/** Returns the time fields of a card that is captured at `date`. */
+export function createCaptureTime(date) {
+  return { createdAt: date.toISOString(), utcOffsetMinutes: getUtcOffsetMinutes(date) };
+}

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useForegroundWatch } from '../hooks/location/useLocation';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddReportItemsScreen } from '../screens/AddReportItemsScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
@@ -61,6 +62,7 @@ export function RootNavigator({ draftCardId, initialUrl }) {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useLinks(navigationRef, { isReady, initialUrl });
+  useForegroundWatch();
 
   const initialState = draftCardId
     ? { routes: [{ name: 'Tabs' }, { name: 'CardEditor', params: { cardId: draftCardId } }] }

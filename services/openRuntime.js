@@ -2,6 +2,7 @@ import { openDatabase } from '../storage/database';
 import { getSettings, initializeSettings } from '../storage/settings';
 import { createEmitter } from '../utils/createEmitter';
 import { createSerialQueue } from '../utils/createSerialQueue';
+import { createLocationWatch } from './location/locationWatch';
 
 /**
  * Returns the `runtime` that every service takes first: `adapters` with an open database, plus the
@@ -27,6 +28,7 @@ export async function openRuntime(adapters) {
     openPrompts: new Set(),
     /** Camera photos that failed to decode. They are retried at the next launch. */
     undecodablePhotoIds: new Set(),
+    locationWatch: createLocationWatch(adapters.location),
     /** Maps a card or event id to the AbortController of its pending GPS request. */
     locationRequests: new Map(),
   };

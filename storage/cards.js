@@ -4,13 +4,28 @@ import { OPTIONAL_FIELD_DEFAULTS } from '../models/packets/dataFormat';
 import { normalizeDateRange } from '../models/search/cardFilter';
 import { pickFields } from '../utils/pickFields';
 import { getRowsWithGroupNames } from './groups';
-import { applyInheritedLocations, HAS_PRECISE_FIX } from './inheritedLocations';
+import {
+  applyInheritedLocations,
+  dropImportedPositions,
+  HAS_PRECISE_FIX,
+} from './inheritedLocations';
 import { getPhotosByOwnerId } from './photos';
 import { insertRows, joinWithAnd, selectIds, updateRows } from './rows';
 import { indexTexts } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
 
-const EDITABLE_COLUMNS = ['text', 'groupId', 'subgroupId', 'nextShortId', 'updatedAt', 'deviceId'];
+const EDITABLE_COLUMNS = [
+  'text',
+  'groupId',
+  'subgroupId',
+  'nextShortId',
+  'createdAt',
+  'utcOffsetMinutes',
+  'enteredAt',
+  'siteConfirmedAt',
+  'updatedAt',
+  'deviceId',
+];
 const COLUMN_DEFAULTS = {
   ...OPTIONAL_FIELD_DEFAULTS.card,
   isLocationOff: false,
@@ -19,8 +34,6 @@ const COLUMN_DEFAULTS = {
 };
 const COLUMNS = [
   'id',
-  'createdAt',
-  'utcOffsetMinutes',
   'originDeviceId',
   ...EDITABLE_COLUMNS,
   ...Object.keys(NO_LOCATION),
@@ -82,9 +95,10 @@ export function insertCards(database, cards) {
   });
 }
 
-/** Writes the editable content of `card`. It never writes the location columns. */
+/** Writes the editable content of `card`. It never writes the location of `card`. */
 export function updateCardContent(database, card) {
   return database.runTransaction(async (transaction) => {
+    await dropImportedPositions(transaction, [card.id], card.subgroupId);
     await updateRows(transaction, 'cards', { id: card.id }, pickFields(card, EDITABLE_COLUMNS));
     await replaceTags(transaction, [card]);
     await indexTexts(transaction, 'cardId', [card]);
@@ -156,10 +170,14 @@ export function sortCardIds(database, cardIds) {
 }
 
 /** Sets the group and subgroup of the cards `cardIds`, as an edit by the device `deviceId`. */
-export async function setGroupOfCards(database, cardIds, { groupId, subgroupId }, deviceId) {
-  await database.runStatement(
-    `UPDATE cards SET groupId = ?2, subgroupId = ?3, updatedAt = ?4, deviceId = ?5
-     WHERE id IN (SELECT value FROM json_each(?1)) AND (groupId, subgroupId) IS NOT (?2, ?3)`,
-    [cardIds, groupId, subgroupId, new Date().toISOString(), deviceId],
-  );
+export function setGroupOfCards(database, cardIds, { groupId, subgroupId }, deviceId) {
+  return database.runTransaction(async (transaction) => {
+    await dropImportedPositions(transaction, cardIds, subgroupId);
+    await transaction.runStatement(
+      `UPDATE cards
+       SET groupId = ?2, subgroupId = ?3, siteConfirmedAt = NULL, updatedAt = ?4, deviceId = ?5
+       WHERE id IN (SELECT value FROM json_each(?1)) AND (groupId, subgroupId) IS NOT (?2, ?3)`,
+      [cardIds, groupId, subgroupId, new Date().toISOString(), deviceId],
+    );
+  });
 }

@@ -41,3 +41,12 @@ export async function applyInheritedLocations(database, cards) {
       : card,
   );
 }
+
+/** Removes the inherited position that a packet gave those of `cardIds` that move to `subgroupId`. */
+export async function dropImportedPositions(database, cardIds, subgroupId) {
+  await database.runStatement(
+    `UPDATE cards SET lat = NULL, lon = NULL, gpsSource = 'none'
+     WHERE id IN (SELECT value FROM json_each(?)) AND gpsSource = 'inherited' AND subgroupId IS NOT ?`,
+    [cardIds, subgroupId],
+  );
+}

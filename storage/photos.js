@@ -65,6 +65,11 @@ export function updatePhoto(database, id, changes) {
   return updateRows(database, 'photos', { id }, changes);
 }
 
+/** `owner` is `{ cardId }` or `{ draftCardId }`. */
+export function clearPhotoPositions(database, owner) {
+  return updateRows(database, 'photos', owner, { lat: null, lon: null });
+}
+
 export async function deletePhotoRows(database, ids) {
   await database.runStatement('DELETE FROM photos WHERE id IN (SELECT value FROM json_each(?))', [
     ids,

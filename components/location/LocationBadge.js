@@ -5,6 +5,7 @@ import { Icon } from '../ui/Icon';
 /** The presentation of each result of getLocationStatus. */
 export const LOCATION_STATUSES = {
   device: { text: 'GPS', icon: 'location', color: colors.success },
+  approximate: { text: 'Approximate', icon: 'location-outline', color: colors.accent },
   inherited: { text: 'GPS inherited', icon: 'location-outline', color: colors.success },
   locating: { text: 'Locating…', icon: 'locate-outline', color: colors.accent },
   off: { text: 'Location off', icon: 'ban-outline', color: colors.textSecondary },

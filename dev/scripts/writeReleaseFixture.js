@@ -64,7 +64,7 @@ async function exportAllEntities(runtime) {
 /** Imports a card with location off and an expired countdown from a second phone. */
 async function importSecondDeviceItems(runtime) {
   const sender = await createRuntime();
-  sender.location.setAccess(false);
+  sender.location.setAccess('none');
   await openDraft(sender, null);
   await saveCard(sender, { text: 'Gate is rusted' });
   const fields = { title: 'Cure', kind: 'countdown', durationSec: 30, ...NO_GROUP };

@@ -32,3 +32,9 @@ export async function waitForPendingCalls() {
     await yieldToEventLoop();
   } while (pendingCalls.size > 0);
 }
+
+/** Lets pending calls finish, and then advances Jest's fake clock. */
+export async function advanceClock(durationMs) {
+  await waitForPendingCalls();
+  await jest.advanceTimersByTimeAsync(durationMs);
+}

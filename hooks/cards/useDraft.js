@@ -1,32 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { hasCardContent } from '../../models/cards/card';
 import { isDisposable } from '../../models/cards/draft';
 import { deleteCards } from '../../services/cards/deleteCards';
-import { discardDraft } from '../../services/cards/drafts';
+import { discardDraft, restartIdleDraft } from '../../services/cards/drafts';
 import { saveCard } from '../../services/cards/saveCard';
 import { confirmDestructiveAction } from '../../services/dialogs';
 import { addDraftPhotos, removeDraftPhoto } from '../../services/photos/draftPhotos';
 import { getDraft, updateDraft } from '../../storage/draft';
-import { applyInheritedLocations } from '../../storage/inheritedLocations';
 import { useAction } from '../ui/useAction';
 import { useAutoSave } from '../ui/useAutoSave';
 import { useFormQuery } from '../ui/useDataQuery';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 
-/** Returns the query for the draft, with GPS inheritance applied as in the Timeline and exports. */
+/** Returns the query for the draft. */
 export function useDraftQuery(cardId) {
   const queryClient = useQueryClient();
   const queryKey = ['draft', cardId];
   return useFormQuery(queryKey, async ({ database }) => {
-    const draft = await getDraft(database);
-    if (!draft) {
-      // The draft is deleted before the editor closes, and the closing screen must not be blank.
-      return queryClient.getQueryData(queryKey) ?? null;
-    }
-    const [resolvedDraft] = await applyInheritedLocations(database, [draft]);
-    return { ...resolvedDraft, hasStoredLocation: draft.gpsSource !== 'none' };
+    // The draft is deleted before the editor closes, and the closing screen must not be blank.
+    return (await getDraft(database)) ?? queryClient.getQueryData(queryKey) ?? null;
   });
 }
 
@@ -43,6 +38,8 @@ export function useDraftForm(storedDraft) {
     addDraftPhotos(runtime, cardId, source),
   );
   const [removePhoto] = useAction((_, photoId) => removeDraftPhoto(runtime, cardId, photoId));
+
+  useIdleDraftRestart(draft, isAddingPhotos);
 
   const hasChanges = !isDisposable(draft) || isAddingPhotos;
   const leaveScreen = useDiscardGuard(hasChanges, () => discardDraft(runtime, cardId));
@@ -82,4 +79,17 @@ export function useDraftForm(storedDraft) {
     saveDraft,
     deleteCard,
   };
+}
+
+/** Calls restartIdleDraft when an empty new card opens a picker or gets its first content. */
+function useIdleDraftRestart(draft, isAddingPhotos) {
+  const runtime = useRuntime();
+  const hasContent = hasCardContent(draft);
+  const isEmptyRef = useRef(draft.isNew && !hasContent);
+  useEffect(() => {
+    if (isEmptyRef.current && (hasContent || isAddingPhotos)) {
+      isEmptyRef.current = !hasContent;
+      restartIdleDraft(runtime, draft.cardId).catch(runtime.backgroundErrors.emit);
+    }
+  }, [runtime, draft.cardId, hasContent, isAddingPhotos]);
 }

@@ -1,4 +1,4 @@
-import { getDistanceMeters } from '../location/location';
+import { getDistanceMeters, isCoarseFix } from '../location/location';
 
 /** The changes that record that the user chose or confirmed the group and subgroup on this card. */
 export const SITE_CONFIRMED = { siteConfirmedAt: null, previousLat: null, previousLon: null };
@@ -17,11 +17,13 @@ export function isDisposable(draft) {
   return !hasUnsavedChanges(draft) && draft.cameraLaunchedAt === null;
 }
 
-/** Returns whether the draft's fix is far from the card that supplied its default group. */
-export function hasLeftPreviousSite(draft, inheritRadiusM) {
-  if (draft.gpsSource !== 'device' || draft.previousLat === null || draft.groupId === null) {
+/** Returns whether `fix`, which may be null, is far from where the user last confirmed `site`. */
+export function hasLeftSite({ groupId, previousLat, previousLon }, fix, inheritRadiusM) {
+  if (fix === null || previousLat === null || groupId === null) {
     return false;
   }
-  const previousPoint = { lat: draft.previousLat, lon: draft.previousLon };
-  return getDistanceMeters(previousPoint, draft) > inheritRadiusM;
+  const toleranceM = isCoarseFix(fix) ? fix.accuracyM : 0;
+  return (
+    getDistanceMeters({ lat: previousLat, lon: previousLon }, fix) > inheritRadiusM + toleranceM
+  );
 }

@@ -3,6 +3,8 @@ const EARTH_RADIUS_M = 6_371_009;
 /** A fix with a larger `accuracyM` is coarse. */
 export const MAX_PRECISE_ACCURACY_M = 100;
 
+const MAX_FINAL_ACCURACY_M = 20;
+
 export const NO_LOCATION = {
   lat: null,
   lon: null,
@@ -19,6 +21,16 @@ export function pickLocation({ lat, lon, accuracyM, altitudeM, altitudeDatum, gp
 
 export function isCoarseFix({ accuracyM }) {
   return accuracyM > MAX_PRECISE_ACCURACY_M;
+}
+
+/** Returns whether a saved card or event that has `fix`, which may be null, takes no later one. */
+export function isFinalFix(fix) {
+  return (fix?.accuracyM ?? Infinity) <= MAX_FINAL_ACCURACY_M;
+}
+
+/** Returns the location fields for a measured `fix`, which needs only `lat` and `lon`. */
+export function createDeviceLocation(fix) {
+  return pickLocation({ ...NO_LOCATION, ...fix, gpsSource: 'device' });
 }
 
 /** Returns the great-circle distance between two `{ lat, lon }` points, by the haversine formula. */
@@ -52,8 +64,11 @@ export function formatLocationDetails({ accuracyM, altitudeM, gpsSource }) {
     .join(' · ');
 }
 
-/** Returns 'device', 'inherited', 'off', 'locating' or 'none' for a card or draft. */
-export function getLocationStatus({ gpsSource, isLocationOff }, isRequestPending) {
+/** Returns 'device', 'approximate', 'inherited', 'off', 'locating' or 'none' for a card or draft. */
+export function getLocationStatus({ gpsSource, accuracyM, isLocationOff }, isRequestPending) {
+  if (isCoarseFix({ accuracyM })) {
+    return 'approximate';
+  }
   if (gpsSource !== 'none') {
     return gpsSource;
   }

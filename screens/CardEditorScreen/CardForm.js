@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Text } from 'react-native';
 import { GroupFields } from '../../components/cards/GroupFields';
+import { SitePrompt } from '../../components/cards/SitePrompt';
 import { TagInput } from '../../components/cards/TagInput';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { PhotoViewer } from '../../components/photos/PhotoViewer';
@@ -8,11 +10,13 @@ import { Button } from '../../components/ui/Button';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { useDraftForm } from '../../hooks/cards/useDraft';
 import { useCursorInsertion } from '../../hooks/ui/useCursorInsertion';
+import { formatCaptureTime } from '../../models/captureTime';
 import { SITE_CONFIRMED } from '../../models/cards/draft';
 import { insertPhotoReference } from '../../models/photos/photoReferences';
+import { typography } from '../../theme';
 import { CardTextField } from './CardTextField';
+import { EarlierPhotoNotice } from './EarlierPhotoNotice';
 import { LocationRow } from './LocationRow';
-import { SitePrompt } from './SitePrompt';
 
 export function CardForm({ draft: storedDraft, mode }) {
   const navigation = useNavigation();
@@ -55,17 +59,22 @@ export function CardForm({ draft: storedDraft, mode }) {
     closePhoto();
   }
 
+  const changeSite = (groupIds) => changeFields({ ...groupIds, ...SITE_CONFIRMED });
+
   return (
     <FormScreen
       errorMessage={errorMessage}
       footer={<Button title="Done" disabled={isAddingPhotos} onPress={saveDraft} />}
     >
-      <GroupFields
-        groupId={draft.groupId}
-        subgroupId={draft.subgroupId}
-        onChange={(groupIds) => changeFields({ ...groupIds, ...SITE_CONFIRMED })}
+      <Text style={typography.caption}>
+        {formatCaptureTime(draft.createdAt, draft.utcOffsetMinutes, 'EEEE, d MMMM yyyy, HH:mm')}
+      </Text>
+      <GroupFields groupId={draft.groupId} subgroupId={draft.subgroupId} onChange={changeSite} />
+      <SitePrompt
+        site={draft}
+        fix={draft.gpsSource === 'device' ? draft : null}
+        onChange={changeSite}
       />
-      <SitePrompt draft={draft} onChange={changeFields} />
       <CardTextField
         text={draft.text}
         photos={draft.photos}
@@ -76,7 +85,13 @@ export function CardForm({ draft: storedDraft, mode }) {
         onOpenPhoto={openPhoto}
       />
       <PhotoStrip photos={draft.photos} onAdd={addPhotos} onOpen={openPhoto} />
-      <TagInput tags={draft.tags} tagInput={draft.tagInput} onChange={changeFields} />
+      <EarlierPhotoNotice draft={draft} />
+      <TagInput
+        groupId={draft.groupId}
+        tags={draft.tags}
+        tagInput={draft.tagInput}
+        onChange={changeFields}
+      />
       <LocationRow draft={draft} />
       {!draft.isNew && (
         <Button title="Delete card" icon="trash-outline" variant="danger" onPress={deleteCard} />

@@ -1,23 +1,43 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { LOCATION_STATUSES } from '../../components/location/LocationBadge';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
-import { Notice } from '../../components/ui/Notice';
 import { Section } from '../../components/ui/Section';
-import { useLocationStatus } from '../../hooks/location/useLocation';
+import { useDraftLocation, useLocationStatus } from '../../hooks/location/useLocation';
 import { useAction } from '../../hooks/ui/useAction';
 import { formatCoordinates, formatLocationDetails } from '../../models/location/location';
-import { clearDraftLocation, refreshDraftLocation } from '../../services/location/draftLocation';
+import {
+  applyDraftFix,
+  clearDraftLocation,
+  refreshDraftLocation,
+} from '../../services/location/draftLocation';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
+import { LateFixNotice } from './LateFixNotice';
+import { LocationAccessNotice } from './LocationAccessNotice';
 
 export function LocationRow({ draft }) {
-  const { status, isRequestPending } = useLocationStatus(draft.cardId, draft);
-  const [refreshLocation] = useAction((runtime) => refreshDraftLocation(runtime, draft.cardId));
-  const [clearLocation] = useAction((runtime) => clearDraftLocation(runtime, draft.cardId));
-  const [openSystemSettings] = useAction(({ linking }) => linking.openSystemSettings());
+  const { cardId } = draft;
+  const location = { ...useDraftLocation(draft), isLocationOff: draft.isLocationOff };
+  const { status, isRequestPending } = useLocationStatus(cardId, location);
+  const [hasRefreshFailed, setHasRefreshFailed] = useState(false);
+
+  const [refreshLocation] = useAction((runtime) => {
+    setHasRefreshFailed(false);
+    return refreshDraftLocation(runtime, cardId, () => setHasRefreshFailed(true));
+  });
+  const [clearLocation] = useAction((runtime) => {
+    setHasRefreshFailed(false);
+    return clearDraftLocation(runtime, cardId, { isInherited: status === 'inherited' });
+  });
+  const [applyFix] = useAction((runtime, fix) => {
+    setHasRefreshFailed(false);
+    return applyDraftFix(runtime, cardId, fix);
+  });
 
   const { text, icon, color } = LOCATION_STATUSES[status];
-  const details = formatLocationDetails(draft);
+  const details = formatLocationDetails(location);
+  const lacksAutomaticFix = draft.isNew && !draft.isLocationEdited && status !== 'device';
   return (
     <Section title="Location">
       <View style={[sharedStyles.panel, styles.panel]}>
@@ -29,7 +49,7 @@ export function LocationRow({ draft }) {
           )}
           <View style={styles.lines}>
             <Text style={typography.title}>
-              {draft.lat === null ? text : formatCoordinates(draft)}
+              {location.lat === null ? text : formatCoordinates(location)}
             </Text>
             {details !== '' && <Text style={typography.caption}>{details}</Text>}
           </View>
@@ -41,7 +61,7 @@ export function LocationRow({ draft }) {
             variant="text"
             onPress={refreshLocation}
           />
-          {(draft.hasStoredLocation || isRequestPending) && (
+          {(location.lat !== null || isRequestPending) && (
             <Button
               title="Clear"
               label="Clear location"
@@ -52,10 +72,13 @@ export function LocationRow({ draft }) {
           )}
         </View>
       </View>
-      {draft.isLocationOff && (
-        <Notice message="To add GPS, turn on location for this app, then tap Refresh.">
-          <Button title="Open settings" variant="text" onPress={openSystemSettings} />
-        </Notice>
+      <LocationAccessNotice
+        isLocationOff={draft.isLocationOff}
+        isLocating={draft.isNew || draft.isLocationEdited}
+        onEnabled={refreshLocation}
+      />
+      {!isRequestPending && (lacksAutomaticFix || hasRefreshFailed) && (
+        <LateFixNotice hasRefreshFailed={hasRefreshFailed} onApply={applyFix} />
       )}
     </Section>
   );

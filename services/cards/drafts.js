@@ -1,9 +1,11 @@
 import { v4 as createUuid } from 'uuid';
-import { getUtcOffsetMinutes } from '../../models/captureTime';
+import { createCaptureTime } from '../../models/captureTime';
+import { hasCardContent, isRecentlyEntered } from '../../models/cards/card';
 import { isDisposable } from '../../models/cards/draft';
 import { NO_LOCATION, pickLocation } from '../../models/location/location';
-import { getLatestCard, getStoredCards } from '../../storage/cards';
-import { deleteDraftRows, getDraft, insertDraft } from '../../storage/draft';
+import { getStoredCards } from '../../storage/cards';
+import { deleteDraftRows, getDraft, insertDraft, updateDraft } from '../../storage/draft';
+import { pickFields } from '../../utils/pickFields';
 import { UserError } from '../../utils/UserError';
 import { showDialog } from '../dialogs';
 import { requestAutomaticFix } from '../location/draftLocation';
@@ -11,6 +13,9 @@ import { cancelLocationRequest } from '../location/locationRequests';
 import { deletePhotoFiles } from '../photos/photoCleanup';
 import { runTransactionWithReserve } from '../spaceReserve';
 import { saveCard } from './saveCard';
+import { getSiteDefaults } from './siteDefaults';
+
+const MAX_EMPTY_DRAFT_AGE_MS = 2 * 60_000;
 
 /**
  * Makes the one draft that of the saved card `cardId`, or of a new card if `cardId` is null.
@@ -25,7 +30,16 @@ export async function openDraft(runtime, cardId) {
     }
     await (resolution === 'save' ? saveCard(runtime) : discardDraft(runtime, draft.cardId));
   }
-  return cardId === null ? createNewCardDraft(runtime) : createExistingCardDraft(runtime, cardId);
+  return cardId === null
+    ? createNewCardDraft(runtime, getChosenSite(draft))
+    : createExistingCardDraft(runtime, cardId);
+}
+
+/** Returns the site that the user chose on an empty new card, which its replacement keeps, or null. */
+function getChosenSite(draft) {
+  const isChosen =
+    draft?.isNew && isDisposable(draft) && draft.isEdited && draft.siteConfirmedAt === null;
+  return isChosen ? { groupId: draft.groupId, subgroupId: draft.subgroupId } : null;
 }
 
 /** Returns what to do with the open `draft`: 'keep', 'save' or 'discard'. */
@@ -38,7 +52,7 @@ async function chooseResolution(runtime, draft, requestedCardId) {
     return 'discard';
   }
   if (draft.isNew && requestedCardId === null) {
-    return 'keep';
+    return hasCardContent(draft) && !isRecentlyEntered(draft, new Date()) ? 'save' : 'keep';
   }
   const choice = await showDialog(runtime, {
     title: 'Save your changes?',
@@ -52,29 +66,47 @@ async function chooseResolution(runtime, draft, requestedCardId) {
   return choice ?? 'keep';
 }
 
-const MAX_DEFAULTS_AGE_MS = 2 * 60 * 60_000;
-
 /** Creates the draft of a new card, starts its GPS request, and returns the card's id. */
-export async function createNewCardDraft(runtime) {
+export async function createNewCardDraft(runtime, site = null) {
   const now = new Date();
-  const previousCard = await getRecentCard(runtime, now);
+
   const cardId = createUuid();
   await insertDraft(runtime.database, {
     cardId,
     isNew: true,
     text: '',
     tags: [],
-    groupId: previousCard?.groupId ?? null,
-    subgroupId: previousCard?.subgroupId ?? null,
-    previousLat: previousCard?.lat ?? null,
-    previousLon: previousCard?.lon ?? null,
+    ...(site ?? (await getSiteDefaults(runtime, now))),
     ...NO_LOCATION,
-    createdAt: now.toISOString(),
-    utcOffsetMinutes: getUtcOffsetMinutes(now),
+    ...createCaptureTime(now),
     nextShortId: 1,
   });
   requestAutomaticFix(runtime).then(runtime.dataChanges.emit, runtime.backgroundErrors.emit);
   return cardId;
+}
+
+/** Restarts the time and GPS request of the new card `cardId`, if it was left empty for 2 min. */
+export async function restartIdleDraft(runtime, cardId) {
+  const now = new Date();
+  const isRestarted = await runtime.database.runTransaction(async (transaction) => {
+    const draft = await getDraft(transaction);
+    const isIdle =
+      draft?.cardId === cardId &&
+      now.getTime() - Date.parse(draft.createdAt) > MAX_EMPTY_DRAFT_AGE_MS;
+    if (isIdle) {
+      const changes = { ...createCaptureTime(now), ...NO_LOCATION };
+      // After Clear, the card still gets no automatic position.
+      await updateDraft(transaction, cardId, {
+        ...changes,
+        isLocationEdited: draft.isLocationCleared,
+      });
+    }
+    return isIdle;
+  });
+  if (isRestarted) {
+    await requestAutomaticFix(runtime);
+    runtime.dataChanges.emit();
+  }
 }
 
 /** Creates a draft that holds a copy of the saved card `cardId`, and returns `cardId`. */
@@ -87,24 +119,13 @@ export function createExistingCardDraft(runtime, cardId) {
     await insertDraft(transaction, {
       cardId,
       isNew: false,
-      text: card.text,
-      tags: card.tags,
-      groupId: card.groupId,
-      subgroupId: card.subgroupId,
+      ...pickFields(card, ['text', 'tags', 'groupId', 'subgroupId', 'nextShortId']),
+      ...pickFields(card, ['createdAt', 'utcOffsetMinutes', 'enteredAt', 'siteConfirmedAt']),
+      ...pickFields(card, ['isLocationOff', 'isInheritanceExcluded']),
       ...pickLocation(card),
-      isLocationOff: card.isLocationOff,
-      createdAt: card.createdAt,
-      utcOffsetMinutes: card.utcOffsetMinutes,
-      nextShortId: card.nextShortId,
     });
     return cardId;
   });
-}
-
-/** Returns the previous card made on this phone if it is under 2 h old at `now`, otherwise null. */
-async function getRecentCard(runtime, now) {
-  const card = await getLatestCard(runtime.database, runtime.deviceId, now);
-  return card && now.getTime() - Date.parse(card.createdAt) < MAX_DEFAULTS_AGE_MS ? card : null;
 }
 
 /** Deletes the draft of `cardId`, if there is one, with the photos that were added to it. */

@@ -1,9 +1,9 @@
 import { assertCardContent } from '../../models/cards/card';
 import { appendTags } from '../../models/cards/tags';
-import { pickLocation } from '../../models/location/location';
-import { insertCard, updateCardContent, updateCardLocation } from '../../storage/cards';
+import { insertCard, updateCardContent } from '../../storage/cards';
 import { attachDraftPhotos, deleteDraftRows, getDraft } from '../../storage/draft';
 import { deletePhotoRows } from '../../storage/photos';
+import { saveDraftLocation } from '../location/draftLocation';
 import { retryDraftPhotoRecovery } from '../photos/draftPhotos';
 import { deletePhotoFiles } from '../photos/photoCleanup';
 
@@ -44,11 +44,8 @@ async function writeCard(database, draft, deviceId) {
   };
   if (draft.isNew) {
     await insertCard(database, { ...card, originDeviceId: deviceId });
-    return;
+  } else {
+    await updateCardContent(database, card);
   }
-  await updateCardContent(database, card);
-  if (draft.isLocationEdited) {
-    const { isLocationOff } = draft;
-    await updateCardLocation(database, card.id, { ...pickLocation(draft), isLocationOff });
-  }
+  await saveDraftLocation(database, draft);
 }

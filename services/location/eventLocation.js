@@ -1,3 +1,4 @@
+import { isCoarseFix, isFinalFix } from '../../models/location/location';
 import { getEvent, updateEvent } from '../../storage/activityEvents';
 import { getSettings } from '../../storage/settings';
 import { startLocationRequest } from './locationRequests';
@@ -11,7 +12,12 @@ export async function requestEventFix(runtime, eventId) {
   if (autoAttachGps && event?.lat === null && event.type !== 'expire') {
     startLocationRequest(runtime, eventId, {
       capturedAt: event.at,
-      storeFix: ({ lat, lon }) => updateEvent(database, eventId, { lat, lon }),
+      async storeFix(fix, previousFix) {
+        // An event stores no accuracy, so a coarse fix would look exact.
+        if (!isCoarseFix(fix) && !isFinalFix(previousFix)) {
+          await updateEvent(database, eventId, { lat: fix.lat, lon: fix.lon });
+        }
+      },
     });
   }
 }

@@ -1,15 +1,18 @@
+import { ensureLocationAccess } from './locationWatch';
+
 const FIX_TIMEOUT_MS = 10_000;
-const MAX_FIX_DELAY_MS = 2 * 60_000;
+export const MAX_FIX_DELAY_MS = 2 * 60_000;
 
 /**
- * Watches GPS for 10 s on behalf of the card or event `ownerId`, replacing its pending request.
- * Returns at once, so that capture never waits.
+ * Takes the watch's current fix, and each better one for 10 s, on behalf of the card or event
+ * `ownerId`. It replaces the owner's pending request, and returns at once, so that capture never waits.
  *
- * `storeFix(fix)` receives each fix that is more accurate than the previous one, and the optional
- * `storeAccess(hasAccess)` whether location is on. A fix more than 2 min after `capturedAt` may be
- * of another position, and is ignored: the timeout does not run while the app is suspended.
+ * `storeFix(fix, previousFix)` receives each fix, the optional `storeAccess(hasAccess)` whether
+ * location is on, and the optional `onNoFix()` is called after 10 s without one. A fix that arrives
+ * over 2 min after `capturedAt` may be of another position, and is ignored: the timeout does not run
+ * while the app is suspended.
  */
-export function startLocationRequest(runtime, ownerId, { capturedAt, storeFix, storeAccess }) {
+export function startLocationRequest(runtime, ownerId, { capturedAt, ...handlers }) {
   const deadlineMs = Date.parse(capturedAt) + MAX_FIX_DELAY_MS;
   if (Date.now() > deadlineMs) {
     return;
@@ -18,7 +21,7 @@ export function startLocationRequest(runtime, ownerId, { capturedAt, storeFix, s
   const controller = new AbortController();
   runtime.locationRequests.set(ownerId, controller);
 
-  watchFixes(runtime, controller.signal, { deadlineMs, storeFix, storeAccess })
+  watchFixes(runtime, controller.signal, { deadlineMs, ...handlers })
     .catch(runtime.backgroundErrors.emit)
     .finally(() => {
       if (runtime.locationRequests.get(ownerId) === controller) {
@@ -34,38 +37,49 @@ export function cancelLocationRequest(runtime, ownerId) {
   runtime.locationRequests.delete(ownerId);
 }
 
+/** Also stops the watch. */
 export function cancelAllLocationRequests(runtime) {
+  runtime.locationWatch.stopWatch();
   for (const ownerId of runtime.locationRequests.keys()) {
     cancelLocationRequest(runtime, ownerId);
   }
 }
 
-async function watchFixes(runtime, signal, { deadlineMs, storeFix, storeAccess }) {
-  const requestedAtMs = Date.now();
-  const hasAccess = await runtime.location.requestAccess();
-  if (signal.aborted) {
-    return;
+async function watchFixes(runtime, signal, { deadlineMs, storeFix, storeAccess, onNoFix }) {
+  const { locationWatch } = runtime;
+  const hasAccess = await ensureLocationAccess(runtime);
+  if (!signal.aborted) {
+    await storeAccess?.(hasAccess);
   }
-  await storeAccess?.(hasAccess);
-  if (!hasAccess) {
+  if (signal.aborted || !hasAccess) {
     return;
   }
 
   let bestFix = null;
-  const stopWatch = runtime.location.watchPosition((fix) => {
-    const isCurrent = fix.timestampMs >= requestedAtMs && fix.timestampMs <= deadlineMs;
-    if (!signal.aborted && isCurrent && isMoreAccurate(fix, bestFix)) {
-      const previousFix = bestFix;
-      bestFix = fix;
-      storeFix(fix).then(runtime.dataChanges.emit, (error) => {
-        // A fix that was not stored must not exclude the next one.
-        bestFix = bestFix === fix ? previousFix : bestFix;
-        runtime.backgroundErrors.emit(error);
-      });
+  function handleFix(fix) {
+    if (signal.aborted || Date.now() > deadlineMs || !isMoreAccurate(fix, bestFix)) {
+      return;
     }
-  });
+    const previousFix = bestFix;
+    bestFix = fix;
+    storeFix(fix, previousFix).then(runtime.dataChanges.emit, (error) => {
+      // A fix that was not stored must not exclude the next one.
+      bestFix = bestFix === fix ? previousFix : bestFix;
+      runtime.backgroundErrors.emit(error);
+    });
+  }
+
+  locationWatch.startWatch();
+  const removeListener = locationWatch.addFixListener(handleFix);
+  const currentFix = locationWatch.getCurrentFix();
+  if (currentFix) {
+    handleFix(currentFix);
+  }
   await waitForTimeoutOrAbort(FIX_TIMEOUT_MS, signal);
-  stopWatch();
+  removeListener();
+  if (bestFix === null && !signal.aborted) {
+    onNoFix?.();
+  }
 }
 
 function isMoreAccurate(fix, bestFix) {
@@ -73,9 +87,6 @@ function isMoreAccurate(fix, bestFix) {
 }
 
 async function waitForTimeoutOrAbort(timeoutMs, signal) {
-  if (signal.aborted) {
-    return;
-  }
   let timer;
   await new Promise((resolve) => {
     timer = setTimeout(resolve, timeoutMs);

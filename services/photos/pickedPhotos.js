@@ -1,20 +1,14 @@
 // An `owner` is the draft or event that receives photos. It has three functions:
 // `getEntity(database)`, which throws a UserError if the draft or event no longer exists,
 // `insertPhoto(database, entity, photo)` and `setCameraLaunchTime(database, cameraLaunchedAt)`.
-import { v4 as createUuid } from 'uuid';
-import { parseExif } from '../../models/photos/parseExif';
-import {
-  assertPhotoCount,
-  getPhotoDirectoryUri,
-  getPhotoUri,
-  MAX_PHOTO_COUNT,
-} from '../../models/photos/photo';
-import { classifyWriteError, DiskFullError } from '../../utils/diskSpace';
+import { assertPhotoCount, MAX_PHOTO_COUNT } from '../../models/photos/photo';
+import { DiskFullError } from '../../utils/diskSpace';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { UserError } from '../../utils/UserError';
 import { trackPrompt } from '../dialogs';
 import { confirmRetry, explainCameraDenial } from './cameraDialogs';
 import { convertPendingPhotos } from './convertPendingPhotos';
+import { buildCameraPhoto, buildLibraryPhoto, writePendingPhoto } from './pendingPhotos';
 
 /**
  * Adds photos from `source`, 'camera' or 'library', to `owner`, and starts their conversion. Throws
@@ -60,10 +54,11 @@ export async function retryCameraRecovery(runtime, owner) {
   await owner.setCameraLaunchTime(runtime.database, null);
 }
 
-async function addLibraryPhotos({ database, fileSystem, imagePicker }, owner, selectionLimit) {
+async function addLibraryPhotos(runtime, owner, selectionLimit) {
+  const { database, fileSystem, imagePicker } = runtime;
   for (const image of await imagePicker.pickPhotos(selectionLimit)) {
-    const photo = buildPendingPhoto(image, new Date().toISOString());
-    await writePhoto(fileSystem, photo.id, async (sourceUri) => {
+    const photo = await buildLibraryPhoto(runtime, image);
+    await writePendingPhoto(fileSystem, photo.id, async (sourceUri) => {
       await fileSystem.moveFile(image.uri, sourceUri);
       await database.runTransaction((transaction) => insertOwnerPhoto(transaction, owner, photo));
     });
@@ -100,9 +95,10 @@ async function storeCameraImageWithRetry(runtime, owner, image, takenAt) {
 }
 
 /** The file is copied, not moved: until the row is committed, recovery needs the picker's file. */
-async function storeCameraImage({ database, fileSystem }, owner, image, takenAt) {
-  const photo = { ...buildPendingPhoto(image, takenAt), isCameraCapture: true };
-  await writePhoto(fileSystem, photo.id, async (sourceUri) => {
+async function storeCameraImage(runtime, owner, image, takenAt) {
+  const { database, fileSystem } = runtime;
+  const photo = await buildCameraPhoto(runtime, new Date(takenAt));
+  await writePendingPhoto(fileSystem, photo.id, async (sourceUri) => {
     await fileSystem.copyFile(image.uri, sourceUri);
     await database.runTransaction(async (transaction) => {
       await insertOwnerPhoto(transaction, owner, photo);
@@ -117,30 +113,4 @@ async function insertOwnerPhoto(transaction, owner, photo) {
   // Some Android pickers ignore the selection limit.
   assertPhotoCount(entity.photos.length + 1);
   await owner.insertPhoto(transaction, entity, photo);
-}
-
-function buildPendingPhoto(image, defaultTakenAt) {
-  const { takenAt, lat, lon } = parseExif(image.exif ?? {});
-  return {
-    id: createUuid(),
-    status: 'pending',
-    width: null,
-    height: null,
-    takenAt: takenAt ?? defaultTakenAt,
-    lat,
-    lon,
-  };
-}
-
-/** Creates the directory of `photoId` and runs `write(sourceUri)`. A failure deletes the directory. */
-async function writePhoto(fileSystem, photoId, write) {
-  const directoryUri = getPhotoDirectoryUri(fileSystem, photoId);
-  try {
-    await fileSystem.createDirectory(directoryUri);
-    await write(getPhotoUri(fileSystem, photoId, 'source'));
-  } catch (error) {
-    const classifiedError = classifyWriteError(fileSystem, error);
-    await tryDeleteEntry(fileSystem, directoryUri);
-    throw classifiedError;
-  }
 }

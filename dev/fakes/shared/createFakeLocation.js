@@ -5,43 +5,81 @@ const SAMPLE_FIX = {
   altitudeM: 271.2,
   altitudeDatum: 'msl',
 };
+const FIX_INTERVAL_MS = 1000;
 
-/** Fields missing from a fix default to SAMPLE_FIX, and `timestampMs` to the current time. */
+/**
+ * A watch receives the default fix every second, once it has run for the first-fix delay. Fields
+ * missing from a fix default to SAMPLE_FIX, and `timestampMs` to the current time plus the skew.
+ */
 export function createFakeLocation() {
   const watches = new Set();
-  let hasAccess = true;
+  let access = 'precise';
+  let promptResult = null;
   let defaultFix = SAMPLE_FIX;
+  let firstFixDelayMs = 0;
+  let timestampSkewMs = 0;
 
   function deliverFix(watch, fix) {
-    if (hasAccess && watches.has(watch)) {
-      watch.onFix({ ...SAMPLE_FIX, timestampMs: Date.now(), ...fix });
+    const accuracy = access === 'approximate' && { accuracyM: 3000 };
+    if (access !== 'none' && watches.has(watch)) {
+      watch.onFix({
+        ...SAMPLE_FIX,
+        timestampMs: Date.now() + timestampSkewMs,
+        ...fix,
+        ...accuracy,
+      });
+    }
+  }
+
+  function deliverDefaultFix(watch) {
+    if (defaultFix && Date.now() - watch.startedAtMs >= firstFixDelayMs) {
+      deliverFix(watch, defaultFix);
     }
   }
 
   return {
-    requestAccess: async () => hasAccess,
-    watchPosition(onFix) {
-      const watch = { onFix };
-      watches.add(watch);
-      if (defaultFix) {
-        // A promise callback also runs under fake timers.
-        Promise.resolve(defaultFix).then((fix) => deliverFix(watch, fix));
+    getAccess: async () => access,
+    async requestAccess() {
+      access = promptResult ?? access;
+      return access;
+    },
+    watchPosition(onFix, onError) {
+      if (access === 'none') {
+        throw new Error('watchPosition requires the location permission: access=none');
       }
+      const watch = { onFix, onError, startedAtMs: Date.now() };
+      const timer = setInterval(() => deliverDefaultFix(watch), FIX_INTERVAL_MS);
+      watches.add(watch);
+      // A promise callback also runs under fake timers.
+      Promise.resolve(watch).then(deliverDefaultFix);
       return () => {
+        clearInterval(timer);
         watches.delete(watch);
       };
     },
 
     // Test controls
-    setAccess(isGranted) {
-      hasAccess = isGranted;
+    /** `nextAccess` is 'precise', 'approximate' or 'none'. A prompt changes it to `nextPromptResult`. */
+    setAccess(nextAccess, nextPromptResult = null) {
+      access = nextAccess;
+      promptResult = nextPromptResult;
     },
-    /** Sets the fix that each new watch receives. With null, a watch waits for emitFix. */
+    /** Running watches receive `fix` at once. With null, a watch waits for emitFix. */
     setDefaultFix(fix) {
       defaultFix = fix;
+      [...watches].forEach(deliverDefaultFix);
+    },
+    setFirstFixDelay(delayMs) {
+      firstFixDelayMs = delayMs;
+    },
+    setTimestampSkew(skewMs) {
+      timestampSkewMs = skewMs;
     },
     emitFix(fix) {
       [...watches].forEach((watch) => deliverFix(watch, fix));
+    },
+    emitError(error) {
+      [...watches].forEach((watch) => watch.onError(error));
     },
     getWatchCount: () => watches.size,
   };

@@ -49,7 +49,7 @@ describe('capturing a card', () => {
   });
 
   it('acceptance check 1: lists the card with "Location off" if permission is denied', async () => {
-    runtime.location.setAccess(false);
+    runtime.location.setAccess('none');
 
     await captureCardWithPhotos();
 

@@ -205,7 +205,7 @@ describe('the GPS row', () => {
   });
 
   it('marks inherited coordinates', async () => {
-    runtime.location.setAccess(false);
+    runtime.location.setAccess('none');
 
     await openNewCardAfterPreviousCard();
 
