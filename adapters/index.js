@@ -3,6 +3,7 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { database } from './database';
 import { dialogs } from './dialogs';
 import { documentPicker } from './documentPicker';
+import { externalStorage } from './externalStorage';
 import { fileSystem } from './fileSystem';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
@@ -21,6 +22,7 @@ export const deviceAdapters = {
   database,
   dialogs,
   documentPicker,
+  externalStorage,
   fileSystem,
   imagePicker,
   imageProcessor,

@@ -2,6 +2,7 @@ import { acquireStorageLock } from './browser/acquireStorageLock';
 import { createBrowserDatabase } from './browser/createBrowserDatabase';
 import { createBrowserDialogs } from './browser/createBrowserDialogs';
 import { createBrowserDocumentPicker } from './browser/createBrowserDocumentPicker';
+import { createBrowserExternalStorage } from './browser/createBrowserExternalStorage';
 import { createBrowserFileSystem } from './browser/createBrowserFileSystem';
 import { createBrowserImagePicker } from './browser/createBrowserImagePicker';
 import { createBrowserImageProcessor } from './browser/createBrowserImageProcessor';
@@ -18,16 +19,14 @@ import { createFakeWakeLock } from './shared/createFakeWakeLock';
 /** Returns a fake of every adapter for the browser preview. Stored data survives a reload. */
 export async function createBrowserAdapters() {
   await acquireStorageLock();
-  const [database, fileSystem] = await Promise.all([
-    createBrowserDatabase(),
-    createBrowserFileSystem(),
-  ]);
+  const fileSystem = await createBrowserFileSystem();
 
   return {
-    database,
+    database: await createBrowserDatabase(fileSystem),
     DatePicker: FakeDatePicker,
     dialogs: createBrowserDialogs(),
     documentPicker: createBrowserDocumentPicker(fileSystem),
+    externalStorage: createBrowserExternalStorage(fileSystem),
     fileSystem,
     imagePicker: createBrowserImagePicker(fileSystem),
     imageProcessor: createBrowserImageProcessor(fileSystem),

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createNodeDatabase } from './node/createNodeDatabase';
 import { createNodeDialogs } from './node/createNodeDialogs';
 import { createNodeDocumentPicker } from './node/createNodeDocumentPicker';
+import { createNodeExternalStorage } from './node/createNodeExternalStorage';
 import { createNodeFileSystem } from './node/createNodeFileSystem';
 import { createNodeImagePicker } from './node/createNodeImagePicker';
 import { createNodeImageProcessor } from './node/createNodeImageProcessor';
@@ -27,9 +28,10 @@ export async function createNodeAdapters({ rootDirectory, databaseBytes } = {}) 
   const pdfRenderer = createNodePdfRenderer(fileSystem);
 
   return {
-    database: await createNodeDatabase({ databaseBytes }),
+    database: await createNodeDatabase({ databaseBytes, fileSystem }),
     dialogs: createNodeDialogs(),
     documentPicker: createNodeDocumentPicker(fileSystem),
+    externalStorage: createNodeExternalStorage(directory),
     fileSystem,
     imagePicker: createNodeImagePicker(fileSystem),
     imageProcessor: createNodeImageProcessor(fileSystem),
