@@ -16,11 +16,16 @@ import { insertReport } from '../../storage/reports';
 import { setLabel } from '../../storage/settings';
 import { UserError } from '../../utils/UserError';
 import { createNodeAdapters } from '../fakes/createNodeAdapters';
+import { createNodePdfRenderer, RENDERER_NAMES } from '../fakes/node/createNodePdfRenderer';
 
-const FORMATS = [...EXPORTERS.map((exporter) => exporter.format), 'packet'];
+const CHOICES = {
+  format: [...EXPORTERS.map((exporter) => exporter.format), 'packet'],
+  renderer: RENDERER_NAMES,
+};
 
-const USAGE = `Usage: npm run export:packet -- PACKET... --format ${FORMATS.join('|')} --output-directory DIR
-       [--title TEXT] [--group-label TEXT] [--omit-timestamps] [--ai-overview]`;
+const USAGE = `Usage: npm run export:packet -- PACKET... --format ${CHOICES.format.join('|')} --output-directory DIR
+       [--title TEXT] [--group-label TEXT] [--omit-timestamps] [--ai-overview]
+       [--renderer ${CHOICES.renderer.join('|')}]`;
 
 const OPTIONS = {
   format: { type: 'string' },
@@ -29,6 +34,7 @@ const OPTIONS = {
   'group-label': { type: 'string', default: '' },
   'omit-timestamps': { type: 'boolean', default: false },
   'ai-overview': { type: 'boolean', default: false },
+  renderer: { type: 'string', default: 'chromium' },
 };
 
 function parseCommandLine() {
@@ -37,8 +43,10 @@ function parseCommandLine() {
     if (positionals.length === 0 || !values['output-directory']) {
       throw new Error('PACKET and --output-directory are required');
     }
-    if (!FORMATS.includes(values.format)) {
-      throw new Error(`Invalid --format: format=${values.format}`);
+    for (const [name, choices] of Object.entries(CHOICES)) {
+      if (!choices.includes(values[name])) {
+        throw new Error(`Invalid --${name}: ${name}=${values[name]}`);
+      }
     }
     return { options: values, packetPaths: positionals };
   } catch (error) {
@@ -91,8 +99,9 @@ function copyOutputFiles(files, outputDirectory) {
 async function runScript() {
   const { options, packetPaths } = parseCommandLine();
   const adapters = await createNodeAdapters();
+  const pdfRenderer = createNodePdfRenderer(adapters.fileSystem, options.renderer);
   try {
-    const runtime = await openRuntime(adapters);
+    const runtime = await openRuntime({ ...adapters, pdfRenderer });
     await setLabel(runtime.keyValueStore, 'group', options['group-label']);
     const ids = await importPackets(runtime, packetPaths);
     const { files } =
@@ -101,6 +110,7 @@ async function runScript() {
         : await exportAsReport(runtime, ids, options);
     copyOutputFiles(files, options['output-directory']);
   } finally {
+    await pdfRenderer.dispose();
     await adapters.dispose();
   }
 }

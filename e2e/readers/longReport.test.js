@@ -5,7 +5,8 @@ import { getPhotoUri } from '../../models/photos/photo';
 import { openRuntime } from '../../services/openRuntime';
 import { sumBy } from '../../utils/sumBy';
 import { runWithoutWarning } from './programs';
-import { exportAndReadPages } from './readPages';
+import { readLinks } from './readLinks';
+import { exportAndReadPages, listPhotoIds, OUTPUTS } from './readPages';
 
 // The layout depends on aspect ratios only, so small photos keep this test quick.
 const CARDS = buildInspectionCards(100).map((card) => ({
@@ -33,11 +34,11 @@ beforeAll(async () => {
 });
 afterAll(() => runtime.dispose());
 
-describe.each(['pdf', 'docx'])('a %s of 100 cards and 300 photos', (format) => {
+describe.each(OUTPUTS)('100 cards and 300 photos as a $name', (output) => {
   let result;
 
   beforeAll(async () => {
-    result = await exportAndReadPages(runtime, report.id, format);
+    result = await exportAndReadPages(runtime, report.id, output);
   });
 
   it('passes qpdf --check', () => {
@@ -62,16 +63,7 @@ describe.each(['pdf', 'docx'])('a %s of 100 cards and 300 photos', (format) => {
   });
 
   it('prints each photo once, in order, directly above its ID', () => {
-    const findCaption = (textBoxes, image) =>
-      textBoxes.find(
-        (box) => Math.abs(box.left - image.left) < 3 && Math.abs(box.top - image.bottom) < 10,
-      );
-
-    const captions = result.pages.flatMap(({ images, textBoxes }) =>
-      images.map((image) => findCaption(textBoxes, image)?.text),
-    );
-
-    expect(captions).toEqual(REFERENCES);
+    expect(listPhotoIds(result.pages)).toEqual(REFERENCES);
   });
 
   it('keeps each card heading on the page of its first photo', () => {
@@ -84,7 +76,26 @@ describe.each(['pdf', 'docx'])('a %s of 100 cards and 300 photos', (format) => {
     expect(cardNumbers).toEqual(CARDS.map((card, index) => index + 1));
   });
 
-  it('adds less than 10% to photos of typical size', () => {
+  if (output.format === 'pdf') {
+    it('links each photo ID to that photo, or back to its reference', async () => {
+      const links = (await readLinks(result)).links.filter(({ text }) => /C\d+-P/.test(text));
+
+      const getReference = (text) => text.match(/C\d+-P\d+/)[0];
+      expect(new Set(links.map(({ text }) => getReference(text)))).toEqual(new Set(REFERENCES));
+      expect(
+        links.filter(({ text, target }) => getReference(text) !== getReference(target)),
+      ).toEqual([]);
+    });
+
+    it('has a bookmark that opens each heading', async () => {
+      const { bookmarks } = await readLinks(result);
+
+      expect(bookmarks.length).toBeGreaterThan(CARDS.length);
+      expect(bookmarks.filter(({ title, target }) => title.split(' ')[0] !== target)).toEqual([]);
+    });
+  }
+
+  it('adds less than 5% to photos of typical size', () => {
     const { fileSystem } = runtime;
     const photos = CARDS.flatMap((card) => card.photos);
     const photoByteCount = sumBy(photos, ({ id }) =>
@@ -92,7 +103,7 @@ describe.each(['pdf', 'docx'])('a %s of 100 cards and 300 photos', (format) => {
     );
 
     expect(result.byteCount - photoByteCount).toBeLessThan(
-      0.1 * photos.length * MIN_TYPICAL_PHOTO_BYTE_COUNT,
+      0.05 * photos.length * MIN_TYPICAL_PHOTO_BYTE_COUNT,
     );
   });
 });

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { createNodePdfRenderer, RENDERER_NAMES } from '../../dev/fakes/node/createNodePdfRenderer';
 import { listElements, parseXml } from '../../dev/testing/parseXml';
 import { exportReport } from '../../services/reports/exportReport';
 import { runWithoutWarning } from './programs';
@@ -11,13 +12,23 @@ const PROFILE_URL = pathToFileURL(
   path.join(os.tmpdir(), `field-notes-libreoffice-${process.env.JEST_WORKER_ID}`),
 );
 
+export const PDF_OUTPUTS = RENDERER_NAMES.map((rendererName) => ({
+  name: `PDF from ${rendererName}`,
+  format: 'pdf',
+  rendererName,
+}));
+
+export const OUTPUTS = [...PDF_OUTPUTS, { name: 'DOCX in LibreOffice', format: 'docx' }];
+
 /**
- * Exports `reportId` as 'pdf', or as 'docx' converted by LibreOffice, and reads it with poppler.
+ * Exports `reportId` as one of OUTPUTS, and reads its pages with poppler.
  * Returns `{ pdfPath, byteCount, text, pages }`. A page has its `text`, `width` and `height`, and
  * the boxes of its `images` and `textBoxes`, in points from its top left corner.
  */
-export async function exportAndReadPages(runtime, reportId, format) {
-  const [{ uri, byteCount }] = (await exportReport(runtime, { reportId, format })).files;
+export async function exportAndReadPages(runtime, reportId, { format, rendererName }) {
+  const pdfRenderer = createNodePdfRenderer(runtime.fileSystem, rendererName);
+  const result = exportReport({ ...runtime, pdfRenderer }, { reportId, format });
+  const [{ uri, byteCount }] = (await result.finally(pdfRenderer.dispose)).files;
   const pdfPath = format === 'docx' ? convertToPdf(fileURLToPath(uri)) : fileURLToPath(uri);
   const text = runWithoutWarning('pdftotext', [pdfPath, '-']);
   const pageTexts = text.split('\f');
@@ -32,6 +43,17 @@ export async function exportAndReadPages(runtime, reportId, format) {
     textBoxes: listElements(page, 'text').map(readBox),
   }));
   return { pdfPath, byteCount, text, pages };
+}
+
+/** Returns the text directly under each image of `pages`. */
+export function listPhotoIds(pages) {
+  return pages.flatMap((page) => page.images.map((image) => findPhotoId(page, image)));
+}
+
+export function findPhotoId({ textBoxes }, image) {
+  return textBoxes.find(
+    (box) => Math.abs(box.left - image.left) < 3 && Math.abs(box.top - image.bottom) < 10,
+  )?.text;
 }
 
 function convertToPdf(docxPath) {

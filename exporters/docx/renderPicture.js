@@ -1,5 +1,5 @@
 import { escapeXml } from '../../utils/escapeXml';
-import { PLACEHOLDER_BORDER } from '../layout/styles';
+import { MISSING_PHOTO_BORDER } from '../layout/styles';
 import { renderBookmark } from './renderParagraph';
 import { convertToTwips, joinXml, renderBorder, SCHEMA_URL } from './xml';
 
@@ -26,11 +26,11 @@ export function renderPhoto({ reference, anchor, altText, widthPt, heightPt }, c
   return `<w:p>${renderBookmark(anchor, drawing, createId)}</w:p>`;
 }
 
-/** Renders a placeholder block as a one-cell table of the photo's size. */
-export function renderPlaceholder({ label, anchor, widthPt, heightPt }, createId) {
+/** Renders a missingPhoto block as a one-cell table of the photo's size. */
+export function renderMissingPhoto({ label, anchor, widthPt, heightPt }, createId) {
   const width = convertToTwips(widthPt);
   const borders = ['top', 'left', 'bottom', 'right'].map((side) =>
-    renderBorder({ side, ...PLACEHOLDER_BORDER }),
+    renderBorder({ side, ...MISSING_PHOTO_BORDER }),
   );
   return joinXml([
     `<w:tbl><w:tblPr><w:tblW w:w="${width}" w:type="dxa"/>`,

@@ -1,12 +1,12 @@
 import { CELL_GAP_PT, ROW_STYLES } from '../layout/styles';
 import { renderParagraph } from './renderParagraph';
-import { renderPhoto, renderPlaceholder } from './renderPicture';
+import { renderMissingPhoto, renderPhoto } from './renderPicture';
 import { convertToTwips, joinXml, renderBorder } from './xml';
 
 const CELL_BLOCK_RENDERERS = {
   paragraph: renderParagraph,
   photo: renderPhoto,
-  placeholder: renderPlaceholder,
+  missingPhoto: renderMissingPhoto,
 };
 
 /** Renders consecutive `rows` of one style as a table whose grid has a line at every cell edge. */

@@ -16,7 +16,7 @@ const FULL_WIDTH_HEIGHT_FACTOR = 1.2;
 const MIN_CELL_ASPECT_RATIO = 0.7;
 const MAX_CELL_ASPECT_RATIO = 1.8;
 
-const PLACEHOLDER_ASPECT_RATIO = 4 / 3;
+const MISSING_PHOTO_ASPECT_RATIO = 4 / 3;
 
 /** Lays out `photos` of the card or activity `item` in rows, each photo above its caption. */
 export function buildPhotoRows(photos, item, { page, photosPerRow }) {
@@ -28,7 +28,7 @@ export function buildPhotoRows(photos, item, { page, photosPerRow }) {
 }
 
 function getAspectRatio(photo) {
-  return photo.files ? photo.width / photo.height : PLACEHOLDER_ASPECT_RATIO;
+  return photo.files ? photo.width / photo.height : MISSING_PHOTO_ASPECT_RATIO;
 }
 
 /** Divides a row in proportion to `aspectRatios`, so that its photos have the same height. */
@@ -60,7 +60,7 @@ function buildCell(photo, item, { cellWidthPt, widthPt, heightPt }) {
         file: photo.files.report,
         altText: captionText ? `Photo ${reference}: ${captionText}` : `Photo ${reference}`,
       }
-    : { type: 'placeholder', ...frame, label: 'Photo file missing' };
+    : { type: 'missingPhoto', ...frame, label: 'Photo file missing' };
   return { widthPt: cellWidthPt, blocks: [picture, buildCaption(reference, captionText)] };
 }
 

@@ -55,7 +55,7 @@ export const ROW_STYLES = {
   RuledRows: { paddingTopPt: 4, paddingBottomPt: 3, rule: { side: 'bottom', ...HAIRLINE } },
 };
 
-export const PLACEHOLDER_BORDER = HAIRLINE;
+export const MISSING_PHOTO_BORDER = HAIRLINE;
 
 /** The space between the cells of a row. Text extractors merge captions that are much closer. */
 export const CELL_GAP_PT = 16;

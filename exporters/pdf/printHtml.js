@@ -5,7 +5,9 @@ import { throwIfAborted } from '../../utils/throwIfAborted';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { UserError } from '../../utils/UserError';
 
+/** The timeout of a print job, for each CHARACTERS_PER_TIMEOUT of HTML or part of that. */
 export const PRINT_TIMEOUT_MS = 60_000;
+const CHARACTERS_PER_TIMEOUT = 500_000;
 
 const TIMEOUT_MESSAGE = 'The phone took too long to make the PDF. Try again, or choose DOCX.';
 
@@ -24,11 +26,15 @@ export function printHtml(adapters, { html, page, signal }) {
     throwIfAborted(signal);
     return rejectOnTimeout(
       runPrintJob(adapters, html, page),
-      PRINT_TIMEOUT_MS,
+      getPrintTimeoutMs(html),
       new UserError(TIMEOUT_MESSAGE),
     );
   });
   return rejectOnAbort(result, signal);
+}
+
+export function getPrintTimeoutMs(html) {
+  return PRINT_TIMEOUT_MS * (1 + Math.floor(html.length / CHARACTERS_PER_TIMEOUT));
 }
 
 // A job that ends after a cancellation or a timeout still deletes its file.

@@ -1,7 +1,7 @@
 import {
   CELL_GAP_PT,
   PARAGRAPH_STYLES,
-  PLACEHOLDER_BORDER,
+  MISSING_PHOTO_BORDER,
   ROW_STYLES,
   RUN_STYLES,
 } from '../layout/styles';
@@ -18,18 +18,20 @@ const RESERVED_LINES_HEIGHT_PT = 3 * PARAGRAPH_STYLES.BodyText.lineHeightPt;
  */
 export function renderStyleSheet({ contentWidthPt }) {
   return [
-    `html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
+    `html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; text-rendering: geometricPrecision; }
 body { margin: 0; width: ${contentWidthPt}pt; font-family: "Helvetica Neue", Roboto, Arial, sans-serif; }
 h1, h2, h3, p { margin: 0; white-space: pre-wrap; overflow-wrap: break-word; font-variant-ligatures: no-common-ligatures; }
-header { page-break-after: always; }
-a { text-decoration: none; }
+aside { page-break-after: always; }
+a { display: inline-block; }
 img { display: block; }
+.overlay { width: 0; min-width: 100%; height: 12pt; margin-bottom: -12pt; }
+.end { width: 3pt; height: 3pt; margin-top: -3pt; }
 .nowrap { white-space: nowrap; }
 .keep, .row { page-break-inside: avoid; break-inside: avoid; }
 .reserve { padding-bottom: ${RESERVED_LINES_HEIGHT_PT}pt; margin-bottom: -${RESERVED_LINES_HEIGHT_PT}pt; }
 .cell { display: table-cell; vertical-align: top; }
 .cell + .cell { padding-left: ${CELL_GAP_PT}pt; }
-.placeholder { box-sizing: border-box; border: ${formatBorder(PLACEHOLDER_BORDER)}; text-align: center; }`,
+.missingPhoto { box-sizing: border-box; border: ${formatBorder(MISSING_PHOTO_BORDER)}; text-align: center; }`,
     ...renderRules({ ...PARAGRAPH_STYLES, ...RUN_STYLES }, listTextDeclarations),
     ...renderRules(ROW_STYLES, listRowDeclarations),
   ].join('\n');

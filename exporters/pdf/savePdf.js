@@ -1,52 +1,99 @@
-import { PDFStream } from '@cantoo/pdf-lib';
+import {
+  JpegEmbedder,
+  mergeIntoTypedArray,
+  PDFArray,
+  PDFDict,
+  PDFNull,
+  PDFRef,
+  PDFStream,
+} from '@cantoo/pdf-lib';
 import { createYielder } from '../../utils/createYielder';
+import { UserError } from '../../utils/UserError';
+
+// The comment of non-ASCII characters tells other programs that the file is binary.
+const FILE_HEADER = '%PDF-1.7\n%âã\n';
 
 /**
- * Streams the objects of `pdf` to `outputUri`. PDFDocument.save would copy every photo byte by byte
- * in JavaScript, into a second buffer of the size of the file.
+ * Streams `pdf` to `outputUri`. `photosByRef` is the result of drawOverlays; one of its JPEG files
+ * is in memory at a time. PDFDocument.save would need them all, and copy each byte in JavaScript.
  */
-export async function savePdf(pdf, { fileSystem, outputUri, onProgress, signal }) {
+export async function savePdf(pdf, { photosByRef, fileSystem, outputUri, onProgress, signal }) {
   await pdf.flush();
   const { context } = pdf;
-  const objects = context.enumerateIndirectObjects();
+  const { Root, Info } = context.trailerInfo;
+  const objectCount = context.largestObjectNumber + 1;
   const offsetsByObjectNumber = new Map();
   const yieldIfDue = createYielder(signal);
+  const encoder = new TextEncoder();
   const writer = fileSystem.openWriter(outputUri);
   let offset = 0;
 
-  function writeChunks(...chunks) {
-    for (const chunk of chunks) {
-      const bytes = typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk;
-      writer.writeBytes(bytes);
-      offset += bytes.length;
-    }
+  function writeChunk(chunk) {
+    const bytes = typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
+    writer.writeBytes(bytes);
+    offset += bytes.length;
   }
 
   try {
-    writeChunks(encodeObject(context.header), '\n');
-    for (const [{ objectNumber }, object] of objects) {
-      offsetsByObjectNumber.set(objectNumber, offset);
-      writeChunks(`${objectNumber} 0 obj\n`, ...listObjectChunks(object), '\nendobj\n');
-      onProgress(offsetsByObjectNumber.size / objects.length);
+    writeChunk(FILE_HEADER);
+    // Only reachable objects are written. Iterating a Set also visits the values added meanwhile.
+    const refs = new Set([Root, Info]);
+    for (const ref of refs) {
+      const object = photosByRef.has(ref)
+        ? await readJpegStream(fileSystem, context, ref, photosByRef.get(ref))
+        : (context.lookup(ref) ?? PDFNull);
+      offsetsByObjectNumber.set(ref.objectNumber, offset);
+      encodeIndirectObject(ref, object).forEach(writeChunk);
+      collectRefs(object, refs);
+      onProgress(offsetsByObjectNumber.size / objectCount);
       await yieldIfDue();
     }
-    const entryCount = context.largestObjectNumber + 1;
-    const { Root, Info } = context.trailerInfo;
-    writeChunks(
-      renderCrossReferenceTable(offsetsByObjectNumber, entryCount),
-      `trailer\n${context.obj({ Size: entryCount, Root, Info })}\nstartxref\n${offset}\n%%EOF\n`,
+    writeChunk(
+      renderCrossReferenceTable(offsetsByObjectNumber, objectCount) +
+        `trailer\n${context.obj({ Size: objectCount, Root, Info })}\nstartxref\n${offset}\n%%EOF\n`,
     );
   } finally {
     writer.close();
   }
 }
 
-function listObjectChunks(object) {
+/** Returns an image stream of the unchanged file, with the size and color space of its header. */
+async function readJpegStream(fileSystem, context, ref, { file, reference }) {
+  const bytes = await fileSystem.readBytes(file.uri);
+  const embedder = await JpegEmbedder.for(bytes).catch((error) => {
+    throw new UserError(`Photo ${reference} is damaged. Remove it, then export again.`, {
+      cause: error,
+    });
+  });
+  const stream = context.lookup(await embedder.embedIntoContext(context, ref));
+  context.delete(ref);
+  return stream;
+}
+
+/** Adds the references inside `object` to the Set `refs`. */
+function collectRefs(object, refs) {
+  if (object instanceof PDFRef) {
+    refs.add(object);
+  } else if (object instanceof PDFStream) {
+    collectRefs(object.dict, refs);
+  } else if (object instanceof PDFDict) {
+    object.values().forEach((value) => collectRefs(value, refs));
+  } else if (object instanceof PDFArray) {
+    object.asArray().forEach((value) => collectRefs(value, refs));
+  }
+}
+
+function encodeIndirectObject({ objectNumber }, object) {
+  const prefix = `${objectNumber} 0 obj\n`;
   if (!(object instanceof PDFStream)) {
-    return [encodeObject(object)];
+    return [mergeIntoTypedArray(prefix, encodeObject(object), '\nendobj\n')];
   }
   object.updateDict();
-  return [encodeObject(object.dict), '\nstream\n', object.getContents(), '\nendstream'];
+  return [
+    mergeIntoTypedArray(prefix, encodeObject(object.dict), '\nstream\n'),
+    object.getContents(),
+    '\nendstream\nendobj\n',
+  ];
 }
 
 function encodeObject(object) {

@@ -1,58 +1,50 @@
+import { PDFName } from '@cantoo/pdf-lib';
 import { splitProgress } from '../../utils/splitProgress';
-import { listAnchors } from '../layout/blocks';
 import { buildReportLayout } from '../layout/buildReportLayout';
-import { findBatchEnd, takeBatch } from './batches';
-import {
-  appendPages,
-  createMergedPdf,
-  drawHeaders,
-  drawPageNumbers,
-  loadPrintedPdf,
-} from './mergePdf';
-import { printHtml } from './printHtml';
-import { renderBatchHtml } from './renderBatchHtml';
+import { drawOverlays } from './drawOverlays';
+import { addBookmarks, addLinks } from './navigation';
+import { printVerifiedPdf } from './printVerifiedPdf';
+import { renderHtml } from './renderHtml';
 import { savePdf } from './savePdf';
 
-/** Prints `document` in batches, and writes the merged PDF to `outputUri`. */
+/**
+ * Writes `document` to `outputUri`. One print job lays out the text around placeholders, whose
+ * positions then receive the photos, links and bookmarks. See docs/documents.md.
+ */
 export async function writePdf({ document, adapters, outputUri, onProgress, signal }) {
-  const { fileSystem } = adapters;
-  const { page, header, sections } = await buildReportLayout(document, signal);
-  const [onPrintProgress, onSaveProgress] = splitProgress(onProgress, [19, 1]);
-  const mergedPdf = await createMergedPdf(document);
+  const [onPrintProgress, onSaveProgress] = splitProgress(onProgress, [3, 1]);
+  const layout = await buildReportLayout(document, signal);
+  const { page } = layout;
+  const { pdf, placeholders } = await printVerifiedPdf(adapters, {
+    ...(await renderHtml(layout, signal)),
+    page,
+    onProgress: onPrintProgress,
+    signal,
+  });
+  await addLinks(pdf, placeholders, signal);
+  await addBookmarks(pdf, placeholders, signal);
+  const photosByRef = await drawOverlays(pdf, { placeholders, page, signal });
+  replaceMetadata(pdf, document);
+  await savePdf(pdf, {
+    photosByRef,
+    fileSystem: adapters.fileSystem,
+    outputUri,
+    onProgress: onSaveProgress,
+    signal,
+  });
+}
 
-  async function printBatch(content) {
-    const html = await renderBatchHtml(fileSystem, { page, ...content });
-    return loadPrintedPdf(await printHtml(adapters, { html, page, signal }));
+// The print engine's metadata holds the current date, also with timestamps off.
+function replaceMetadata(pdf, { title, preparedBy, exportedAt }) {
+  const { catalog, context } = pdf;
+  catalog.delete(PDFName.of('Metadata'));
+  context.trailerInfo.Info = context.register(context.obj({}));
+  pdf.setTitle(title, { showInWindowTitleBar: true });
+  pdf.setCreator('Field Notes Capture');
+  if (preparedBy) {
+    pdf.setAuthor(preparedBy);
   }
-
-  let startIndex = 0;
-  let batch = takeBatch(sections, startIndex);
-  while (startIndex + batch.length < sections.length) {
-    const printed = await printBatch({ sections: batch });
-    const { pages, positions } = printed;
-    const end = findBatchEnd(
-      { sectionCount: batch.length, pageCount: pages.length, positions },
-      page,
-    );
-    appendPages(mergedPdf, printed, {
-      pages: pages.slice(0, end.pageCount),
-      anchors: listAnchors(batch.slice(0, end.sectionCount).flat()),
-    });
-    startIndex += end.sectionCount;
-    onPrintProgress(startIndex / sections.length);
-    batch = takeBatch(sections, startIndex);
+  if (exportedAt) {
+    pdf.setCreationDate(new Date(exportedAt.utc));
   }
-
-  // The last job also prints the header, which saves a job.
-  const printed = await printBatch({ sections: batch, header });
-  const [headerPage, ...pages] = printed.pages;
-  if (pages.length === 0) {
-    throw new Error('The renderer ignored the page break after the header: pageCount=1');
-  }
-  appendPages(mergedPdf, printed, { pages, anchors: listAnchors(batch.flat()) });
-  onPrintProgress(1);
-
-  await drawHeaders(mergedPdf, headerPage, page);
-  await drawPageNumbers(mergedPdf, page, signal);
-  await savePdf(mergedPdf, { fileSystem, outputUri, onProgress: onSaveProgress, signal });
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { readPdfText } from '../../testing/readPdfText';
 import { createNodeAdapters } from '../createNodeAdapters';
 
 let adapters;
@@ -39,7 +40,7 @@ describe('pdfRenderer fake', () => {
   });
 
   it('loads a data: image', async () => {
-    const base64 = await adapters.fileSystem.readBase64(photoUri);
+    const base64 = Buffer.from(await adapters.fileSystem.readBytes(photoUri)).toString('base64');
 
     expect(await isJpegEmbedded(`data:image/jpeg;base64,${base64}`)).toBe(true);
   });
@@ -57,6 +58,12 @@ describe('pdfRenderer fake', () => {
     server.close();
 
     expect(handleRequest).not.toHaveBeenCalled();
+  });
+
+  it('prints a blank page for HTML over 15 MiB, as Android does', async () => {
+    const bytes = await renderHtml(`<p>Pump</p><!--${'漏'.repeat(5 * 1024 * 1024)}-->`);
+
+    expect(await readPdfText(bytes)).toBe('');
   });
 
   it('rejects a concurrent call', async () => {

@@ -18,9 +18,9 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 /** Starts printHtml. `outcome` resolves to its result or to its error. */
-async function startPrint() {
+async function startPrint(html = '') {
   const controller = new AbortController();
-  const request = { html: '', page: getPageGeometry('a4'), signal: controller.signal };
+  const request = { html, page: getPageGeometry('a4'), signal: controller.signal };
   const outcome = printHtml(adapters, request).catch((error) => error);
   await jest.advanceTimersByTimeAsync(0);
   return { controller, outcome };
@@ -41,6 +41,15 @@ describe('printHtml', () => {
       name: 'UserError',
       message: expect.stringContaining('too long'),
     });
+  });
+
+  it('waits longer for longer HTML', async () => {
+    const { outcome } = await startPrint('x'.repeat(5_000_000));
+
+    await jest.advanceTimersByTimeAsync(5 * PRINT_TIMEOUT_MS);
+    await finishJob(0);
+
+    expect(await outcome).toBe(PDF_BYTES);
   });
 
   it('prints again after a timeout', async () => {
