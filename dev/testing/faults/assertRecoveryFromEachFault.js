@@ -89,13 +89,16 @@ async function copyFakes({ adapters, fileSystem }) {
   fs.cpSync(new URL(fileSystem.documentDirectory), new URL(fakes.fileSystem.documentDirectory), {
     recursive: true,
   });
-  return { ...fakes, pdfRenderer: createFakePdfRenderer(fakes.fileSystem, printTwoPages) };
+  return { ...fakes, pdfRenderer: createFakePdfRenderer(fakes.fileSystem, printPlaceholders) };
 }
 
-/** Replaces Chromium, which is too slow for one run per write. A second page adds the header job. */
-async function printTwoPages() {
+/** Replaces Chromium, which is too slow for one run per write. It draws only the placeholders. */
+async function printPlaceholders({ html }) {
   const pdf = await PDFDocument.create();
-  pdf.addPage().drawRectangle();
-  pdf.addPage().drawRectangle();
+  html.match(/<aside>/g).forEach(() => pdf.addPage().drawRectangle());
+  const page = pdf.addPage();
+  for (const [, uri] of html.matchAll(/src="(.*?)"/g)) {
+    page.drawImage(await pdf.embedPng(uri), { x: 100, y: 100 });
+  }
   return pdf.save();
 }
