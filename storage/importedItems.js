@@ -1,22 +1,11 @@
-import { groupByKey } from '../utils/groupByKey';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { insertActivity } from './activities';
 import { insertCards } from './cards';
 import { findOrCreateGroupIds } from './groups';
 import { insertPhotos } from './photos';
-import { insertRows } from './rows';
+import { insertVersionRecords } from './versionRecords';
 
 const BATCH_SIZE = 200;
-
-/** Returns a Map from source id to the `{ contentHash }` of its imports that are not deleted. */
-export async function getImportsBySourceId(database, sourceIds) {
-  const rows = await database.getRows(
-    `SELECT sourceId, contentHash FROM imported_items
-     WHERE sourceId IN (SELECT value FROM json_each(?))`,
-    [sourceIds],
-  );
-  return groupByKey(rows, (row) => row.sourceId);
-}
 
 /** Returns the Set of those `ids` that a card, activity, event, photo or the draft has. */
 export async function findUsedIds(database, ids) {
@@ -31,9 +20,9 @@ export async function findUsedIds(database, ids) {
 }
 
 /**
- * Inserts all of `items` or none. Each has its `card` or `activity` with its local ids, and the
- * `sourceId` and `contentHash` that it had in the packet. `onProgress(fraction)` is awaited after
- * each batch, and a rejection from it rolls the transaction back.
+ * Inserts all of `items` or none. Each has its `card` or `activity` with its local ids, and its
+ * version `records`. `onProgress(fraction)` is awaited after each batch, and a rejection from it
+ * rolls the transaction back.
  */
 export function insertImportedItems(database, items, onProgress) {
   return database.runTransaction(async (transaction) => {
@@ -60,7 +49,8 @@ async function insertBatch(database, items, resolveGroupIds) {
   await insertCards(database, cards);
   const photos = items.flatMap(listPhotosWithOwner).map((photo) => ({ ...photo, status: 'ready' }));
   await insertPhotos(database, photos);
-  await insertRows(database, 'imported_items', items.map(buildImportRow));
+  const records = items.flatMap((item) => item.records);
+  await insertVersionRecords(database, records);
 }
 
 /** Returns findOrCreateGroupIds with a cache, because most items share their names with another. */
@@ -81,8 +71,4 @@ function listPhotosWithOwner({ card, activity }) {
     : activity.events.flatMap((event) =>
         event.photos.map((photo) => ({ ...photo, eventId: event.id })),
       );
-}
-
-function buildImportRow({ sourceId, contentHash, card, activity }) {
-  return { sourceId, contentHash, cardId: card?.id ?? null, activityId: activity?.id ?? null };
 }

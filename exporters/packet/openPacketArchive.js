@@ -1,10 +1,10 @@
 /* global require */
-import { createYielder } from '../../utils/createYielder';
-import { listZipEntries } from '../../utils/listZipEntries';
+import { createBytesSource } from '../../utils/byteSources';
+import { readZipDirectory } from '../../utils/readZipDirectory';
 import { sumBy } from '../../utils/sumBy';
 import { throwIfAborted } from '../../utils/throwIfAborted';
 import { UserError } from '../../utils/UserError';
-import { assertPacketSize, createCorruptPacketError, describePhoto } from './packetErrors';
+import { assertPacketSize, CorruptPacketError, describePhoto } from './packetErrors';
 import { PACKET_JSON_NAME } from './packetFormat';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];
@@ -38,24 +38,18 @@ export function readPacketJsonBytes(archive, signal) {
 export async function readPhotoBytes(photo, signal) {
   const bytes = await readEntry(photo.entry, describePhoto(photo), signal);
   if (!hasSignature(bytes, JPEG_SIGNATURE)) {
-    throw createCorruptPacketError(`${describePhoto(photo)} is not a JPEG`);
+    throw new CorruptPacketError(`${describePhoto(photo)} is not a JPEG`);
   }
   return bytes;
 }
 
 async function listEntries(bytes, signal) {
-  const yieldIfDue = createYielder(signal);
-  const entries = [];
   try {
-    for (const entry of listZipEntries(bytes)) {
-      entries.push(entry);
-      await yieldIfDue();
-    }
+    return await readZipDirectory(createBytesSource(bytes), signal);
   } catch (error) {
     throwIfAborted(signal);
-    throw createCorruptPacketError('it is incomplete, or protected by a password', error);
+    throw new CorruptPacketError('it is incomplete, or protected by a password', error);
   }
-  return entries;
 }
 
 async function readEntry(entry, description, signal) {
@@ -65,7 +59,7 @@ async function readEntry(entry, description, signal) {
     return await readZipEntry(entry, signal);
   } catch (error) {
     throwIfAborted(signal);
-    throw createCorruptPacketError(`${description} is corrupted`, error);
+    throw new CorruptPacketError(`${description} is corrupted`, error);
   }
 }
 

@@ -1,3 +1,4 @@
+import { quoteText } from '../../models/packets/packetNotices';
 import { UserError } from '../../utils/UserError';
 import { MAX_PACKET_BYTE_COUNT } from './packetFormat';
 
@@ -7,11 +8,13 @@ export function assertPacketSize(byteCount) {
   }
 }
 
-export function createCorruptPacketError(problem, cause) {
-  return new UserError(`This packet is damaged: ${problem}. Ask for it again.`, { cause });
+export class CorruptPacketError extends UserError {
+  constructor(problem, cause) {
+    super(`This packet is damaged: ${problem}. Ask for it again.`, { cause });
+  }
 }
 
 /** Returns the words that name a packet's photo in an error message. */
-export function describePhoto({ fieldPath, entry }) {
-  return `the photo “${entry.name}” at ${fieldPath}`;
+export function describePhoto({ itemTitle, file, fieldPath }) {
+  return `in ${itemTitle}, the photo ${quoteText(file)} at ${fieldPath}`;
 }

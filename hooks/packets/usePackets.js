@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { describeImport } from '../../models/packets/importResult';
+import { describeImport } from '../../models/packets/packetNotices';
 import { estimatePacket, exportPacket } from '../../services/packets/exportPacket';
 import { importPacket } from '../../services/packets/importPacket';
 import { openPacket } from '../../services/packets/openPacket';

@@ -1,7 +1,8 @@
 import { v5 as createNameBasedUuid } from 'uuid';
+import { getNameKey } from '../names';
 import { OPTIONAL_FIELD_DEFAULTS } from './dataFormat';
 
-// imported_items stores content hashes, so neither this value nor the hashed fields may change.
+// version_records stores content hashes, so neither this value nor the hashed fields may change.
 const HASH_NAMESPACE = '3f6c1d0e-7a52-4b89-9c34-e1b8a5d27f60';
 
 // Neither is an edit by the user, and a phone with release 1.0.0 drops both from what it sends back.
@@ -18,6 +19,30 @@ export function getContentHash({ card, activity }) {
   const bytes = new TextEncoder().encode(JSON.stringify(content));
   // A version 5 UUID is a SHA-1 digest, and Hermes has no crypto API.
   return createNameBasedUuid(bytes, HASH_NAMESPACE);
+}
+
+/** Like getContentHash, but it also ignores what an import changes without an edit by the user. */
+export function getVersionHash({ card, activity }) {
+  return getContentHash(
+    card
+      ? { card: { ...foldGroupNames(card), tags: card.tags.map(getNameKey) } }
+      : { activity: { ...foldGroupNames(activity), lastStartedAt: getRecordedStart(activity) } },
+  );
+}
+
+/** A phone stores imported names and tags in the spelling that it already has. */
+function foldGroupNames(entity) {
+  const foldName = (name) => name && getNameKey(name);
+  return {
+    ...entity,
+    groupName: foldName(entity.groupName),
+    subgroupName: foldName(entity.subgroupName),
+  };
+}
+
+/** An import converts `lastStartedAt` to the local clock, but not the time of its event. */
+function getRecordedStart({ lastStartedAt, events }) {
+  return lastStartedAt && (events.at(-1)?.at ?? lastStartedAt);
 }
 
 function getCardContent(card) {
@@ -67,7 +92,7 @@ function getEventContent(event) {
 function getPhotoContent(photo) {
   const { shortId, entry, width, height, takenAt, lat, lon } = photo;
   const optionalContent = getOptionalContent('photo', photo);
-  return [shortId, entry.byteCount, width, height, takenAt, lat, lon, ...optionalContent];
+  return [shortId, entry?.byteCount, width, height, takenAt, lat, lon, ...optionalContent];
 }
 
 /** An optional field counts only if it differs from its default, so stored hashes stay valid. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
-import { describeImport } from '../../models/packets/importResult';
+import { describeImport } from '../../models/packets/packetNotices';
 import { formatCount } from '../../utils/formatCount';
 import { OutcomeScreen } from './OutcomeScreen';
 

@@ -2,13 +2,15 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { getErrorMessage } from '../../hooks/ui/toasts';
+import { describeOmittedPhotos } from '../../models/packets/packetNotices';
 import { formatItemCounts } from '../../models/reports/reportItems';
-import { formatCount } from '../../utils/formatCount';
 import { formatFileSize } from '../../utils/formatFileSize';
+import { sumBy } from '../../utils/sumBy';
 
 /** The size and content of a packet. `estimateQuery` comes from usePacketExport. */
 export function PacketSize({ estimateQuery, cardCount, activityCount }) {
-  const { photoCount, volumeCount, missingPhotoCount } = estimateQuery.data ?? {};
+  const { photoCount, volumeByteCounts = [], omissions = [] } = estimateQuery.data ?? {};
+  const volumeCount = volumeByteCounts.length;
   const isEmpty = cardCount + activityCount === 0;
   return (
     <>
@@ -23,12 +25,7 @@ export function PacketSize({ estimateQuery, cardCount, activityCount }) {
           message={`This packet is split into ${volumeCount} files. Each one opens on its own.`}
         />
       )}
-      {missingPhotoCount > 0 && (
-        <Notice
-          tone="error"
-          message={`${formatCount(missingPhotoCount, 'photo')} could not be read and will be left out.`}
-        />
-      )}
+      {omissions.length > 0 && <Notice tone="error" message={describeOmittedPhotos(omissions)} />}
       {estimateQuery.isError && (
         <Notice
           tone="error"
@@ -41,7 +38,7 @@ export function PacketSize({ estimateQuery, cardCount, activityCount }) {
 
 function describeSize({ data, isError }) {
   if (data) {
-    return formatFileSize(data.byteCount);
+    return formatFileSize(sumBy(data.volumeByteCounts, Number));
   }
   return isError ? 'Size unknown' : 'Working out the size…';
 }

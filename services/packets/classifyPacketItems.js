@@ -1,32 +1,76 @@
-import { getContentHash } from '../../models/packets/contentHash';
-import { getImportsBySourceId } from '../../storage/importedItems';
+import { getContentHash, getVersionHash } from '../../models/packets/contentHash';
+import { getOriginId } from '../../models/packets/versions';
+import { listRecordsOfOrigins } from '../../storage/versionRecords';
+import { getOriginIdsOfCopies, listVersionsOfOrigins } from '../../storage/versions';
+import { groupByKey } from '../../utils/groupByKey';
 import { mapWithYields } from '../../utils/mapWithYields';
-import { loadPacketItems } from './loadPacketItems';
+import { loadHashedItems } from './loadPacketItems';
 
-/** Returns the incoming `items`, each with its `status`: new, duplicate or conflict. */
-export async function classifyPacketItems(runtime, items, signal) {
-  const ids = items.map((item) => item.itemId);
-  const importsBySourceId = await getImportsBySourceId(runtime.database, ids);
-  const stored = await loadPacketItems(runtime, { cardIds: ids, activityIds: ids, signal });
-  const storedItemsById = new Map(stored.items.map((item) => [item.itemId, item]));
+/**
+ * Returns the incoming `packetItems`, each with its `originId`, the `storedVersions` that this phone
+ * holds of it, and its `status`: 'new', 'duplicate' or 'conflict'.
+ */
+export async function classifyPacketItems(runtime, packetItems, signal) {
+  const { database } = runtime;
+  const items = await addOriginIds(database, packetItems);
+  const itemsByOriginId = groupByKey(items, (item) => item.originId);
+  const originIds = [...itemsByOriginId.keys()];
+  const storedRows = await listVersionsOfOrigins(database, originIds);
+  const storedItems = await loadHashedItems(runtime, storedRows, signal);
+  const storedItemsByOriginId = groupByKey(storedItems, getOriginId);
+  const knownVersionKeys = await getKnownVersionKeys(database, storedItems);
 
-  function getStatus(item) {
-    const imports = importsBySourceId.get(item.itemId) ?? [];
-    const storedItem = storedItemsById.get(item.itemId);
-    // Hashing is slow on a phone, and an unknown id needs none.
-    if (imports.length === 0 && !storedItem) {
-      return 'new';
-    }
-    const contentHash = getContentHash(item);
-    // The record of an import survives edits of the imported item, and is deleted with it.
-    if (imports.some((record) => record.contentHash === contentHash)) {
-      return 'duplicate';
-    }
-    if (!storedItem) {
-      return 'new';
-    }
-    return getContentHash(storedItem) === contentHash ? 'duplicate' : 'conflict';
+  function isDuplicate(item) {
+    const key = getVersionKey(item.originId, getVersionHash(item));
+    // The records that release 1.0.0 wrote hold the second hash.
+    const isKnown =
+      knownVersionKeys.has(key) ||
+      knownVersionKeys.has(getVersionKey(item.originId, getContentHash(item)));
+    // The packet itself can hold this version a second time.
+    knownVersionKeys.add(key);
+    return isKnown;
   }
 
-  return mapWithYields(items, (item) => ({ ...item, status: getStatus(item) }), signal);
+  function getStatus(item, storedVersions) {
+    const isStored = storedVersions.length > 0;
+    // Hashing is slow on a phone, and the only version of an item needs none.
+    if ((isStored || itemsByOriginId.get(item.originId).length > 1) && isDuplicate(item)) {
+      return 'duplicate';
+    }
+    return isStored ? 'conflict' : 'new';
+  }
+
+  function classifyItem(item) {
+    const storedVersions = (storedItemsByOriginId.get(item.originId) ?? []).filter(
+      ({ itemType }) => itemType === item.itemType,
+    );
+    return { ...item, storedVersions, status: getStatus(item, storedVersions) };
+  }
+
+  return mapWithYields(items, classifyItem, signal);
+}
+
+/** What this phone knows of an id takes precedence, because release 1.0.0 drops `originId`. */
+async function addOriginIds(database, items) {
+  const itemIds = items.map((item) => item.itemId);
+  const originIdsByItemId = await getOriginIdsOfCopies(database, itemIds);
+  return items.map((item) => ({
+    ...item,
+    originId: originIdsByItemId.get(item.itemId) ?? getOriginId(item),
+  }));
+}
+
+/** Returns the Set of the keys of `storedItems`, and of their versions that were sent or imported. */
+async function getKnownVersionKeys(database, storedItems) {
+  const records = await listRecordsOfOrigins(database, storedItems.map(getOriginId));
+  return new Set([
+    ...storedItems.map((item) => getVersionKey(getOriginId(item), item.contentHash)),
+    ...records
+      .filter((record) => record.source !== 'ancestor')
+      .map((record) => getVersionKey(record.originId, record.contentHash)),
+  ]);
+}
+
+function getVersionKey(originId, contentHash) {
+  return `${originId}:${contentHash}`;
 }

@@ -1,17 +1,17 @@
-import { v4 as createUuid } from 'uuid';
+import { CorruptPacketError } from '../../exporters/packet/packetErrors';
 import { isRunningCountdown } from '../../models/activities/activity';
 import { listItemPhotos, mapItemPhotos } from '../../models/item';
-import { getContentHash } from '../../models/packets/contentHash';
+import { quoteItemTitle } from '../../models/packets/packetNotices';
 import { getPhotoDirectoryUri } from '../../models/photos/photo';
-import { findUsedIds, insertImportedItems } from '../../storage/importedItems';
+import { insertImportedItems } from '../../storage/importedItems';
 import { createYielder } from '../../utils/createYielder';
 import { runWithSpaceCheck } from '../../utils/diskSpace';
-import { mapWithYields } from '../../utils/mapWithYields';
 import { splitProgress } from '../../utils/splitProgress';
 import { sumBy } from '../../utils/sumBy';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { syncCountdownNotification } from '../activities/countdownNotifications';
 import { classifyPacketItems } from './classifyPacketItems';
+import { createLocalItems } from './createLocalItems';
 import { importPhotoFiles } from './importPhotoFiles';
 
 // The time to convert one photo, relative to the time to insert one item.
@@ -19,38 +19,39 @@ const PHOTO_PROGRESS_WEIGHT = 50;
 
 /**
  * Imports the items `itemIds` of `packet`, the result of openPacket, or all items by default. It
- * skips duplicates, and stores either everything or nothing. Returns the local ids of the new
- * items with two counts: `{ cardIds, activityIds, conflictCount, duplicateCount }`.
+ * skips duplicates, and stores either everything or nothing. A corrupt photo rejects with a
+ * CorruptPacketError; with `skipsCorruptItems`, only its item is omitted.
+ *
+ * Returns `{ cardIds, activityIds, conflictCount, duplicateCount, corruptTitles, part }`, with the
+ * local ids of the new items.
  */
-export async function importPacket(runtime, packet, { itemIds, onProgress, signal } = {}) {
+export async function importPacket(runtime, packet, { itemIds, ...options } = {}) {
   const selectedIds = new Set(itemIds ?? packet.items.map((item) => item.itemId));
   const selectedItems = packet.items.filter((item) => selectedIds.has(item.itemId));
   // The queue orders this import after other imports and after pending deletions of photo files.
   const result = await runtime.enqueuePhotoTask(() =>
-    importItems(runtime, selectedItems, { onProgress, signal }),
+    importItems(runtime, selectedItems, { ...options, clockLeadMs: packet.clockLeadMs }),
   );
   runtime.dataChanges.emit();
-  return result;
+  return { ...result, part: packet.part };
 }
 
-async function importItems(runtime, selectedItems, { onProgress, signal }) {
+async function importItems(runtime, selectedItems, options) {
   // Stored data can have changed since the packet was opened.
-  const classifiedItems = await classifyPacketItems(runtime, selectedItems, signal);
-  const items = await assignLocalIds(
-    runtime,
-    classifiedItems.filter((item) => item.status !== 'duplicate'),
-    signal,
-  );
-  await storeItems(runtime, items, { onProgress, signal });
+  const classifiedItems = await classifyPacketItems(runtime, selectedItems, options.signal);
+  const unknownItems = classifiedItems.filter((item) => item.status !== 'duplicate');
+  const localItems = await createLocalItems(runtime, unknownItems, options);
+  const { storedItems, corruptItems } = await storeItems(runtime, localItems, options);
 
-  const activities = items.flatMap((item) => item.activity ?? []);
+  const activities = storedItems.flatMap((item) => item.activity ?? []);
   // Not awaited, because it can open a permission prompt.
   scheduleNotifications(runtime, activities);
   return {
-    cardIds: items.flatMap((item) => item.card?.id ?? []),
+    cardIds: storedItems.flatMap((item) => item.card?.id ?? []),
     activityIds: activities.map((activity) => activity.id),
-    conflictCount: items.filter((item) => item.status === 'conflict').length,
-    duplicateCount: selectedItems.length - items.length,
+    conflictCount: storedItems.filter((item) => item.status === 'conflict').length,
+    duplicateCount: selectedItems.length - unknownItems.length,
+    corruptTitles: corruptItems.map(quoteItemTitle),
   };
 }
 
@@ -60,67 +61,57 @@ async function scheduleNotifications(runtime, activities) {
   }
 }
 
-/** Gives a new id to each card, activity, event and photo whose id is in use on this phone. */
-async function assignLocalIds({ database, deviceId }, items, signal) {
-  const entities = items.flatMap((item) => [
-    item.card ?? item.activity,
-    ...(item.activity?.events ?? []),
-    ...listItemPhotos(item),
-  ]);
-  const incomingIds = entities.map((entity) => entity.id);
-  const usedIds = await findUsedIds(database, incomingIds);
-  const assignId = (entity) => (usedIds.has(entity.id) ? { ...entity, id: createUuid() } : entity);
-
-  function assignItemIds(item) {
-    const { card, activity } = mapItemPhotos(item, (photos) => photos.map(assignId));
-    return {
-      sourceId: item.itemId,
-      contentHash: getContentHash(item),
-      status: item.status,
-      card: card && { ...assignId(card), deviceId },
-      activity: activity && { ...assignId(activity), events: activity.events.map(assignId) },
-    };
-  }
-
-  return mapWithYields(items, assignItemIds, signal);
-}
-
 async function storeItems(runtime, items, options) {
   const { fileSystem } = runtime;
-  const photos = items.flatMap(listItemPhotos);
-  const requiredBytes = sumBy(photos, (photo) => photo.entry.byteCount);
+  const requiredBytes = sumBy(items.flatMap(listItemPhotos), (photo) => photo.entry.byteCount);
   try {
-    await runWithSpaceCheck(fileSystem, requiredBytes, () => writeItems(runtime, items, options));
+    return await runWithSpaceCheck(fileSystem, requiredBytes, () =>
+      writeItems(runtime, items, options),
+    );
   } catch (error) {
-    for (const photo of photos) {
-      await tryDeleteEntry(fileSystem, getPhotoDirectoryUri(fileSystem, photo.id));
-    }
+    await deleteItemFiles(fileSystem, items);
     throw error;
   }
 }
 
 /** Writes the files before the rows, so that a killed process leaves only orphan files. */
-async function writeItems(runtime, items, { onProgress, signal }) {
-  const photos = items.flatMap(listItemPhotos);
-  const weights = [photos.length * PHOTO_PROGRESS_WEIGHT, items.length];
+async function writeItems(runtime, items, { skipsCorruptItems, onProgress, signal }) {
+  const photoCount = items.flatMap(listItemPhotos).length;
+  const weights = [photoCount * PHOTO_PROGRESS_WEIGHT, items.length];
   const [onPhotoProgress, onRowProgress] = splitProgress(onProgress, weights);
   const yieldIfDue = createYielder(signal);
-
   const sizesById = new Map();
-  for (const photo of photos) {
-    sizesById.set(photo.id, await importPhotoFiles(runtime, photo, signal));
-    onPhotoProgress(sizesById.size / photos.length);
+  const applySize = (photo) => ({ ...photo, ...sizesById.get(photo.id) });
+
+  const storedItems = [];
+  const corruptItems = [];
+  for (const item of items) {
+    try {
+      for (const photo of listItemPhotos(item)) {
+        sizesById.set(photo.id, await importPhotoFiles(runtime, photo, signal));
+        onPhotoProgress(sizesById.size / photoCount);
+        await yieldIfDue();
+      }
+      storedItems.push(mapItemPhotos(item, (photos) => photos.map(applySize)));
+    } catch (error) {
+      if (!(skipsCorruptItems && error instanceof CorruptPacketError)) {
+        throw error;
+      }
+      corruptItems.push(item);
+    }
     await yieldIfDue();
   }
+  await deleteItemFiles(runtime.fileSystem, corruptItems);
 
-  const applySize = (photo) => ({ ...photo, ...sizesById.get(photo.id) });
-  const sizedItems = await mapWithYields(
-    items,
-    (item) => mapItemPhotos(item, (ownerPhotos) => ownerPhotos.map(applySize)),
-    signal,
-  );
-  await insertImportedItems(runtime.database, sizedItems, async (fraction) => {
+  await insertImportedItems(runtime.database, storedItems, async (fraction) => {
     onRowProgress(fraction);
     await yieldIfDue();
   });
+  return { storedItems, corruptItems };
+}
+
+async function deleteItemFiles(fileSystem, items) {
+  for (const photo of items.flatMap(listItemPhotos)) {
+    await tryDeleteEntry(fileSystem, getPhotoDirectoryUri(fileSystem, photo.id));
+  }
 }

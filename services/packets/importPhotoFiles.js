@@ -1,5 +1,5 @@
 import { readPhotoBytes } from '../../exporters/packet/openPacketArchive';
-import { createCorruptPacketError, describePhoto } from '../../exporters/packet/packetErrors';
+import { CorruptPacketError, describePhoto } from '../../exporters/packet/packetErrors';
 import { getPhotoDirectoryUri, getPhotoUri } from '../../models/photos/photo';
 import { writeReducedRenditions } from '../photos/photoRenditions';
 
@@ -16,7 +16,7 @@ export async function importPhotoFiles(runtime, photo, signal) {
     return correctSize(photo, await writeReducedRenditions(runtime, photo.id));
   } catch (error) {
     throw error.name === 'ImageDecodeError'
-      ? createCorruptPacketError(`${describePhoto(photo)} is corrupted`, error)
+      ? new CorruptPacketError(`${describePhoto(photo)} is corrupted`, error)
       : error;
   }
 }

@@ -1,5 +1,6 @@
 import { attachPhotoEntries } from '../../exporters/packet/buildPacketVolumes';
-import { createActivityItem, createCardItem, listItemPhotos } from '../../models/item';
+import { createActivityItem, createCardItem } from '../../models/item';
+import { getVersionHash } from '../../models/packets/contentHash';
 import { getActivities } from '../../storage/activities';
 import { getCards } from '../../storage/cards';
 import { mapWithYields } from '../../utils/mapWithYields';
@@ -9,7 +10,7 @@ import { throwIfAborted } from '../../utils/throwIfAborted';
 // The rows of one query are converted on the JavaScript thread without a pause.
 const BATCH_SIZE = 500;
 
-/** Returns `{ items, missingPhotoCount }`: the stored items as a packet carries them. */
+/** Returns the stored items, cards first. Each photo has the zip `entry` of its file, or null. */
 export async function loadPacketItems({ database, fileSystem }, { cardIds, activityIds, signal }) {
   async function loadInBatches(getEntities, ids) {
     const entities = [];
@@ -22,15 +23,15 @@ export async function loadPacketItems({ database, fileSystem }, { cardIds, activ
 
   const cards = await loadInBatches(getCards, cardIds);
   const activities = await loadInBatches(getActivities, activityIds);
-  const storedItems = [...cards.map(createCardItem), ...activities.map(createActivityItem)];
-  const items = await mapWithYields(
-    storedItems,
-    (item) => attachPhotoEntries(fileSystem, item),
-    signal,
-  );
-  return { items, missingPhotoCount: countPhotos(storedItems) - countPhotos(items) };
+  const items = [...cards.map(createCardItem), ...activities.map(createActivityItem)];
+  return mapWithYields(items, (item) => attachPhotoEntries(fileSystem, item), signal);
 }
 
-function countPhotos(items) {
-  return items.flatMap(listItemPhotos).length;
+/** Like loadPacketItems for `rows`, each `{ itemType, itemId }`, and adds each `contentHash`. */
+export async function loadHashedItems(runtime, rows, signal) {
+  const listIds = (itemType) =>
+    rows.filter((row) => row.itemType === itemType).map((row) => row.itemId);
+  const ids = { cardIds: listIds('card'), activityIds: listIds('activity') };
+  const items = await loadPacketItems(runtime, { ...ids, signal });
+  return mapWithYields(items, (item) => ({ ...item, contentHash: getVersionHash(item) }), signal);
 }

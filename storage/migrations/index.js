@@ -6,6 +6,7 @@ import { mergeEquivalentNames } from './005-merge-equivalent-names';
 import { clearedLocation } from './006-cleared-location';
 import { photoEdits } from './007-photo-edits';
 import { backupState } from './008-backup-state';
+import { itemVersions } from './009-item-versions';
 
 /**
  * The migration at index N takes `user_version` from N to N + 1. It is a SQL script, or an async
@@ -20,4 +21,5 @@ export const MIGRATIONS = [
   clearedLocation,
   photoEdits,
   backupState,
+  itemVersions,
 ];

@@ -16,13 +16,14 @@ beforeEach(async () => {
 
 describe('estimatePacket', () => {
   it('gives the exact size of the exported file', async () => {
+    const estimate = await estimatePacket(runtime, { cardIds: [card.id] });
+
     const { files } = await exportPacket(runtime, { cardIds: [card.id] });
 
-    expect(await estimatePacket(runtime, { cardIds: [card.id] })).toEqual({
-      byteCount: files[0].byteCount,
-      volumeCount: 1,
+    expect(estimate).toEqual({
+      volumeByteCounts: [files[0].byteCount],
       photoCount: 2,
-      missingPhotoCount: 0,
+      omissions: [],
     });
   });
 });
@@ -38,13 +39,13 @@ describe('exportPacket', () => {
     expect(items[0].card.photos).toMatchObject([{ shortId: 2 }]);
   });
 
-  it('counts a photo whose file is missing', async () => {
+  it('reports a photo whose file is missing', async () => {
     const { fileSystem } = runtime;
     await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, card.photos[0].id));
 
-    const { missingPhotoCount } = await exportPacket(runtime, { cardIds: [card.id] });
+    const { omissions } = await exportPacket(runtime, { cardIds: [card.id] });
 
-    expect(missingPhotoCount).toBe(1);
+    expect(omissions).toMatchObject([{ item: { itemId: card.id }, photos: [{ shortId: 1 }] }]);
   });
 
   it('refuses an empty selection', async () => {

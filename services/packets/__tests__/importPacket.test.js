@@ -187,7 +187,7 @@ describe('a failed importPacket', () => {
 
   it('stores nothing if the last row fails', async () => {
     await runtime.database.executeScript(
-      `CREATE TRIGGER fail_second_import AFTER INSERT ON imported_items WHEN new.rowid = 2
+      `CREATE TRIGGER fail_second_import AFTER INSERT ON version_records WHEN new.rowid = 2
        BEGIN SELECT raise(ABORT, 'Injected failure'); END`,
     );
 

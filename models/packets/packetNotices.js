@@ -1,0 +1,57 @@
+import { formatCount } from '../../utils/formatCount';
+import { getCardTitle } from '../cards/card';
+import { formatItemCounts } from '../reports/reportItems';
+
+const MAX_QUOTED_LENGTH = 60;
+const MAX_LISTED_NAME_COUNT = 5;
+
+/** Returns `text` in quotation marks, truncated if it is long. */
+export function quoteText(text) {
+  const characters = Array.from(text.slice(0, 2 * MAX_QUOTED_LENGTH + 1));
+  const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
+  return `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
+}
+
+export function quoteItemTitle({ card, activity }) {
+  return quoteText(card ? getCardTitle(card) : activity.title);
+}
+
+export function formatShortIds(photos) {
+  return photos.map((photo) => `P${photo.shortId}`).join(', ');
+}
+
+/** Names the `photos` of `item`: "P1, P3 of “Seal leaks”". */
+export function describeItemPhotos({ item, photos }) {
+  return `${formatShortIds(photos)} of ${quoteItemTitle(item)}`;
+}
+
+/** Joins the first few of `names`, and counts the rest. */
+export function joinNames(names) {
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  const suffix = unlistedCount > 0 ? `; and ${unlistedCount} more` : '';
+  return names.slice(0, MAX_LISTED_NAME_COUNT).join('; ') + suffix;
+}
+
+/** Returns the message for `omissions`, the `{ item, photos }` that a packet cannot carry. */
+export function describeOmittedPhotos(omissions) {
+  const photoCount = formatCount(omissions.flatMap(({ photos }) => photos).length, 'photo');
+  const names = joinNames(omissions.map(describeItemPhotos));
+  return `${photoCount} could not be read and will be left out: ${names}.`;
+}
+
+/** Returns the message for a packet's `part`, or null if the packet is not one of several. */
+export function describePart(part) {
+  if (part === null || part.count === 1) {
+    return null;
+  }
+  const otherFiles = part.count === 2 ? 'file' : `${part.count - 1} files`;
+  return `This is part ${part.number} of ${part.count}. The rest is in the other ${otherFiles}.`;
+}
+
+/** Returns the headline for a result of importPacket: "Imported 2 cards and 1 activity". */
+export function describeImport({ cardIds, activityIds }) {
+  const counts = { cardCount: cardIds.length, activityCount: activityIds.length };
+  return cardIds.length + activityIds.length === 0
+    ? 'Nothing new to import'
+    : `Imported ${formatItemCounts(counts, ' and ')}`;
+}

@@ -1,0 +1,73 @@
+import { listItemPhotos } from '../item';
+
+// A conflict stores one card or activity several times. Each of those items is a version of it.
+
+/** Returns the id under which the card or activity of `item` was first made. */
+export function getOriginId({ card, activity }) {
+  const { id, originId } = card ?? activity;
+  return originId ?? id;
+}
+
+/** Returns the one of `versions` with the latest `changedAt`. A tie goes to the last in the array. */
+export function findNewestVersion(versions) {
+  return versions.reduce(
+    (newest, version) => (version.changedAt >= newest.changedAt ? version : newest),
+    versions[0],
+  );
+}
+
+/** Returns the record that `item` has or derives from `contentHash`; see storage/versionRecords.js. */
+export function createVersionRecord(item, contentHash, source) {
+  return { itemId: item.itemId, originId: getOriginId(item), contentHash, source };
+}
+
+/**
+ * Returns the imported version that can replace all other `versions` without losing an edit, or null.
+ * Each version has its current `contentHash`, its `records` and `isKept`; the first is the user's own.
+ */
+export function findSuccessor(versions) {
+  if (versions.filter((version) => version.isKept).length > 1) {
+    return null;
+  }
+  const derivesFromAll = (candidate) =>
+    versions.every((version) => version === candidate || isAncestorOf(version, candidate));
+  return versions.slice(1).findLast(derivesFromAll) ?? null;
+}
+
+function isAncestorOf(version, candidate) {
+  const { contentHash, records } = version;
+  const lastExchange = records.findLast((record) => record.source !== 'ancestor');
+  if (lastExchange && lastExchange.contentHash !== contentHash) {
+    return false;
+  }
+  if (candidate.records.some((record) => record.source === 'ancestor')) {
+    return candidate.records.some((record) => record.contentHash === contentHash);
+  }
+  // Release 1.0.0 sends no ancestors. If the author sent only one version, all derive from that.
+  return records.length === 1 && records[0].source === 'sent';
+}
+
+/** Returns `{ keptVersion, removedVersion }` for each of `versions` other than `keptVersion`. */
+export function listReplacements({ versions, keptVersion }) {
+  return versions
+    .filter((version) => version.itemId !== keptVersion.itemId)
+    .map((removedVersion) => ({ keptVersion, removedVersion }));
+}
+
+/**
+ * Returns the photo of `version` that is the same picture as `photo`, or undefined. Ids differ between
+ * versions, and two phones can give the same `shortId` to different pictures.
+ */
+export function findSamePhoto(photo, version) {
+  return listItemPhotos(version).find(
+    ({ shortId, takenAt, entry }) =>
+      shortId === photo.shortId &&
+      takenAt === photo.takenAt &&
+      (photo.entry === null || entry?.byteCount === photo.entry.byteCount),
+  );
+}
+
+/** Returns the photos of `version` that `otherVersion` does not have. */
+export function listExclusivePhotos(version, otherVersion) {
+  return listItemPhotos(version).filter((photo) => !findSamePhoto(photo, otherVersion));
+}
