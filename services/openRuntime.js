@@ -26,9 +26,11 @@ export async function openRuntime(adapters) {
     enqueueNotificationUpdate: createSerialQueue(),
     /** The promises of the open dialogs and pickers; see trackPrompt. */
     openPrompts: new Set(),
-    /** Camera photos that failed to decode. They are retried at the next launch. */
+    /** Photos that failed to decode. The next export or launch retries them. */
     undecodablePhotoIds: new Set(),
     locationWatch: createLocationWatch(adapters.location),
+    /** Maps a photo id to the number of times that this process has written its derived renditions. */
+    renditionVersions: new Map(),
     /** Maps a card or event id to the AbortController of its pending GPS request. */
     locationRequests: new Map(),
   };

@@ -61,9 +61,13 @@ export function serializeReport({ report, summary, items }) {
       'aiOverview',
       'kmz',
       'gisBundle',
+      'includeCardList',
+      'includeCoordinates',
     ]),
+    ...pickFields(report, ['layout', 'paperSize', 'photosPerRow', 'photoSize']),
     preparedBy: report.preparedBy || null,
     preparedFor: report.preparedFor || null,
+    jobReference: report.jobReference || null,
     summary: summary && pickFields(summary, ['style', 'text', 'generatedAt']),
     items: items.map((item) => pickFields(item, ['itemType', 'itemId', 'sortOrder'])),
   };

@@ -1,18 +1,25 @@
 import { z } from 'zod';
-import { sanitizeText } from '../../utils/sanitizeText';
-import { MAX_TEXT_LENGTH } from '../cards/card';
+import { BACKUP_FIELDS } from '../backups/backupFields';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../cards/tags';
-import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH, normalizeSpaces } from '../names';
+import {
+  createArraySchema,
+  createLineSchema,
+  edgePx,
+  gpsSource,
+  id,
+  layout,
+  name,
+  text,
+  timestamp,
+} from '../fieldSchemas';
+import { MAX_TITLE_LENGTH, normalizeSpaces } from '../names';
 import { MAX_CAPTION_LENGTH, MAX_PHOTO_COUNT, MAX_SHAPE_COUNT } from '../photos/photo';
 import { FORMAT_NAME, OPTIONAL_FIELD_DEFAULTS, SCHEMA_VERSION } from './dataFormat';
 
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_SHORT_ID = 999_999;
 const MAX_DEVICE_ID_LENGTH = 100;
-const MAX_JPEG_EDGE_PX = 65_535;
 
-const id = z.guid().toLowerCase().meta({ id: 'id' });
-const text = z.string().overwrite(sanitizeText).max(MAX_TEXT_LENGTH);
 const deviceId = createLineSchema(MAX_DEVICE_ID_LENGTH);
 const title = createLineSchema(MAX_TITLE_LENGTH);
 const tag = createLineSchema(MAX_TAG_LENGTH).regex(/^[^|]*$/, 'Must not contain "|"');
@@ -21,7 +28,6 @@ const nextShortId = z
   .int()
   .min(1)
   .max(MAX_SHORT_ID + 1);
-const edgePx = z.int().min(1).max(MAX_JPEG_EDGE_PX);
 const utcOffsetMinutes = z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES);
 
 const coordinateFields = {
@@ -45,33 +51,9 @@ const caption = z
   .overwrite((value) => value || null);
 
 const groupFields = {
-  group: createLineSchema(MAX_NAME_LENGTH).nullable(),
-  subgroup: createLineSchema(MAX_NAME_LENGTH).nullable(),
+  group: name.nullable(),
+  subgroup: name.nullable(),
 };
-
-/** Accepts any ISO 8601 offset, and outputs UTC, which is what the database sorts by. */
-const timestamp = z
-  .string()
-  .overwrite(normalizeTimestamp)
-  .check(z.iso.datetime({ offset: true, abort: true }))
-  .overwrite((value) => new Date(value).toISOString())
-  // SQLite derives the local date, and supports only four-digit years.
-  .refine((value) => value >= '0001' && value < '9999', 'Must be in the years 1 to 9998')
-  .meta({ id: 'timestamp' });
-
-/** Rewrites a space before the time as `T`, and `+01` or `+0100` as `+01:00`, which zod requires. */
-function normalizeTimestamp(value) {
-  return value
-    .replace(' ', 'T')
-    .replace(
-      /(T[\d:.]+[+-]\d{2})(\d{2})?$/,
-      (match, prefix, minutes = '00') => `${prefix}:${minutes}`,
-    );
-}
-
-function createLineSchema(maxLength) {
-  return z.string().overwrite(normalizeSpaces).min(1).max(maxLength);
-}
 
 /** Gives each of the `schemas` of the optional fields of `entityType` its default. */
 function applyDefaults(entityType, schemas) {
@@ -81,51 +63,67 @@ function applyDefaults(entityType, schemas) {
   );
 }
 
-function createDataSchema({ isPacket }) {
-  const requireInPacket = (schema) => (isPacket ? schema : schema.nullable());
+const ancestorHashes = createArraySchema(id).default([]);
+const PACKET_FIELDS = {
+  root: {
+    part: z
+      .object({ number: z.int().min(1), count: z.int().min(1) })
+      .nullable()
+      .default(null),
+  },
+  card: { ancestorHashes },
+  activity: { ancestorHashes },
+};
+
+/** `extraFields` maps an entity type to the fields that only this kind of file has. */
+function createDataSchema({ requiresTimes, requiresFiles, extraFields }) {
+  const asTimeField = (schema) => (requiresTimes ? schema : schema.nullable());
+  const asFileField = (schema) => (requiresFiles ? schema : schema.nullable());
 
   const photo = z.object({
     id,
     shortId,
     reference: z.string().optional(),
-    file: requireInPacket(z.string().min(1)),
-    width: requireInPacket(edgePx),
-    height: requireInPacket(edgePx),
-    takenAt: requireInPacket(timestamp),
+    file: asFileField(z.string().min(1)),
+    width: asFileField(edgePx),
+    height: asFileField(edgePx),
+    takenAt: asTimeField(timestamp),
     ...coordinateFields,
     ...applyDefaults('photo', {
       utcOffsetMinutes: utcOffsetMinutes.nullable(),
       caption,
-      markup: z.array(shape).max(MAX_SHAPE_COUNT),
+      markup: createArraySchema(shape, MAX_SHAPE_COUNT),
     }),
+    ...extraFields.photo,
   });
-  const photos = z.array(photo).max(MAX_PHOTO_COUNT);
+  const photos = createArraySchema(photo, MAX_PHOTO_COUNT);
 
   const card = z.object({
     id,
     text,
     ...groupFields,
-    tags: z.array(tag).max(MAX_TAG_COUNT),
+    tags: createArraySchema(tag, MAX_TAG_COUNT),
     ...coordinateFields,
     accuracyM: z.number().min(0).nullable(),
     altitudeM: z.number().nullable(),
     altitudeDatum: z.enum(['msl', 'wgs84']).nullable(),
-    gpsSource: z.enum(['device', 'inherited', 'none']),
-    createdAt: requireInPacket(timestamp),
-    updatedAt: requireInPacket(timestamp),
-    utcOffsetMinutes: requireInPacket(utcOffsetMinutes),
+    gpsSource,
+    createdAt: asTimeField(timestamp),
+    updatedAt: asTimeField(timestamp),
+    utcOffsetMinutes: asTimeField(utcOffsetMinutes),
     deviceId,
     originDeviceId: deviceId,
     nextShortId,
     ...applyDefaults('card', { isInheritanceExcluded: z.boolean(), originId: id.nullable() }),
+    ...extraFields.card,
     photos,
   });
 
   const event = z.object({
     id,
     type: z.enum(['start', 'pause', 'resume', 'stop', 'expire']),
-    at: requireInPacket(timestamp),
-    utcOffsetMinutes: requireInPacket(utcOffsetMinutes),
+    at: asTimeField(timestamp),
+    utcOffsetMinutes: asTimeField(utcOffsetMinutes),
     note: text.nullable(),
     ...coordinateFields,
     photos,
@@ -140,22 +138,24 @@ function createDataSchema({ isPacket }) {
     accumulatedSec: z.int32().min(0),
     lastStartedAt: timestamp.nullable(),
     ...groupFields,
-    createdAt: requireInPacket(timestamp),
+    createdAt: asTimeField(timestamp),
     nextShortId,
     ...applyDefaults('activity', { originId: id.nullable() }),
-    events: z.array(event),
+    ...extraFields.activity,
+    events: createArraySchema(event),
   });
 
   const summary = z.object({
     style: z.enum(['narrative', 'bullets']),
     text: z.string(),
-    generatedAt: timestamp.nullable(),
+    generatedAt: asTimeField(timestamp),
+    ...extraFields.summary,
   });
 
   const report = z.object({
     id,
     title,
-    createdAt: timestamp.nullable(),
+    createdAt: asTimeField(timestamp),
     includeTimestamps: z.boolean(),
     includeSummary: z.boolean(),
     aiOverview: z.boolean(),
@@ -163,8 +163,16 @@ function createDataSchema({ isPacket }) {
     gisBundle: z.boolean(),
     preparedBy: z.string().nullable(),
     preparedFor: z.string().nullable(),
+    jobReference: z.string().nullable().default(null),
+    layout: layout.default('detailed'),
+    includeCardList: z.boolean().default(false),
+    includeCoordinates: z.boolean().default(true),
+    paperSize: z.enum(['a4', 'letter']).default('a4'),
+    photosPerRow: z.int().min(1).max(3).default(2),
+    photoSize: z.enum(['standard', 'small']).default('standard'),
+    ...extraFields.report,
     summary: summary.nullable(),
-    items: z.array(
+    items: createArraySchema(
       z.object({ itemType: z.enum(['card', 'activity']), itemId: id, sortOrder: z.int().min(1) }),
     ),
   });
@@ -172,16 +180,24 @@ function createDataSchema({ isPacket }) {
   return z.object({
     format: z.literal(FORMAT_NAME),
     schemaVersion: z.literal(SCHEMA_VERSION),
-    exportedAt: requireInPacket(timestamp),
+    exportedAt: asTimeField(timestamp),
     labels: z.object({ group: z.string(), subgroup: z.string() }),
     cards: z.array(card),
     activities: z.array(activity),
     reports: z.array(report),
+    ...extraFields.root,
   });
 }
 
-/** The JSON of a report export and of Export all data. */
-export const exportSchema = createDataSchema({ isPacket: false });
+/** The JSON of a report export, of Export all data and of a backup. */
+export const exportSchema = createDataSchema({ extraFields: BACKUP_FIELDS });
+
+/** The JSON that Restore accepts, which also requires its timestamps. */
+export const backupSchema = createDataSchema({ requiresTimes: true, extraFields: BACKUP_FIELDS });
 
 /** `packet.json`, which also requires its timestamps and photo files. */
-export const packetSchema = createDataSchema({ isPacket: true });
+export const packetSchema = createDataSchema({
+  requiresTimes: true,
+  requiresFiles: true,
+  extraFields: PACKET_FIELDS,
+});

@@ -1,6 +1,4 @@
-import { getNameKey } from '../names';
-
-// The rules of packet.json that span several fields. A node is `{ value, path }`.
+// The rules of the JSON format that span several fields. A node is `{ value, path }`.
 
 const COORDINATE_RULES = [
   {
@@ -57,13 +55,14 @@ const ACTIVITY_RULES = [
 
 /**
  * Returns the `{ path, message }` of each rule violation in the node `card`, whose value has passed
- * packetSchema. It adds the node's ids to `usedIds`, the Set of the ids of earlier items.
+ * its schema. It adds the node's ids to `usedIds`, the Set of the ids of earlier items.
  */
 export function findCardIssues(card, usedIds) {
   return [
     ...findViolations([card], CARD_RULES),
     ...findDuplicates(listFields([card], 'id'), usedIds),
-    ...findDuplicates(listChildren([card], 'tags'), new Set(), getNameKey),
+    // Release 1.0.0 allowed tags that differ only in quotes or dashes, so getNameKey is too strict.
+    ...findDuplicates(listChildren([card], 'tags'), new Set(), (tag) => tag.toLowerCase()),
     ...findPhotoIssues(listChildren([card], 'photos'), usedIds),
   ];
 }
@@ -77,6 +76,11 @@ export function findActivityIssues(activity, usedIds) {
     ...findDuplicates(listFields([activity, ...events], 'id'), usedIds),
     ...findPhotoIssues(listChildren(events, 'photos'), usedIds),
   ];
+}
+
+/** Like findCardIssues, for the node `report`. */
+export function findReportIssues(report, usedIds) {
+  return findDuplicates(listFields([report], 'id'), usedIds);
 }
 
 function findPhotoIssues(itemPhotos, usedIds) {

@@ -13,12 +13,19 @@ const CARD_ID = '7b1f0c52-3d0e-4c57-9a55-0d6f3b1c2a10';
 
 function buildJson() {
   const events = [1, 2].map((shortId) => buildEvent({ photos: [buildPhoto({ shortId })] }));
-  return buildPacketJson([
+  const json = buildPacketJson([
     buildCard({ id: CARD_ID, tags: ['pump', 'leak'], photos: buildPhotos(2) }),
     buildCard({ groupName: 'Northside', subgroupName: 'Pump house' }),
     buildCard(DEVICE_LOCATION),
     buildActivity({ state: 'running', lastStartedAt: '2027-03-01T16:05:00.000Z', events }),
   ]);
+  const addAncestors = (entity) => ({ ...entity, ancestorHashes: [CARD_ID] });
+  return {
+    ...json,
+    part: { number: 1, count: 2 },
+    cards: json.cards.map(addAncestors),
+    activities: json.activities.map(addAncestors),
+  };
 }
 
 function parseJson(json) {
@@ -97,6 +104,43 @@ describe('parsePacketJson', () => {
 
     await expect(parseJson(json)).rejects.toThrow('error at cards[0].photos. ');
   });
+
+  it('accepts tags that differ only in the style of a quote', async () => {
+    const tags = ['O’Neill', "O'Neill"];
+
+    expect(await parseField('cards[0].tags', tags)).toEqual(tags);
+  });
+
+  it.each([
+    ['nested arrays', () => '['.repeat(20_000_000) + ']'.repeat(20_000_000)],
+    ['empty objects', () => `[${'{},'.repeat(13_000_000)}{}]`],
+    ['numbers', () => `[${'0,'.repeat(20_000_000)}0]`],
+  ])('refuses 40 MB of %s before parsing, and states the limit', async (_, createText) => {
+    const parseSpy = jest.spyOn(JSON, 'parse');
+
+    await expect(parsePacketJson(Buffer.from(createText()))).rejects.toThrow(
+      'The limit is 5,000,000 values in 1,000,000 lists and records.',
+    );
+
+    expect(parseSpy).toHaveBeenCalledTimes(0);
+    parseSpy.mockRestore();
+  });
+
+  it('does not count the brackets in text toward the limit', async () => {
+    const text = `\\"${'['.repeat(49_000)}\\`;
+    const json = buildPacketJson(Array.from({ length: 25 }, () => buildCard({ text })));
+
+    expect((await parseJson(json)).cards).toHaveLength(25);
+  });
+
+  it.each(['cards[0].tags', 'activities[0].events', 'reports'])(
+    'stops at the first of a million invalid elements of %s',
+    async (fieldPath) => {
+      await expect(parseField(fieldPath, Array(1_000_000).fill(0))).rejects.toThrow(
+        `error at ${fieldPath}[0]. `,
+      );
+    },
+  );
 
   it('advises an update for a newer schemaVersion, whatever its shape', async () => {
     const json = { format: 'field-notes-capture', schemaVersion: 2, notes: [] };
