@@ -129,9 +129,11 @@ function alignToCodePoint(text, index) {
 export function describeMatches({ card, activity, event }, terms, labels) {
   const { groupName, subgroupName, tags = [] } = card ?? activity;
   const [title, ...bodyLines] = card ? card.text.trim().split('\n') : [activity.title];
+  const photos = (card ?? event)?.photos ?? [];
   const fields = [
     { label: null, text: bodyLines.join('\n') },
     { label: 'Note', text: event?.note },
+    ...photos.map(({ shortId, caption }) => ({ label: `Photo P${shortId}`, text: caption })),
     { label: labels.group, text: groupName },
     { label: labels.subgroup, text: subgroupName },
     { label: 'Tags', text: tags.join(', ') },

@@ -22,6 +22,14 @@ const EQUIVALENTS = Object.fromEntries(
 );
 const EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(EQUIVALENTS).join('')}]`, 'g');
 
+// A pair of quotes is removed first, because a closing quote after a digit looks like an inch mark.
+const QUOTATION = /\B(["'])(.*?)\1\B/g;
+// A comma between two digits is part of a number.
+const TERM_SEPARATOR = /[\s;、。،]|(?<!\d),|,(?!\d)/;
+// The signs in -5, .5, 3", 6', 50% and M8* are part of the term.
+const LEADING_PUNCTUATION = /^(?:(?![-.]\d)\p{P})+/u;
+const TRAILING_PUNCTUATION = /(?:(?![%*]|(?<=\d)["'])\p{P})+$/u;
+
 /** Folds case, accents and typographic punctuation. The index and every query use the same folding. */
 export function foldSearchText(text) {
   // Normalization destroys some equivalents (″ becomes ′′) and produces others (¾ becomes 3⁄4).
@@ -30,9 +38,18 @@ export function foldSearchText(text) {
   return decomposedText.replace(IGNORED_CHARACTERS, '').replace(/--+/g, '-').toUpperCase();
 }
 
-/** Returns the distinct folded terms of `query`. Only white space separates terms. */
+/**
+ * Returns the distinct folded terms of `query`, without the punctuation around them. A query of
+ * punctuation alone is searched as typed.
+ */
 export function parseSearchTerms(query) {
-  return [...new Set(foldSearchText(query).match(/\S+/g))];
+  const foldedQuery = foldSearchText(query);
+  const words = foldedQuery
+    .replace(QUOTATION, ' $2 ')
+    .split(TERM_SEPARATOR)
+    .map((word) => word.replace(LEADING_PUNCTUATION, '').replace(TRAILING_PUNCTUATION, ''))
+    .filter(Boolean);
+  return [...new Set(words.length > 0 ? words : foldedQuery.match(/\S+/g))];
 }
 
 function replaceEquivalents(text) {

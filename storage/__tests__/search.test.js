@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { buildEvent } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
+import { searchIds } from '../../dev/testing/searchIds';
 import { storeCardSeries } from '../../dev/testing/storeCardSeries';
 import { storeActivity, storeCard } from '../../dev/testing/storeEntities';
+import { getLocalDate } from '../../models/captureTime';
 import { EMPTY_FILTER } from '../../models/search/cardFilter';
 import { parseSearchTerms } from '../../models/search/searchText';
 import { deleteCardRows, updateCardContent } from '../cards';
@@ -15,16 +17,6 @@ let runtime;
 beforeEach(async () => {
   runtime = await createTestRuntime();
 });
-
-function getPage(query, filter, cursor = null) {
-  const criteria = { terms: parseSearchTerms(query), filter: { ...EMPTY_FILTER, ...filter } };
-  return getSearchPage(runtime.database, criteria, cursor);
-}
-
-async function searchIds(query, filter) {
-  const { entries } = await getPage(query, filter);
-  return entries.map((entry) => entry.id);
-}
 
 describe('searching card text', () => {
   it.each([
@@ -48,11 +40,13 @@ describe('searching card text', () => {
     ['P—101', 'Pump P-101', 'Pump P101'],
     ['P-101', 'Pump P–101', 'Pump P101'],
     ['leak pump', 'Pump seal leaks', 'Pump seal holds'],
+    ['leak, pump', 'Pump seal leaks', 'Pump seal holds'],
+    ['“pump 2”', 'Pump 2 leaks', 'Pump 3 leaks'],
   ])('finds %s in "%s" and not in "%s"', async (query, matchingText, otherText) => {
     const card = await storeCard(runtime, { text: matchingText });
     await storeCard(runtime, { text: otherText });
 
-    expect(await searchIds(query)).toEqual([card.id]);
+    expect(await searchIds(runtime, query)).toEqual([card.id]);
   });
 
   it('finds a card by any part of its text', async () => {
@@ -64,7 +58,7 @@ describe('searching card text', () => {
     const property = fc.asyncProperty(text, text, text, async (prefix, query, suffix) => {
       await updateCardContent(runtime.database, { ...card, text: prefix + query + suffix });
 
-      expect(await searchIds(query)).toEqual([card.id]);
+      expect(await searchIds(runtime, query)).toEqual([card.id]);
     });
     await fc.assert(property, { seed: 1 });
   });
@@ -75,7 +69,7 @@ describe('searching card text', () => {
     ).join(' ');
     const card = await storeCard(runtime, { text });
 
-    expect(await searchIds(text)).toEqual([card.id]);
+    expect(await searchIds(runtime, text)).toEqual([card.id]);
   });
 });
 
@@ -88,28 +82,28 @@ describe('searching tags and names', () => {
     await storeCard(runtime, { text: 'Valve', groupName: 'Harbor', tags: ['roof'] });
   });
 
-  it.each(['oresund', 'BASE', 'degat', 'valve water basement dé'])(
+  it.each(['oresund', 'BASE', 'degat', '#degat', 'valve water basement dé'])(
     'finds the card by %s',
     async (query) => {
-      expect(await searchIds(query)).toEqual([card.id]);
+      expect(await searchIds(runtime, query)).toEqual([card.id]);
     },
   );
 
   it('does not combine the fields of two cards', async () => {
-    expect(await searchIds('basement roof')).toEqual([]);
+    expect(await searchIds(runtime, 'basement roof')).toEqual([]);
   });
 
   it('matches only the new name of a renamed group', async () => {
     await renameGroup(runtime.database, card.groupId, 'Eastside');
 
-    expect(await searchIds('eastside')).toEqual([card.id]);
-    expect(await searchIds('oresund')).toEqual([]);
+    expect(await searchIds(runtime, 'eastside')).toEqual([card.id]);
+    expect(await searchIds(runtime, 'oresund')).toEqual([]);
   });
 
   it('matches a tag that addTagsToCards added', async () => {
     await addTagsToCards(runtime.database, [card.id], ['urgent'], runtime.deviceId);
 
-    expect(await searchIds('urgent')).toEqual([card.id]);
+    expect(await searchIds(runtime, 'urgent')).toEqual([card.id]);
   });
 
   it('does not match the text of a deleted card on the next stored card', async () => {
@@ -117,7 +111,7 @@ describe('searching tags and names', () => {
     await deleteCardRows(runtime.database, [deletedCard.id]);
     await storeCard(runtime, { text: 'Gauge' });
 
-    expect(await searchIds('turbine')).toEqual([]);
+    expect(await searchIds(runtime, 'turbine')).toEqual([]);
   });
 });
 
@@ -134,44 +128,75 @@ describe('searching activities', () => {
   it.each(['pump', 'harbor'])(
     'lists the activity once, without its events, for %s',
     async (query) => {
-      expect(await searchIds(query)).toEqual([activity.id]);
+      expect(await searchIds(runtime, query)).toEqual([activity.id]);
     },
   );
 
   it.each(['cavitation', 'pump cavitation harbor'])(
     'lists only the event for %s',
     async (query) => {
-      expect(await searchIds(query)).toEqual([notedEvent.id]);
+      expect(await searchIds(runtime, query)).toEqual([notedEvent.id]);
     },
   );
 
   it('finds an activity that has no event yet', async () => {
     const idleActivity = await storeActivity(runtime, { title: 'Cure', state: 'idle', events: [] });
 
-    expect(await searchIds('cure')).toEqual([idleActivity.id]);
+    expect(await searchIds(runtime, 'cure')).toEqual([idleActivity.id]);
   });
 
   it('filters an event by the group of its activity', async () => {
     await storeActivity(runtime, { events: [buildEvent({ note: 'Cavitation' })] });
 
-    expect(await searchIds('cavitation', { groupId: activity.groupId })).toEqual([notedEvent.id]);
+    expect(await searchIds(runtime, 'cavitation', { groupId: activity.groupId })).toEqual([
+      notedEvent.id,
+    ]);
   });
 
   it('filters an event by its own date', async () => {
-    expect(await searchIds('', { startDate: '2027-03-02' })).toEqual([notedEvent.id]);
+    expect(await searchIds(runtime, '', { startDate: '2027-03-02' })).toEqual([
+      notedEvent.id,
+      activity.id,
+    ]);
+  });
+
+  it('finds an activity on a day that it ran into', async () => {
+    const filter = { startDate: '2027-03-02', endDate: '2027-03-02' };
+
+    expect(await searchIds(runtime, 'pump', filter)).toEqual([activity.id]);
+  });
+
+  it.each([{ endDate: '2027-02-28' }, { startDate: '2027-03-03' }])(
+    'omits an activity that is outside %j',
+    async (filter) => {
+      expect(await searchIds(runtime, 'pump', filter)).toEqual([]);
+    },
+  );
+
+  it('finds a running activity on the current day', async () => {
+    const at = '2020-03-01T16:00:00.000Z';
+    const timer = { state: 'running', lastStartedAt: at, events: [buildEvent({ at })] };
+    const { id } = await storeActivity(runtime, { title: 'Cure', ...timer });
+
+    expect(await searchIds(runtime, 'cure', { startDate: getLocalDate(new Date()) })).toEqual([id]);
   });
 
   it('lists no activity or event under a tag filter', async () => {
-    expect(await searchIds('', { tag: 'pump' })).toEqual([]);
+    expect(await searchIds(runtime, '', { tag: 'pump' })).toEqual([]);
   });
 });
 
 describe('search paging', () => {
+  function getPage(cursor) {
+    const criteria = { terms: parseSearchTerms('card'), filter: EMPTY_FILTER };
+    return getSearchPage(runtime.database, criteria, cursor);
+  }
+
   it('lists every match once, newest first', async () => {
     const cards = await storeCardSeries(runtime, 45);
 
-    const firstPage = await getPage('card');
-    const lastPage = await getPage('card', {}, firstPage.nextCursor);
+    const firstPage = await getPage(null);
+    const lastPage = await getPage(firstPage.nextCursor);
 
     const entries = [...firstPage.entries, ...lastPage.entries];
     expect(entries.map((entry) => entry.id)).toEqual(cards.map((card) => card.id));
@@ -180,8 +205,8 @@ describe('search paging', () => {
   it('has no nextCursor on the last page', async () => {
     await storeCardSeries(runtime, 45);
 
-    const firstPage = await getPage('card');
-    const lastPage = await getPage('card', {}, firstPage.nextCursor);
+    const firstPage = await getPage(null);
+    const lastPage = await getPage(firstPage.nextCursor);
 
     expect(lastPage.nextCursor).toBeNull();
   });

@@ -31,6 +31,27 @@ describe('parseSearchTerms', () => {
     expect(parseSearchTerms(' pump\u3000P-101\nPUMP ')).toEqual(['PUMP', 'P-101']);
   });
 
+  it.each([
+    ['leak,pump; seal.', ['LEAK', 'PUMP', 'SEAL']],
+    ['(#urgent!)', ['URGENT']],
+    ['“pump 2”', ['PUMP', '2']],
+    ["'pump 2'", ['PUMP', '2']],
+    ['«pump 2»?', ['PUMP', '2']],
+    ['"pump', ['PUMP']],
+    ['¿fuga?', ['FUGA']],
+    ['pump - leak…', ['PUMP', 'LEAK']],
+    ['「漏水」、配管', ['漏水', '配管']],
+  ])('removes the punctuation around the words of %s', (query, expectedTerms) => {
+    expect(parseSearchTerms(query)).toEqual(expectedTerms);
+  });
+
+  it.each(['1,5', '-5', '.5', '3/4"', `6'2"`, '50%', "O'NEILL'S", '?'])(
+    'keeps the punctuation of %s',
+    (query) => {
+      expect(parseSearchTerms(query)).toEqual([query]);
+    },
+  );
+
   it('returns no terms for a blank query', () => {
     expect(parseSearchTerms(' \u0301 ')).toEqual([]);
   });
