@@ -1,5 +1,6 @@
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { sanitizeText } from '../utils/sanitizeText';
+import { retryAfterIndexRebuild } from './searchIndexRecovery';
 
 /**
  * Returns the `database` that repositories use. Its calls run one at a time, so no statement joins
@@ -7,6 +8,7 @@ import { sanitizeText } from '../utils/sanitizeText';
  *
  * `runTransaction(callback)` passes `callback` an object with the same functions. Use only that
  * object inside `callback`: a call on the outer `database` waits for the commit, and so deadlocks.
+ * If `callback` fails on a corrupted search index, it runs again after a rollback and a rebuild.
  */
 export function serializeConnection(connection) {
   const enqueue = createSerialQueue();
@@ -33,12 +35,16 @@ export function serializeConnection(connection) {
     }
   }
 
+  function enqueueCall(runCall) {
+    return enqueue(() => retryAfterIndexRebuild({ ...transaction, runTransaction }, runCall));
+  }
+
   return {
-    executeScript: (sql) => enqueue(() => transaction.executeScript(sql)),
-    runStatement: (sql, params) => enqueue(() => transaction.runStatement(sql, params)),
-    getRows: (sql, params) => enqueue(() => transaction.getRows(sql, params)),
-    getRow: (sql, params) => enqueue(() => transaction.getRow(sql, params)),
-    runTransaction: (callback) => enqueue(() => runTransaction(callback)),
+    executeScript: (sql) => enqueueCall(() => transaction.executeScript(sql)),
+    runStatement: (sql, params) => enqueueCall(() => transaction.runStatement(sql, params)),
+    getRows: (sql, params) => enqueueCall(() => transaction.getRows(sql, params)),
+    getRow: (sql, params) => enqueueCall(() => transaction.getRow(sql, params)),
+    runTransaction: (callback) => enqueueCall(() => runTransaction(callback)),
   };
 }
 
