@@ -11,10 +11,25 @@ export function normalizeSpaces(input) {
   return sanitizeText(input).trim().replace(/\s+/g, ' ');
 }
 
-/** Returns the key under which names and tags are unique, ignoring case and Unicode composition. */
+/**
+ * Returns the key under which names and tags are unique. It ignores case, Unicode composition and the
+ * style of quotes and dashes. Keys are stored, so a change here needs a migration.
+ */
 export function getNameKey(name) {
   // Uppercasing first also folds ß to ss and ς to σ.
-  return normalizeSpaces(name).toUpperCase().toLowerCase().normalize('NFC');
+  const lowercaseName = normalizeSpaces(name).toUpperCase().toLowerCase().normalize('NFC');
+  return lowercaseName
+    .replace(/[‘’‚‛′ʼ´`‹›]/g, "'")
+    .replace(/[“”„‟″«»]/g, '"')
+    .replace(/[-‐‑‒–—―−]+/g, '-');
+}
+
+let collator;
+
+/** Orders names alphabetically, with "Unit 2" before "Unit 10". */
+export function compareNames(firstName, secondName) {
+  collator ??= new Intl.Collator(undefined, { numeric: true });
+  return collator.compare(firstName, secondName);
 }
 
 /** Returns `input` as a group or subgroup name, or throws a UserError. */

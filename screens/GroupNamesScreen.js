@@ -2,25 +2,21 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Icon } from '../components/ui/Icon';
+import { IconButton } from '../components/ui/IconButton';
 import { ListRow } from '../components/ui/ListRow';
 import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { TextEditModal } from '../components/ui/TextEditModal';
-import { useGroupActions, useGroupsQuery } from '../hooks/cards/useGroups';
+import { useGroupNamesQuery } from '../hooks/cards/useGroups';
 import { useLabels } from '../hooks/settings/useSettings';
-import { sharedStyles, spacing } from '../theme';
-
-function flattenGroups(groups) {
-  return groups.flatMap((group) => [
-    { ...group, level: 'group' },
-    ...group.subgroups.map((subgroup) => ({ ...subgroup, level: 'subgroup' })),
-  ]);
-}
+import { useAction } from '../hooks/ui/useAction';
+import { changeName, deleteUnusedName } from '../services/cards/groupNames';
+import { colors, sharedStyles, spacing } from '../theme';
 
 export function GroupNamesScreen() {
-  const query = useGroupsQuery();
+  const query = useGroupNamesQuery();
   const labels = useLabels();
-  const { changeName } = useGroupActions();
+  const [deleteName] = useAction(deleteUnusedName);
   const [editedItem, setEditedItem] = useState(null);
 
   function renderItem({ item }) {
@@ -31,7 +27,18 @@ export function GroupNamesScreen() {
           leading={<Icon name="create-outline" />}
           title={item.name}
           titleLineCount={2}
-          subtitle={labels[item.level]}
+          subtitle={item.isUnused ? `${labels[item.level]} · Not used` : labels[item.level]}
+          trailing={
+            item.isUnused && (
+              <IconButton
+                icon="trash-outline"
+                color={colors.danger}
+                label={`Delete ${labels[item.level]} ${item.name}`}
+                isDestructive
+                onPress={() => deleteName(item)}
+              />
+            )
+          }
           onPress={() => setEditedItem(item)}
         />
       </View>
@@ -41,9 +48,9 @@ export function GroupNamesScreen() {
   return (
     <Screen>
       <QueryView query={query}>
-        {(groups) => (
+        {(items) => (
           <FlatList
-            data={flattenGroups(groups)}
+            data={items}
             renderItem={renderItem}
             contentContainerStyle={sharedStyles.listContent}
             ListEmptyComponent={
@@ -60,9 +67,9 @@ export function GroupNamesScreen() {
         <TextEditModal
           title={`Rename ${editedItem.name}`}
           fieldTitle={`${labels[editedItem.level]} name`}
-          hint="The new name shows on every card, activity and report that uses it."
+          hint="The new name shows on every card, activity and report that uses it. To merge two names, enter the other one."
           initialText={editedItem.name}
-          onSave={(_, name) => changeName(editedItem, name)}
+          onSave={(runtime, name) => changeName(runtime, editedItem, name)}
           onClose={() => setEditedItem(null)}
         />
       )}

@@ -27,22 +27,32 @@ export async function getTagsByCardId(database, cardIds) {
   return new Map(cardIds.map((id) => [id, rowsByCardId.get(id)?.map((row) => row.tag) ?? []]));
 }
 
-/** Replaces the tags of each `{ id, tags }` in `cards`. */
+/**
+ * Replaces the tags of each `{ id, tags }` in `cards`. A tag takes the spelling that it has on other
+ * cards, and a card's tags with the same key become one.
+ */
 export function replaceTags(database, cards) {
   const tagRows = cards.flatMap(({ id, tags }) =>
     tags.map((tag, tagIndex) => [id, getNameKey(tag), tag, tagIndex]),
   );
+  const firstSpellingSql = 'first_value(value ->> 2) OVER (PARTITION BY value ->> 1 ORDER BY key)';
   return database.runTransaction(async (transaction) => {
     await transaction.runStatement(
       'DELETE FROM card_tags WHERE cardId IN (SELECT value FROM json_each(?))',
       [cards.map((card) => card.id)],
     );
     await transaction.runStatement(
-      `INSERT INTO card_tags (cardId, tagKey, tag, tagIndex)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+      `INSERT OR IGNORE INTO card_tags (cardId, tagKey, tag, tagIndex)
+       SELECT value ->> 0, value ->> 1, ${selectSpelling('value ->> 1', firstSpellingSql)}, value ->> 3
+       FROM json_each(?) ORDER BY key`,
       [tagRows],
     );
   });
+}
+
+/** Returns the SQL for the stored spelling of the tag `tagKeySql`, or `defaultSql` if it is new. */
+function selectSpelling(tagKeySql, defaultSql) {
+  return `coalesce((SELECT tag FROM card_tags WHERE tagKey = ${tagKeySql} LIMIT 1), ${defaultSql})`;
 }
 
 /** Returns the distinct keys of the tags in use. It seeks the index once per key, and never scans it. */
@@ -81,7 +91,7 @@ export function addTagsToCards(database, cardIds, tags, deviceId) {
     for (const tag of tags) {
       await transaction.runStatement(
         `INSERT INTO card_tags (cardId, tagKey, tag, tagIndex)
-         SELECT id, ?2 ->> 0, ?3,
+         SELECT id, ?2 ->> 0, ${selectSpelling('?2 ->> 0', '?3')},
            (SELECT coalesce(max(tagIndex) + 1, 0) FROM card_tags WHERE cardId = cards.id)
          FROM cards WHERE ${LACKS_TAG} AND ${IS_UNDER_TAG_LIMIT}`,
         [cardIds, [getNameKey(tag)], tag],

@@ -1,7 +1,9 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useKnownTags } from '../../hooks/cards/useCards';
 import { useGroups } from '../../hooks/cards/useGroups';
 import { useLabels } from '../../hooks/settings/useSettings';
+import { compareNames } from '../../models/names';
 import { normalizeDateRange } from '../../models/search/cardFilter';
 import { sharedStyles } from '../../theme';
 import { DateFilter } from './DateFilter';
@@ -18,6 +20,7 @@ function listAllSubgroups(groups) {
 export function FilterBar({ filter, onChange }) {
   const labels = useLabels();
   const knownTags = useKnownTags();
+  const sortedTags = useMemo(() => [...knownTags].sort(compareNames), [knownTags]);
   const { groups, group, subgroup } = useGroups(filter);
   const subgroups = group?.subgroups ?? listAllSubgroups(groups);
 
@@ -48,7 +51,7 @@ export function FilterBar({ filter, onChange }) {
         title="Tag"
         value={filter.tag}
         icon="pricetag-outline"
-        options={knownTags.map((tag) => ({ id: tag, name: tag }))}
+        options={sortedTags.map((tag) => ({ id: tag, name: tag }))}
         onChange={(tag) => changeFilter({ tag })}
       />
       <DateFilter

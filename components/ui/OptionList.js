@@ -26,10 +26,11 @@ export function OptionList({
   const exactMatch = matchingOptions.find((option) => getNameKey(option.name) === nameKey);
   const canCreate = Boolean(onCreate) && name !== '' && !exactMatch;
 
+  // While part of a name is typed, the keyboard's Done only uncovers the list.
   function handleSubmit() {
     if (exactMatch) {
       onSelect(exactMatch.id);
-    } else if (canCreate) {
+    } else if (canCreate && matchingOptions.length === 0) {
       onCreate(name);
     }
   }
@@ -47,7 +48,9 @@ export function OptionList({
           autoCorrect={false}
           returnKeyType="done"
         />
-        {canCreate && <Button title={`Create “${name}”`} icon="add" onPress={handleSubmit} />}
+        {canCreate && (
+          <Button title={`Create “${name}”`} icon="add" onPress={() => onCreate(name)} />
+        )}
       </View>
       <FlatList
         data={name === '' ? [{ id: null, name: emptyOptionName }, ...options] : matchingOptions}

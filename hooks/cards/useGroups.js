@@ -3,8 +3,7 @@ import {
   findOrCreateGroup,
   findOrCreateSubgroup,
   listGroups,
-  renameGroup,
-  renameSubgroup,
+  listUnusedGroupIds,
 } from '../../storage/groups';
 import { useDataQuery } from '../ui/useDataQuery';
 
@@ -20,13 +19,27 @@ export function useGroups({ groupId, subgroupId } = {}) {
   return { groups, group, subgroup };
 }
 
-/** Returns the functions that write groups and subgroups. `level` is 'group' or 'subgroup'. */
+/**
+ * Returns the query for each group followed by its subgroups, as `{ id, name, level, isUnused }`.
+ * `level` is 'group' or 'subgroup'.
+ */
+export function useGroupNamesQuery() {
+  return useDataQuery(['groupNames'], async ({ database }) => {
+    const groups = await listGroups(database);
+    const unusedIds = new Set(await listUnusedGroupIds(database));
+    const buildItem = ({ id, name }, level) => ({ id, name, level, isUnused: unusedIds.has(id) });
+    return groups.flatMap((group) => [
+      buildItem(group, 'group'),
+      ...group.subgroups.map((subgroup) => buildItem(subgroup, 'subgroup')),
+    ]);
+  });
+}
+
+/** Returns the functions that create groups and subgroups. */
 export function useGroupActions() {
   const { database } = useRuntime();
   return {
     createGroup: (name) => findOrCreateGroup(database, name),
     createSubgroup: (groupId, name) => findOrCreateSubgroup(database, groupId, name),
-    changeName: ({ level, id }, name) =>
-      level === 'group' ? renameGroup(database, id, name) : renameSubgroup(database, id, name),
   };
 }

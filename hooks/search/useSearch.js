@@ -1,7 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { isFilterEmpty } from '../../models/search/cardFilter';
+import { useState } from 'react';
+import { EMPTY_FILTER, isFilterEmpty } from '../../models/search/cardFilter';
 import { parseSearchTerms } from '../../models/search/searchText';
 import { getSearchPage } from '../../storage/search';
+import { useGroups } from '../cards/useGroups';
 import { usePagedQuery } from '../ui/useDataQuery';
 
 const EMPTY_PAGE = { entries: [], nextCursor: null };
@@ -30,4 +32,11 @@ export function useSearchQuery(searchText, filter) {
     select: selectResults,
     placeholderData: keepPreviousData,
   });
+}
+
+/** Returns `[filter, setFilter]`. The filter omits a group or subgroup that was merged or deleted. */
+export function useSearchFilter() {
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const { group, subgroup } = useGroups(filter);
+  return [{ ...filter, groupId: group?.id ?? null, subgroupId: subgroup?.id ?? null }, setFilter];
 }

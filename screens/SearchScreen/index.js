@@ -5,9 +5,8 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useOpenEntry } from '../../hooks/cards/useCards';
-import { useSearchQuery } from '../../hooks/search/useSearch';
+import { useSearchFilter, useSearchQuery } from '../../hooks/search/useSearch';
 import { useScrollReset } from '../../hooks/ui/useScrollReset';
-import { EMPTY_FILTER } from '../../models/search/cardFilter';
 import { sharedStyles, spacing } from '../../theme';
 import { SearchField } from './SearchField';
 import { SearchResultRow } from './SearchResultRow';
@@ -22,14 +21,14 @@ function renderEmptyState({ hasCriteria }) {
     <EmptyState
       icon="search-outline"
       title="Find any card or activity"
-      message="Type words from a text, tag, name or note, or choose a filter."
+      message="Type words from a text, caption, tag, name or note, or choose a filter."
     />
   );
 }
 
 export function SearchScreen() {
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useSearchFilter();
   const debouncedText = useDebouncedValue(searchText, DEBOUNCE_DELAY_MS);
   const [query, loadNextPage] = useSearchQuery(debouncedText, filter);
   const listRef = useScrollReset(debouncedText);
