@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { getCountdownEnd } from '../../models/activities/activity';
+import { EVENT_LABELS, getCountdownEnd } from '../../models/activities/activity';
 import { expireCountdowns } from '../../services/activities/activityTransitions';
 import { restoreCountdownNotifications } from '../../services/activities/countdownNotifications';
 import { listRunningCountdowns } from '../../storage/activities';
+import { showSuccessToast } from '../ui/toasts';
 import { useDataQuery } from '../ui/useDataQuery';
 
 // A timeout stops while the phone sleeps and ignores clock changes, so the clock is polled.
@@ -16,6 +17,15 @@ async function getNextEndMs(database) {
   const countdowns = await listRunningCountdowns(database);
   const endsMs = countdowns.map((countdown) => getCountdownEnd(countdown).getTime());
   return endsMs.length > 0 ? Math.min(...endsMs) : null;
+}
+
+/** The toast does not depend on the permission, because a granted notification can be silenced. */
+async function expireAndAnnounceCountdowns(runtime) {
+  const countdowns = await expireCountdowns(runtime);
+  if (countdowns.length > 0) {
+    showSuccessToast(`${EVENT_LABELS.expire}: ${countdowns.map(({ title }) => title).join(', ')}`);
+  }
+  runtime.dataChanges.emit();
 }
 
 /** Expires each stored running countdown when it ends, whichever code stored it. */
@@ -33,7 +43,7 @@ export function useCountdownExpiry() {
       if (remainingMs > 0) {
         timer = setTimeout(expireWhenDue, Math.min(remainingMs, POLL_INTERVAL_MS));
       } else {
-        expireCountdowns(runtime).then(runtime.dataChanges.emit, runtime.backgroundErrors.emit);
+        expireAndAnnounceCountdowns(runtime).catch(runtime.backgroundErrors.emit);
       }
     }
     if (nextEndMs !== null) {

@@ -135,7 +135,18 @@ function createTransition(activity, eventType, at) {
   const timer = {
     state,
     accumulatedSec: getElapsedSeconds(activity, at),
-    lastStartedAt: state === 'running' ? at.toISOString() : null,
+    lastStartedAt: state === 'running' ? getIntervalStart(activity, at).toISOString() : null,
   };
   return { eventType, at, timer };
+}
+
+/** Returns `at` minus the fraction of a second already run, which `accumulatedSec` cannot hold. */
+function getIntervalStart({ events }, at) {
+  let runningMs = 0;
+  for (let index = 1; index < events.length; index += 1) {
+    if (events[index].type === 'pause') {
+      runningMs += Math.max(0, Date.parse(events[index].at) - Date.parse(events[index - 1].at));
+    }
+  }
+  return new Date(at.getTime() - (runningMs % 1000));
 }

@@ -56,15 +56,17 @@ export async function recordEvent(runtime, activityId, eventType) {
   return updatedActivity.events.at(-1);
 }
 
-/** Gives each running countdown that has ended its one `expire` event. */
-export async function expireCountdowns(runtime) {
-  await runtime.database.runTransaction(async (transaction) => {
+/** Gives each running countdown that has ended its one `expire` event, and returns them. */
+export function expireCountdowns(runtime) {
+  return runtime.database.runTransaction(async (transaction) => {
+    const expiredCountdowns = [];
     for (const countdown of await listRunningCountdowns(transaction)) {
       const transition = getExpiryTransition(countdown, new Date());
       if (transition) {
-        await storeTransition(transaction, countdown, transition);
+        expiredCountdowns.push(await storeTransition(transaction, countdown, transition));
       }
     }
+    return expiredCountdowns;
   });
 }
 
@@ -77,12 +79,19 @@ async function storeTransition(transaction, activity, { eventType, at, timer }) 
     eventIndex: activity.events.length,
     type: eventType,
     at: at.toISOString(),
-    utcOffsetMinutes: getUtcOffsetMinutes(at),
+    utcOffsetMinutes: getEventOffsetMinutes(activity, eventType, at),
     note: null,
     lat: null,
     lon: null,
   });
   return getActivity(transaction, activity.id);
+}
+
+/** An expiry can be stored days after it happened, when the phone is in another time zone. */
+function getEventOffsetMinutes({ events }, eventType, at) {
+  return eventType === 'expire' && events.length > 0
+    ? events.at(-1).utcOffsetMinutes
+    : getUtcOffsetMinutes(at);
 }
 
 /** Both tasks can open a permission prompt, so neither is awaited. */

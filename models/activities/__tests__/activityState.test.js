@@ -32,17 +32,18 @@ const nonMonotonicSteps = generateSteps(-30);
 
 function runSteps(durationSec, steps) {
   const kind = durationSec === null ? 'stopwatch' : 'countdown';
-  let activity = { kind, durationSec, ...INITIAL_TIMER };
+  let activity = { kind, durationSec, ...INITIAL_TIMER, events: [] };
   let now = new Date(START_MS);
   const transitions = [];
   for (const { clockChangeSec, eventType } of [...steps, FINAL_EXPIRY_CHECK]) {
-    now = new Date(now.getTime() + clockChangeSec * 1000);
+    now = new Date(now.getTime() + Math.round(clockChangeSec * 1000));
     const transition =
       eventType === 'expire'
         ? getExpiryTransition(activity, now)
         : getTransition(activity, eventType, now);
     if (transition) {
-      activity = { ...activity, ...transition.timer };
+      const event = { type: transition.eventType, at: transition.at.toISOString() };
+      activity = { ...activity, ...transition.timer, events: [...activity.events, event] };
       transitions.push(transition);
     }
   }
@@ -101,5 +102,43 @@ describe('the activity state machine', () => {
         sumBy(runningIntervals, ({ at, end }) => (end - at) / 1000),
       );
     });
+  });
+});
+
+describe('fractions of a second', () => {
+  /** Returns the steps that run for each of `intervalsMs`, with a pause after each. */
+  function buildPausingSteps(intervalsMs) {
+    return intervalsMs.flatMap((intervalMs, index) => [
+      { clockChangeSec: 2.345, eventType: index === 0 ? 'start' : 'resume' },
+      { clockChangeSec: intervalMs / 1000, eventType: 'pause' },
+    ]);
+  }
+
+  it('counts 44 s for 44.7 s of running with nine pauses', () => {
+    const { activity } = runSteps(null, buildPausingSteps([...Array(8).fill(4900), 5500]));
+
+    expect(activity.accumulatedSec).toBe(44);
+  });
+
+  it('accumulates the whole seconds of the sum of the running intervals', () => {
+    const intervals = fc.array(fc.nat(5000), { maxLength: 20 });
+    const property = fc.property(intervals, (intervalsMs) => {
+      const { activity } = runSteps(null, buildPausingSteps(intervalsMs));
+
+      const totalMs = sumBy(intervalsMs, (intervalMs) => intervalMs);
+      expect(activity.accumulatedSec).toBe(Math.floor(totalMs / 1000));
+    });
+    fc.assert(property, PARAMETERS);
+  });
+
+  it('ends a paused countdown after exactly its duration of running', () => {
+    const { transitions } = runSteps(10, [
+      ...buildPausingSteps([4900]),
+      { clockChangeSec: 1, eventType: 'resume' },
+      { clockChangeSec: 60, eventType: 'expire' },
+    ]);
+
+    const [resumption, expiry] = transitions.slice(-2);
+    expect(expiry.at - resumption.at).toBe(5100);
   });
 });

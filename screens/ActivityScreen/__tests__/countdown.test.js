@@ -199,3 +199,35 @@ describe('the alert notice', () => {
     expect(screen.queryByText(/up to an hour late/)).not.toBeOnTheScreen();
   });
 });
+
+describe('the end of a countdown', () => {
+  it('shows a toast on another tab when notifications are off', async () => {
+    runtime.notifications.setPermission({ isGranted: false });
+    await storeCountdown();
+    await renderApp(runtime);
+    await flushUpdates();
+
+    await advanceTime(60_000);
+
+    expect(await screen.findByText('Countdown ended: Soak')).toBeOnTheScreen();
+  });
+
+  it('opens its activity on a tap of the notification', async () => {
+    const { id } = await storeCountdown();
+    await renderApp(runtime);
+
+    await act(async () => runtime.notifications.tapNotification(id));
+
+    expect(await screen.findByRole('heading', { name: 'Soak' })).toBeVisible();
+  });
+
+  it('opens its activity when the tap launches the app', async () => {
+    const { id } = await storeCountdown();
+    jest.setSystemTime(ONE_HOUR_LATER);
+    runtime.notifications.tapNotification(id);
+
+    await renderApp(runtime);
+
+    expect(await screen.findByRole('heading', { name: 'Soak' })).toBeVisible();
+  });
+});

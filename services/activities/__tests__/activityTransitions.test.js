@@ -1,3 +1,4 @@
+import { buildEvent } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { storeRunningActivity } from '../../../dev/testing/storeEntities';
 import { waitForPendingCalls } from '../../../dev/testing/trackPendingCalls';
@@ -94,6 +95,16 @@ describe('expireCountdowns', () => {
     ]);
 
     expect(await getActivity(runtime.database, id)).toMatchObject(EXPIRED_ACTIVITY);
+  });
+
+  it('gives the expire event the UTC offset of the last event, not that of the phone', async () => {
+    const events = [buildEvent({ at: new Date().toISOString(), utcOffsetMinutes: 765 })];
+    const { id } = await storeRunningActivity(runtime, { ...COUNTDOWN, events });
+    jest.setSystemTime(AFTER_END);
+
+    await expireCountdowns(runtime);
+
+    expect((await getActivity(runtime.database, id)).events[1].utcOffsetMinutes).toBe(765);
   });
 
   it('leaves a countdown running 1 ms before its end', async () => {
