@@ -89,6 +89,13 @@ export function insertActivity(database, activity) {
   });
 }
 
+export function updateActivityDetails(database, id, { title, groupId, subgroupId }) {
+  return database.runTransaction(async (transaction) => {
+    await updateRows(transaction, 'activities', { id }, { title, groupId, subgroupId });
+    await indexTexts(transaction, 'activityId', [{ id, text: title }]);
+  });
+}
+
 export function updateActivityTimer(database, id, timer) {
   return updateRows(database, 'activities', { id }, pickFields(timer, TIMER_COLUMNS));
 }

@@ -1,21 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useReducer, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { formatClock, isFinished } from '../../models/activities/activity';
-import {
-  EMPTY_ACTIVITY_FORM,
-  hasTypedInput,
-  parseActivityForm,
-} from '../../models/activities/activityForm';
-import { createActivity } from '../../services/activities/activityTransitions';
 import { saveEventNote } from '../../services/activities/saveEventNote';
 import { getActivity, listRecentActivities } from '../../storage/activities';
-import { useAction } from '../ui/useAction';
 import { useAutoSave } from '../ui/useAutoSave';
 import { useDataQuery, useFormQuery } from '../ui/useDataQuery';
-import { useDiscardGuard } from '../ui/useDiscardGuard';
 
 const PAGE_SIZE = 40;
 
@@ -42,31 +33,6 @@ export function useActivityQuery(activityId) {
   return useFormQuery(['activity', activityId], ({ database }) =>
     getActivity(database, activityId),
   );
-}
-
-/** Returns the state and actions of the New activity form. `errors` is empty until the first submit. */
-export function useActivityForm() {
-  const navigation = useNavigation();
-  const [form, setForm] = useState(EMPTY_ACTIVITY_FORM);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const leaveScreen = useDiscardGuard(hasTypedInput(form));
-  const { fields, errors = {} } = parseActivityForm(form);
-
-  function changeFields(changes) {
-    setForm((previousForm) => ({ ...previousForm, ...changes }));
-  }
-
-  const [submitForm] = useAction(async (runtime, { shouldStart }) => {
-    // The keyboard would cover the field errors, or the sheet of the next screen.
-    Keyboard.dismiss();
-    setIsSubmitted(true);
-    if (fields) {
-      const { id, events } = await createActivity(runtime, fields, { shouldStart });
-      leaveScreen(() => navigation.replace('Activity', { activityId: id, eventId: events[0]?.id }));
-    }
-  });
-
-  return { form, errors: isSubmitted ? errors : {}, changeFields, submitForm };
 }
 
 /**

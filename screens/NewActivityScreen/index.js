@@ -1,59 +1,8 @@
-import { View } from 'react-native';
-import { GroupFields } from '../../components/cards/GroupFields';
-import { Button } from '../../components/ui/Button';
-import { FormScreen } from '../../components/ui/FormScreen';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { TextField } from '../../components/ui/TextField';
-import { useActivityForm } from '../../hooks/activities/useActivities';
-import { KIND_LABELS } from '../../models/activities/activity';
-import { sharedStyles } from '../../theme';
-import { DurationFields } from './DurationFields';
-
-const KIND_OPTIONS = Object.entries(KIND_LABELS).map(([value, label]) => ({ value, label }));
+import { QueryView } from '../../components/ui/QueryView';
+import { useDefaultSiteQuery } from '../../hooks/activities/useActivityForms';
+import { NewActivityForm } from './NewActivityForm';
 
 export function NewActivityScreen() {
-  const { form, errors, changeFields, submitForm } = useActivityForm();
-  const footer = (
-    <View style={sharedStyles.row}>
-      <Button
-        title="Start later"
-        variant="secondary"
-        onPress={() => submitForm({ shouldStart: false })}
-      />
-      <Button
-        title="Start"
-        icon="play"
-        style={sharedStyles.fill}
-        onPress={() => submitForm({ shouldStart: true })}
-      />
-    </View>
-  );
-  return (
-    <FormScreen footer={footer}>
-      <TextField
-        title="Title"
-        label="Activity title"
-        placeholder="What are you timing?"
-        value={form.title}
-        error={errors.title}
-        onChangeText={(title) => changeFields({ title })}
-        autoFocus
-        returnKeyType="done"
-      />
-      <SegmentedControl
-        title="Type"
-        options={KIND_OPTIONS}
-        value={form.kind}
-        onChange={(kind) => changeFields({ kind })}
-      />
-      {form.kind === 'countdown' && (
-        <DurationFields
-          duration={form.duration}
-          error={errors.duration}
-          onChange={(duration) => changeFields({ duration })}
-        />
-      )}
-      <GroupFields groupId={form.groupId} subgroupId={form.subgroupId} onChange={changeFields} />
-    </FormScreen>
-  );
+  const query = useDefaultSiteQuery();
+  return <QueryView query={query}>{(site) => <NewActivityForm site={site} />}</QueryView>;
 }
