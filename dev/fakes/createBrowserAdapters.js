@@ -1,3 +1,4 @@
+import { createBrowserSamplePhoto } from '../sampleData/createBrowserSamplePhoto';
 import { acquireStorageLock } from './browser/acquireStorageLock';
 import { createBrowserDatabase } from './browser/createBrowserDatabase';
 import { createBrowserDialogs } from './browser/createBrowserDialogs';
@@ -10,6 +11,9 @@ import { createBrowserKeyValueStore } from './browser/createBrowserKeyValueStore
 import { createBrowserPdfRenderer } from './browser/createBrowserPdfRenderer';
 import { createBrowserSharing } from './browser/createBrowserSharing';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeViewfinder } from './FakeViewfinder';
+import { createFakeCamera } from './shared/createFakeCamera';
+import { createFakeHaptics } from './shared/createFakeHaptics';
 import { createFakeLinking } from './shared/createFakeLinking';
 import { createFakeLocation } from './shared/createFakeLocation';
 import { createFakeNotifications } from './shared/createFakeNotifications';
@@ -22,12 +26,14 @@ export async function createBrowserAdapters() {
   const fileSystem = await createBrowserFileSystem();
 
   return {
+    camera: createFakeCamera(fileSystem, createBrowserSamplePhoto),
     database: await createBrowserDatabase(fileSystem),
     DatePicker: FakeDatePicker,
     dialogs: createBrowserDialogs(),
     documentPicker: createBrowserDocumentPicker(fileSystem),
     externalStorage: createBrowserExternalStorage(fileSystem),
     fileSystem,
+    haptics: createFakeHaptics(),
     imagePicker: createBrowserImagePicker(fileSystem),
     imageProcessor: createBrowserImageProcessor(fileSystem),
     keyValueStore: createBrowserKeyValueStore(),
@@ -37,6 +43,7 @@ export async function createBrowserAdapters() {
     pdfRenderer: createBrowserPdfRenderer(fileSystem),
     sharing: createBrowserSharing(fileSystem),
     summarizer: createFakeSummarizer(),
+    Viewfinder: FakeViewfinder,
     wakeLock: createFakeWakeLock(),
   };
 }

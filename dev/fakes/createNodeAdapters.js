@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { createSamplePhoto } from '../sampleData/createSamplePhoto';
 import { createNodeDatabase } from './node/createNodeDatabase';
 import { createNodeDialogs } from './node/createNodeDialogs';
 import { createNodeDocumentPicker } from './node/createNodeDocumentPicker';
@@ -11,6 +12,8 @@ import { createNodeImageProcessor } from './node/createNodeImageProcessor';
 import { createNodeKeyValueStore } from './node/createNodeKeyValueStore';
 import { createNodePdfRenderer } from './node/createNodePdfRenderer';
 import { createNodeSharing } from './node/createNodeSharing';
+import { createFakeCamera } from './shared/createFakeCamera';
+import { createFakeHaptics } from './shared/createFakeHaptics';
 import { createFakeLinking } from './shared/createFakeLinking';
 import { createFakeLocation } from './shared/createFakeLocation';
 import { createFakeNotifications } from './shared/createFakeNotifications';
@@ -18,7 +21,7 @@ import { createFakeSummarizer } from './shared/createFakeSummarizer';
 import { createFakeWakeLock } from './shared/createFakeWakeLock';
 
 /**
- * Returns a fake of every adapter except DatePicker, for tests and scripts. Files are stored in
+ * Returns a fake of every adapter except the views, for tests and scripts. Files are stored in
  * `rootDirectory`, or in a new temporary directory. `databaseBytes` is an initial database file.
  * `dispose()` closes Chromium and deletes the temporary directory, never a given `rootDirectory`.
  */
@@ -28,11 +31,13 @@ export async function createNodeAdapters({ rootDirectory, databaseBytes } = {}) 
   const pdfRenderer = createNodePdfRenderer(fileSystem);
 
   return {
+    camera: createFakeCamera(fileSystem, createSamplePhoto),
     database: await createNodeDatabase({ databaseBytes, fileSystem }),
     dialogs: createNodeDialogs(),
     documentPicker: createNodeDocumentPicker(fileSystem),
     externalStorage: createNodeExternalStorage(directory),
     fileSystem,
+    haptics: createFakeHaptics(),
     imagePicker: createNodeImagePicker(fileSystem),
     imageProcessor: createNodeImageProcessor(fileSystem),
     keyValueStore: createNodeKeyValueStore(),

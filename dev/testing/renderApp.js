@@ -1,8 +1,10 @@
 // Importing this module turns on Jest's fake timers, so that no timer of the app outlives its test.
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { App } from '../../App';
 import { PRESS_GUARD_MS } from '../../hooks/ui/usePressGuard';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
+import { FakeViewfinder } from '../fakes/FakeViewfinder';
 import { waitForPendingCalls } from './trackPendingCalls';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
@@ -11,7 +13,11 @@ afterEach(cleanup);
 
 /** Launches the whole app on the fakes of `runtime`, a result of createTestRuntime. */
 export async function renderApp(runtime) {
-  render(<App adapters={{ ...runtime.adapters, DatePicker: FakeDatePicker }} />);
+  render(
+    <App
+      adapters={{ ...runtime.adapters, DatePicker: FakeDatePicker, Viewfinder: FakeViewfinder }}
+    />,
+  );
   await screen.findByLabelText('Timeline tab', { includeHiddenElements: true });
 }
 
@@ -68,5 +74,20 @@ export async function flushUpdates() {
 export async function pressBack() {
   const nativeScreens = screen.UNSAFE_root.findAll((node) => node.props.onHeaderBackButtonClicked);
   await act(async () => nativeScreens.at(-1).props.onHeaderBackButtonClicked());
+  await flushUpdates();
+}
+
+/** Moves the app to the 'active' or the 'background' state. */
+export async function changeAppState(appState) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const listeners = calls
+    .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
+    .map(([, listener]) => listener);
+  act(() => listeners.forEach((listener) => listener(appState)));
+  await flushUpdates();
+}
+
+export async function emitUrl({ linking }, url) {
+  await act(async () => linking.emitUrl(url));
   await flushUpdates();
 }

@@ -4,7 +4,13 @@ import { insertPhoto } from '../../storage/photos';
 import { appendReportItems } from '../../storage/reportItems';
 import { insertReport } from '../../storage/reports';
 import { resolveGroupIds } from '../sampleData/resolveGroupIds';
-import { buildActivity, buildCard, buildEvent, buildReportContent } from './builders';
+import {
+  buildActivity,
+  buildCard,
+  buildEvent,
+  buildReportContent,
+  DEVICE_LOCATION,
+} from './builders';
 import { writePhotoFiles } from './writePhotoFiles';
 
 /** Stores and returns `buildCard(overrides)`, with its photo files and the groups that it names. */
@@ -13,6 +19,18 @@ export async function storeCard(runtime, overrides) {
   await insertCard(runtime.database, card);
   await storePhotos(runtime, card.photos, { cardId: card.id });
   return card;
+}
+
+/** Stores a card that this phone made a minute ago, with a fix, at Northside's Pump house. */
+export function storePreviousCard(runtime, overrides) {
+  return storeCard(runtime, {
+    ...DEVICE_LOCATION,
+    groupName: 'Northside',
+    subgroupName: 'Pump house',
+    createdAt: new Date(Date.now() - 60_000).toISOString(),
+    originDeviceId: runtime.deviceId,
+    ...overrides,
+  });
 }
 
 /** Like storeCard, for `buildActivity(overrides)`. */

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../dev/testing/builders';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import {
@@ -9,8 +9,8 @@ import {
   zipFiles,
 } from '../../dev/testing/packets';
 import {
+  emitUrl,
   enterText,
-  flushUpdates,
   openTab,
   pressBack,
   pressControl,
@@ -27,11 +27,6 @@ beforeEach(async () => {
   runtime = await createTestRuntime();
 });
 
-async function emitUrl(url) {
-  await act(async () => runtime.linking.emitUrl(url));
-  await flushUpdates();
-}
-
 async function openAtColdStart(url) {
   runtime.linking.setInitialUrl(url);
   await renderApp(runtime);
@@ -39,7 +34,7 @@ async function openAtColdStart(url) {
 
 async function openAtWarmStart(url) {
   await renderApp(runtime);
-  await emitUrl(url);
+  await emitUrl(runtime, url);
 }
 
 async function createPacketBytes() {
@@ -92,7 +87,7 @@ describe('a link on another tab', () => {
   it('leaves the Timeline underneath', async () => {
     await renderApp(runtime);
     await openTab('Settings');
-    await emitUrl('app://capture?mode=compose');
+    await emitUrl(runtime, 'app://capture?mode=compose');
 
     await pressBack();
 
@@ -109,7 +104,7 @@ describe('a link while a modal is open', () => {
     await pressControl('Set group');
     await pressControl('Group: None');
 
-    await emitUrl('app://capture?mode=compose');
+    await emitUrl(runtime, 'app://capture?mode=compose');
 
     expect(screen.queryByLabelText('Close', { includeHiddenElements: true })).toBeNull();
   });
@@ -119,7 +114,7 @@ describe('a link while a modal is open', () => {
     await pressControl('Pump');
     await screen.findByText('Remove from report');
 
-    await emitUrl('app://capture?mode=compose');
+    await emitUrl(runtime, 'app://capture?mode=compose');
 
     expect(screen.queryByText('Remove from report', { includeHiddenElements: true })).toBeNull();
   });
@@ -128,7 +123,7 @@ describe('a link while a modal is open', () => {
 describe('a link while a draft is open', () => {
   it('opens the activity form above the editor', async () => {
     await startDraft('Half-written');
-    await emitUrl('app://activities/new');
+    await emitUrl(runtime, 'app://activities/new');
     await screen.findByRole('radio', { name: 'Countdown' });
 
     await pressBack();
@@ -139,7 +134,7 @@ describe('a link while a draft is open', () => {
   it("adds the photo to a new card's draft", async () => {
     await startDraft('Half-written');
 
-    await emitUrl('app://capture?mode=camera');
+    await emitUrl(runtime, 'app://capture?mode=camera');
 
     expect(await screen.findByLabelText('Open photo P1')).toBeVisible();
     expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Half-written');
@@ -157,7 +152,7 @@ describe('a link while a draft is open', () => {
   it('stays in the editor for an unknown path', async () => {
     await startDraft('Half-written');
 
-    await emitUrl('app://unknown');
+    await emitUrl(runtime, 'app://unknown');
 
     expect(screen.getByLabelText('Card text')).toHaveDisplayValue('Half-written');
     expect(runtime.dialogs.getShownDialogs()).toEqual([]);
@@ -176,7 +171,7 @@ describe('a link while a draft is open', () => {
       await enterText('Card text', 'Edited');
       runtime.dialogs.queueButtonPress(answer);
 
-      await emitUrl('app://capture?mode=compose');
+      await emitUrl(runtime, 'app://capture?mode=compose');
 
       expect(await screen.findByLabelText('Card text')).toHaveDisplayValue(expectedEditorText);
       expect(await getCards(runtime.database, [card.id])).toMatchObject([
@@ -200,7 +195,7 @@ describe('a packet that iOS copied to the Inbox directory', () => {
     await renderApp(runtime);
     const uri = await writeInboxFile(runtime, await createPacketBytes());
 
-    await emitUrl(uri);
+    await emitUrl(runtime, uri);
     await screen.findByText('Incoming card');
 
     expect(runtime.fileSystem.getFileSize(uri)).toBeNull();

@@ -1,6 +1,7 @@
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { assertRecoveryFromEachFault } from '../../dev/testing/faults/assertRecoveryFromEachFault';
 import { storeSiteVisit } from '../../dev/testing/faults/storeSiteVisit';
+import { listCacheFiles } from '../../dev/testing/listCacheFiles';
 import { EXPORTERS } from '../../exporters/registry';
 import { updateReport } from '../../storage/reports';
 import { exportPacket } from '../packets/exportPacket';
@@ -19,11 +20,17 @@ beforeEach(async () => {
 
 describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
   /** The operation resolves to the file sizes, so an export that returns a partial file fails. */
-  function assertNoPartialExport(runExport, request) {
-    return assertRecoveryFromEachFault(source, mode, async (runtime) => {
-      const { files } = await runExport(runtime, request);
+  async function assertNoPartialExport(runExport, request) {
+    // The next launch empties the cache, so the files of a failed export are listed before it.
+    const remainingUris = [];
+    await assertRecoveryFromEachFault(source, mode, async (runtime, fakes) => {
+      const { files } = await runExport(runtime, request).catch(async (error) => {
+        remainingUris.push(...(await listCacheFiles(fakes.fileSystem)));
+        throw error;
+      });
       return files.map((file) => runtime.fileSystem.getFileSize(file.uri));
     });
+    expect(remainingUris).toEqual([]);
   }
 
   it.each(EXPORTERS)('leaves no partial $format export', async ({ format }) => {
