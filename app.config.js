@@ -78,6 +78,13 @@ const imagePickerOptions = {
   microphonePermission: false,
 };
 
+const cameraOptions = {
+  cameraPermission: imagePickerOptions.cameraPermission,
+  microphonePermission: false,
+  recordAudioAndroid: false,
+  barcodeScannerEnabled: false,
+};
+
 const locationOptions = {
   locationWhenInUsePermission:
     'Record where each card was made, for your reports and maps. Positions stay on this phone.',
@@ -153,6 +160,7 @@ module.exports = {
   android,
   plugins: [
     ['expo-build-properties', buildProperties],
+    ['expo-camera', cameraOptions],
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-image-picker', imagePickerOptions],
     ['expo-location', locationOptions],
@@ -163,6 +171,7 @@ module.exports = {
     ['./plugins/withAndroidAutolinkingExclusions', { packageNames: ['expo-widgets', '@expo/ui'] }],
     './plugins/withAndroidLightTheme',
     './plugins/withAndroidOfflineRelease',
+    './plugins/withAndroidScannerExclusion',
     './plugins/withAndroidStaleLinkRemoval',
     './plugins/withIosBackupExclusion',
   ],

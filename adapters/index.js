@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { camera } from './camera';
 import { database } from './database';
 import { dialogs } from './dialogs';
 import { documentPicker } from './documentPicker';
 import { externalStorage } from './externalStorage';
 import { fileSystem } from './fileSystem';
+import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
 import { IosDatePicker } from './IosDatePicker';
@@ -15,15 +17,18 @@ import { notifications } from './notifications';
 import { pdfRenderer } from './pdfRenderer';
 import { sharing } from './sharing';
 import { summarizer } from './summarizer';
+import { Viewfinder } from './Viewfinder';
 import { wakeLock } from './wakeLock';
 
 /** The phone's implementation of the contracts in docs/adapters.md. */
 export const deviceAdapters = {
+  camera,
   database,
   dialogs,
   documentPicker,
   externalStorage,
   fileSystem,
+  haptics,
   imagePicker,
   imageProcessor,
   keyValueStore,
@@ -35,4 +40,5 @@ export const deviceAdapters = {
   summarizer,
   wakeLock,
   DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+  Viewfinder,
 };

@@ -4,15 +4,19 @@ import os from 'node:os';
 import path from 'node:path';
 import { createAndroidChecks } from './nativeChecks/createAndroidChecks';
 import { createBundleChecks } from './nativeChecks/createBundleChecks';
+import { createCameraChecks } from './nativeChecks/createCameraChecks';
 import { createIosChecks } from './nativeChecks/createIosChecks';
 import { createIosWidgetChecks } from './nativeChecks/createIosWidgetChecks';
+import { createPrintChecks } from './nativeChecks/createPrintChecks';
 import { prebuildProjectCopy } from './nativeChecks/prebuildProjectCopy';
 
 // Each factory returns an object that maps a check's name to a function that throws on failure.
 const CHECK_FACTORIES = [
   createAndroidChecks,
+  createCameraChecks,
   createIosChecks,
   createIosWidgetChecks,
+  createPrintChecks,
   createBundleChecks,
 ];
 

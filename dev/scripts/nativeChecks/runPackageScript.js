@@ -19,3 +19,10 @@ export function runPackageScript(projectDirectory, scriptPath, args) {
   }
   return stdout;
 }
+
+/** Returns the Expo modules that the Android build compiles instead of using their prebuilt library. */
+export function listSourceBuiltModules(projectDirectory) {
+  const args = ['resolve', '--platform', 'android', '--json'];
+  return JSON.parse(runPackageScript(projectDirectory, 'expo/bin/autolinking', args)).configuration
+    .buildFromSource;
+}
