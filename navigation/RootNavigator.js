@@ -9,6 +9,7 @@ import { useForegroundWatch } from '../hooks/location/useLocation';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddReportItemsScreen } from '../screens/AddReportItemsScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
+import { EditActivityScreen } from '../screens/EditActivityScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { GroupNamesScreen } from '../screens/GroupNamesScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
@@ -27,6 +28,7 @@ const SCREENS = [
   { name: 'CardEditor', component: CardEditorScreen, title: 'Card' },
   { name: 'GroupNames', component: GroupNamesScreen, title: 'Edit names' },
   { name: 'NewActivity', component: NewActivityScreen, title: 'New activity' },
+  { name: 'EditActivity', component: EditActivityScreen, title: 'Edit activity' },
   { name: 'Activity', component: ActivityScreen },
   { name: 'Summary', component: SummaryScreen, title: 'Summary' },
   { name: 'Report', component: ReportScreen, title: 'Report' },
