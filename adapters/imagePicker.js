@@ -1,8 +1,13 @@
 import { Directory, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { logError } from '../utils/logError';
+import { UserError } from '../utils/UserError';
 
 // With quality=1 the picker copies the file without re-encoding it.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
+
+const ICLOUD_PHOTO_MESSAGE =
+  'A photo could not be loaded, probably because it is only in iCloud. Download it in Photos, or choose the others.';
 
 /** `result.assets` is null after a cancellation, and absent from an error result. */
 function getPickedPhotos(result) {
@@ -15,17 +20,27 @@ async function requestCameraPermission() {
 }
 
 async function takePhoto() {
+  // Android keeps the library selection of a destroyed activity until it is read, and
+  // recoverCameraPhoto would take it for the camera's photo.
+  await ImagePicker.getPendingResultAsync().catch(logError);
   return getPickedPhotos(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
 }
 
 async function pickPhotos(selectionLimit) {
-  const result = await ImagePicker.launchImageLibraryAsync({
-    ...PICKER_OPTIONS,
-    allowsMultipleSelection: true,
-    orderedSelection: true,
-    selectionLimit,
-  });
-  return getPickedPhotos(result);
+  try {
+    const result = await ImagePicker.launchImageLibraryAsync({
+      ...PICKER_OPTIONS,
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit,
+    });
+    return getPickedPhotos(result);
+  } catch (error) {
+    // On iOS, one photo that cannot be loaded rejects the whole selection.
+    throw error.code === 'ERR_FAILED_TO_READ_IMAGE'
+      ? new UserError(ICLOUD_PHOTO_MESSAGE, { cause: error })
+      : error;
+  }
 }
 
 /** Returns the photo that the camera saved after Android destroyed the activity or the process. */

@@ -24,6 +24,7 @@ export function getDraft(database) {
     return {
       ...decodeBooleans(row, BOOLEAN_COLUMNS),
       tags: JSON.parse(row.tags),
+      photoEdits: JSON.parse(row.photoEdits),
       removedPhotoIds,
       photos: photos.filter((photo) => !removedPhotoIds.includes(photo.id)),
     };
@@ -36,7 +37,9 @@ export function insertDraft(database, draft) {
 
 /** Applies `changes` if the draft belongs to `cardId`. */
 export function updateDraft(database, cardId, changes) {
-  return updateRows(database, 'draft', { cardId }, changes);
+  const { photoEdits } = changes;
+  const columns = photoEdits ? { ...changes, photoEdits: JSON.stringify(photoEdits) } : changes;
+  return updateRows(database, 'draft', { cardId }, columns);
 }
 
 /** Inserts `photo` into `draft` under the draft's next photo number. */

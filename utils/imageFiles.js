@@ -39,7 +39,8 @@ export async function isCompleteJpeg(fileSystem, uri) {
   }
   // An imported photo keeps its bytes, and some cameras append data after the end marker.
   const bytes = await fileSystem.readBytes(uri);
-  return hasEndMarker(bytes, findScanOffset(bytes));
+  const scanOffset = findScanOffset(bytes);
+  return bytes[scanOffset] === MARKER_PREFIX && hasEndMarker(bytes, scanOffset);
 }
 
 /** Returns false if the existing PNG `uri` is truncated. */

@@ -38,6 +38,34 @@ it('requests up to selectionLimit unmodified photos', async () => {
   );
 });
 
+it('names iCloud when iOS cannot load a picked photo', async () => {
+  const error = Object.assign(new Error('Failed to read picked image'), {
+    code: 'ERR_FAILED_TO_READ_IMAGE',
+  });
+  ImagePicker.launchImageLibraryAsync.mockRejectedValue(error);
+
+  await expect(imagePicker.pickPhotos(5)).rejects.toMatchObject({
+    name: 'UserError',
+    message: expect.stringContaining('only in iCloud'),
+  });
+});
+
+it('rethrows any other failure of the library', async () => {
+  const error = new Error('Failed to write data to a file');
+  ImagePicker.launchImageLibraryAsync.mockRejectedValue(error);
+
+  await expect(imagePicker.pickPhotos(5)).rejects.toBe(error);
+});
+
+it('does not recover an earlier library selection as a camera photo', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(PICKER_RESULT);
+  ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await imagePicker.takePhoto();
+
+  expect(await imagePicker.recoverCameraPhoto(LAUNCHED_AT)).toEqual([]);
+});
+
 it('recovers the pending result of a destroyed activity', async () => {
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce(PICKER_RESULT);
 

@@ -6,10 +6,35 @@ export const MAX_SHAPE_COUNT = 50;
 
 /** JPEG renditions of every photo, largest first. */
 export const RENDITIONS = {
-  full: { maxEdgePx: 4096, quality: 0.85 },
+  // Android rounds its sample size down to a power of two: at 4096 px it would decode a 50 MP photo whole.
+  full: { maxEdgePx: 4000, quality: 0.85 },
   report: { maxEdgePx: 1280, quality: 0.7 },
   thumbnail: { maxEdgePx: 400, quality: 0.7 },
 };
+
+const MAX_JPEG_EDGE_PX = 65_500;
+
+/**
+ * Returns the limit for the long edge of an image of the given proportions. It is `maxEdgePx` up to
+ * 2:1. A longer image gets the pixel count of a 4:3 photo at `maxEdgePx`, so that it stays legible.
+ */
+export function getMaxEdgePx({ width, height }, maxEdgePx) {
+  const longEdgePx = Math.max(width, height);
+  // The added pixel allows for a size that was rounded when the image was scaled.
+  const aspectRatio = longEdgePx / (Math.min(width, height) + 1);
+  if (aspectRatio <= 2) {
+    return maxEdgePx;
+  }
+  return Math.min(MAX_JPEG_EDGE_PX, Math.floor(maxEdgePx * Math.sqrt((3 / 4) * aspectRatio)));
+}
+
+/** Returns `photos` with `photoEdits` applied, which maps a photo id to its new `caption` or `markup`. */
+export function applyPhotoEdits(photos, photoEdits) {
+  return photos.map((photo) => {
+    const edit = photoEdits[photo.id];
+    return edit ? { ...photo, ...edit, isMarkupEdited: 'markup' in edit } : photo;
+  });
+}
 
 /** Throws a UserError if `photoCount` exceeds the limit of one card or event. */
 export function assertPhotoCount(photoCount) {

@@ -2,10 +2,11 @@ import { assertCardContent } from '../../models/cards/card';
 import { appendTags } from '../../models/cards/tags';
 import { insertCard, updateCardContent } from '../../storage/cards';
 import { attachDraftPhotos, deleteDraftRows, getDraft } from '../../storage/draft';
-import { deletePhotoRows } from '../../storage/photos';
+import { deletePhotoRows, storePhotoEdits } from '../../storage/photos';
 import { saveDraftLocation } from '../location/draftLocation';
 import { retryDraftPhotoRecovery } from '../photos/draftPhotos';
 import { deletePhotoFiles } from '../photos/photoCleanup';
+import { redrawOutdatedPhotos } from '../photos/repairPhotos';
 
 /**
  * Saves the draft as its card and deletes the draft, in one transaction. Without a draft, as on a
@@ -27,10 +28,12 @@ export async function saveCard(runtime, fields = {}) {
     }
     await attachDraftPhotos(transaction, draft.cardId);
     await deletePhotoRows(transaction, draft.removedPhotoIds);
+    await storePhotoEdits(transaction, draft.photoEdits);
     await deleteDraftRows(transaction, draft.cardId);
     return draft.removedPhotoIds;
   });
   deletePhotoFiles(runtime, removedPhotoIds);
+  redrawOutdatedPhotos(runtime);
 }
 
 async function writeCard(database, draft, deviceId) {

@@ -1,6 +1,5 @@
-import { getPhotoDirectoryUri, getPhotoUri } from '../../models/photos/photo';
-import { deletePhotoRows, getNextPhotoWithSourceFile, updatePhoto } from '../../storage/photos';
-import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
+import { getPhotoUri } from '../../models/photos/photo';
+import { getNextPhotoWithSourceFile, updatePhoto } from '../../storage/photos';
 import { UserError } from '../../utils/UserError';
 import { writeRenditions } from './photoRenditions';
 
@@ -9,28 +8,49 @@ import { writeRenditions } from './photoRenditions';
  * goes to `onError`, and that photo stays pending for the next call.
  */
 export function convertPendingPhotos(runtime, onError = runtime.backgroundErrors.emit) {
-  return runtime.enqueuePhotoTask(() => convertEachPhoto(runtime, onError)).catch(onError);
+  return enqueueConversion(runtime, [], onError);
 }
 
-async function convertEachPhoto(runtime, onError) {
-  const attemptedIds = [...runtime.undecodablePhotoIds];
-  let photo = await getNextPhotoWithSourceFile(runtime.database, attemptedIds);
+/** Like convertPendingPhotos, for use during capture: it skips the photos that failed to decode. */
+export function convertNewPhotos(runtime) {
+  return enqueueConversion(runtime, runtime.undecodablePhotoIds, runtime.backgroundErrors.emit);
+}
+
+function enqueueConversion(runtime, skippedIds, onError) {
+  return runtime
+    .enqueuePhotoTask(() => convertEachPhoto(runtime, skippedIds, onError))
+    .catch(onError);
+}
+
+async function convertEachPhoto(runtime, skippedIds, onError) {
+  const excludedIds = [...skippedIds];
+  let photo = await getNextPhotoWithSourceFile(runtime.database, excludedIds);
   while (photo) {
-    attemptedIds.push(photo.id);
-    await convertOrExcludePhoto(runtime, photo).catch(onError);
+    excludedIds.push(photo.id);
+    await convertWithRetry(runtime, photo, 1).catch(onError);
     runtime.dataChanges.emit();
-    photo = await getNextPhotoWithSourceFile(runtime.database, attemptedIds);
+    photo = await getNextPhotoWithSourceFile(runtime.database, excludedIds);
   }
 }
 
-async function convertOrExcludePhoto(runtime, photo) {
+/** Decoding also fails when memory is low, so an undecodable photo is kept. It is reported once. */
+async function convertWithRetry(runtime, photo, retryCount) {
   try {
     await convertPhoto(runtime, photo);
+    runtime.undecodablePhotoIds.delete(photo.id);
   } catch (error) {
     if (error.name !== 'ImageDecodeError') {
       throw error;
     }
-    await excludeUndecodablePhoto(runtime, photo);
+    if (retryCount > 0) {
+      await convertWithRetry(runtime, photo, retryCount - 1);
+    } else if (!runtime.undecodablePhotoIds.has(photo.id)) {
+      runtime.undecodablePhotoIds.add(photo.id);
+      const advice = photo.isCameraCapture
+        ? 'Take it again if you can.'
+        : 'It is tried again when you export.';
+      throw new UserError(`Photo P${photo.shortId} could not be read. ${advice}`);
+    }
   }
 }
 
@@ -38,21 +58,9 @@ async function convertOrExcludePhoto(runtime, photo) {
 async function convertPhoto(runtime, photo) {
   const { database, fileSystem } = runtime;
   if (photo.status === 'pending') {
-    const { width, height } = await writeRenditions(runtime, photo.id);
+    const { width, height } = await writeRenditions(runtime, photo);
     await updatePhoto(database, photo.id, { status: 'ready', width, height });
   }
   await fileSystem.deleteEntry(getPhotoUri(fileSystem, photo.id, 'source'));
   await updatePhoto(database, photo.id, { hasSourceFile: false });
-}
-
-/** Stops further attempts to convert `photo`, and reports why. */
-async function excludeUndecodablePhoto(runtime, photo) {
-  // A camera photo has no other copy, and decoding also fails when memory is low, so it is kept.
-  if (photo.isCameraCapture) {
-    runtime.undecodablePhotoIds.add(photo.id);
-    throw new UserError(`Photo P${photo.shortId} could not be read. Take it again if you can.`);
-  }
-  await deletePhotoRows(runtime.database, [photo.id]);
-  await tryDeleteEntry(runtime.fileSystem, getPhotoDirectoryUri(runtime.fileSystem, photo.id));
-  runtime.backgroundErrors.emit(new UserError('One file is not a photo, so it was left out'));
 }

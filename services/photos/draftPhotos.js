@@ -1,7 +1,7 @@
 import { getDraft, insertDraftPhoto, updateDraft } from '../../storage/draft';
 import { UserError } from '../../utils/UserError';
 import { requestAutomaticFix } from '../location/draftLocation';
-import { convertPendingPhotos } from './convertPendingPhotos';
+import { convertNewPhotos } from './convertPendingPhotos';
 import { addPickedPhotos, recoverCameraPhoto, retryCameraRecovery } from './pickedPhotos';
 
 /** Adds photos from `source`, 'camera' or 'library', to the draft of `cardId`. */
@@ -24,7 +24,7 @@ export async function retryDraftPhotoRecovery(runtime) {
   const draft = await getDraft(runtime.database);
   if (draft?.cameraLaunchedAt) {
     await retryCameraRecovery(runtime, createPhotoOwner(draft.cardId));
-    convertPendingPhotos(runtime);
+    convertNewPhotos(runtime);
   }
 }
 

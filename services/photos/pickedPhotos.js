@@ -3,11 +3,12 @@
 // `insertPhoto(database, entity, photo)` and `setCameraLaunchTime(database, cameraLaunchedAt)`.
 import { assertPhotoCount, MAX_PHOTO_COUNT } from '../../models/photos/photo';
 import { DiskFullError } from '../../utils/diskSpace';
+import { readImageFormat } from '../../utils/imageFiles';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { UserError } from '../../utils/UserError';
 import { trackPrompt } from '../dialogs';
 import { confirmRetry, explainCameraDenial } from './cameraDialogs';
-import { convertPendingPhotos } from './convertPendingPhotos';
+import { convertNewPhotos } from './convertPendingPhotos';
 import { buildCameraPhoto, buildLibraryPhoto, writePendingPhoto } from './pendingPhotos';
 
 /**
@@ -27,7 +28,7 @@ export async function addPickedPhotos(runtime, owner, source) {
       await explainCameraDenial(runtime);
     }
   } finally {
-    convertPendingPhotos(runtime);
+    convertNewPhotos(runtime);
   }
 }
 
@@ -54,9 +55,33 @@ export async function retryCameraRecovery(runtime, owner) {
   await owner.setCameraLaunchTime(runtime.database, null);
 }
 
+/** Opens the library, and returns the picked files that are images. It reports how many were not. */
+export async function pickLibraryImages(runtime, selectionLimit) {
+  const { backgroundErrors, fileSystem, imagePicker } = runtime;
+  const files = await imagePicker.pickPhotos(selectionLimit);
+  const images = [];
+  for (const file of files) {
+    if (await readImageFormat(fileSystem, file.uri)) {
+      images.push(file);
+    } else {
+      await tryDeleteEntry(fileSystem, file.uri);
+    }
+  }
+  if (images.length < files.length) {
+    backgroundErrors.emit(new UserError(describeRejectedFiles(files.length - images.length)));
+  }
+  return images;
+}
+
+function describeRejectedFiles(fileCount) {
+  return fileCount === 1
+    ? 'One file is not a photo, so it was left out'
+    : `${fileCount} files are not photos, so they were left out`;
+}
+
 async function addLibraryPhotos(runtime, owner, selectionLimit) {
-  const { database, fileSystem, imagePicker } = runtime;
-  for (const image of await imagePicker.pickPhotos(selectionLimit)) {
+  const { database, fileSystem } = runtime;
+  for (const image of await pickLibraryImages(runtime, selectionLimit)) {
     const photo = await buildLibraryPhoto(runtime, image);
     await writePendingPhoto(fileSystem, photo.id, async (sourceUri) => {
       await fileSystem.moveFile(image.uri, sourceUri);

@@ -1,4 +1,5 @@
 import { createBrowserSamplePhoto } from '../../sampleData/createBrowserSamplePhoto';
+import { readExif } from '../shared/readExif';
 import { writeCacheFile } from '../shared/writeCacheFile';
 import { selectFiles } from './selectFiles';
 
@@ -12,7 +13,7 @@ export function createBrowserImagePicker(fileSystem) {
       extension: '.jpeg',
       bytes,
     });
-    return { uri, exif: null };
+    return { uri, exif: await readExif(bytes) };
   }
 
   return {

@@ -110,8 +110,9 @@ describe('editing a card', () => {
 });
 
 describe('photo references', () => {
-  it('lists the referencing sentence under the photo', async () => {
-    await openStoredCard({ text: 'Gauge is fine. Seal leaks [P1].', photos: buildPhotos(1) });
+  it('lists the referencing line under the photo', async () => {
+    await openStoredCard({ photos: buildPhotos(1) });
+    await enterText('Card text', 'Gauge is fine.\nSeal leaks [P1].');
 
     await pressControl('[P1]', 'link');
 

@@ -1,7 +1,9 @@
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
+import { listCacheFiles } from '../../../dev/testing/listCacheFiles';
 import { storeCard } from '../../../dev/testing/storeEntities';
 import { getDraft } from '../../../storage/draft';
 import { openDraft } from '../../cards/drafts';
+import { saveCard } from '../../cards/saveCard';
 import { addDraftPhotos } from '../draftPhotos';
 
 let runtime;
@@ -58,5 +60,46 @@ describe('addDraftPhotos', () => {
     await expect(addDraftPhotos(runtime, cardId, 'library')).rejects.toThrow('The card was closed');
 
     expect(await getDraft(runtime.database)).toMatchObject({ cardId: otherCard.id, photos: [] });
+  });
+});
+
+describe('a picked file that is not an image', () => {
+  const TEXT_FILE = { bytes: new TextEncoder().encode('Site notes') };
+
+  async function pickFiles(files) {
+    runtime.imagePicker.queuePhotos(files);
+    await addDraftPhotos(runtime, cardId, 'library');
+  }
+
+  it('takes no photo number', async () => {
+    await pickFiles([TEXT_FILE]);
+    await pickFiles([{}, TEXT_FILE, {}]);
+
+    const { photos } = await getDraft(runtime.database);
+    expect(photos.map((photo) => photo.shortId)).toEqual([1, 2]);
+  });
+
+  it.each([
+    [1, 'One file is not a photo, so it was left out'],
+    [3, '3 files are not photos, so they were left out'],
+  ])('is counted at once when %i are picked', async (fileCount, expectedMessage) => {
+    const messages = [];
+    runtime.backgroundErrors.addListener((error) => messages.push(error.message));
+
+    await pickFiles(Array(fileCount).fill(TEXT_FILE));
+
+    expect(messages).toEqual([expectedMessage]);
+  });
+
+  it('does not let an empty card be saved', async () => {
+    await pickFiles([TEXT_FILE]);
+
+    await expect(saveCard(runtime)).rejects.toHaveProperty('name', 'UserError');
+  });
+
+  it('is deleted from the cache', async () => {
+    await pickFiles([TEXT_FILE]);
+
+    expect(await listCacheFiles(runtime.fileSystem)).toEqual([]);
   });
 });
