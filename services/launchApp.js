@@ -10,6 +10,7 @@ import { convertPendingPhotos } from './photos/convertPendingPhotos';
 import { recoverDraftPhoto } from './photos/draftPhotos';
 import { recoverEventPhotos } from './photos/eventPhotos';
 import { deleteOrphanFiles, deletePickerFiles } from './photos/photoCleanup';
+import { redrawOutdatedPhotos } from './photos/repairPhotos';
 import { deleteCachedExports } from './runExportJob';
 import { createSpaceReserve } from './spaceReserve';
 
@@ -19,6 +20,7 @@ const LAUNCH_TASKS = [
   deleteCachedExports,
   deleteIncomingFiles,
   (runtime) => convertPendingPhotos(runtime, logError),
+  (runtime) => redrawOutdatedPhotos(runtime, logError),
   requestAutomaticFix,
   restoreCountdownNotifications,
   createSpaceReserve,

@@ -70,6 +70,7 @@ describe('renaming', () => {
   });
 
   it('refuses the name of another group and keeps the typed text', async () => {
+    runtime.dialogs.queueButtonPress('Cancel');
     await renameItem('Group', 'Northside', 'harbor');
 
     expect(await screen.findByText('“harbor” already exists. Choose another name.')).toBeVisible();
