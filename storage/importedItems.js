@@ -26,17 +26,20 @@ export async function findUsedIds(database, ids) {
  */
 export function insertImportedItems(database, items, onProgress) {
   return database.runTransaction(async (transaction) => {
-    const resolveGroupIds = createGroupIdResolver(transaction);
     let insertedCount = 0;
     for (const batch of splitIntoChunks(items, BATCH_SIZE)) {
-      await insertBatch(transaction, batch, resolveGroupIds);
+      await insertItems(transaction, batch);
+      const records = batch.flatMap((item) => item.records);
+      await insertVersionRecords(transaction, records);
       insertedCount += batch.length;
       await onProgress(insertedCount / items.length);
     }
   });
 }
 
-async function insertBatch(database, items, resolveGroupIds) {
+/** Inserts the `card` or `activity` of each of `items`, with its photos and the groups that it names. */
+export async function insertItems(database, items) {
+  const resolveGroupIds = createGroupIdResolver(database);
   const cards = [];
   for (const { card, activity } of items) {
     const groupIds = await resolveGroupIds(card ?? activity);
@@ -47,10 +50,8 @@ async function insertBatch(database, items, resolveGroupIds) {
     }
   }
   await insertCards(database, cards);
-  const photos = items.flatMap(listPhotosWithOwner).map((photo) => ({ ...photo, status: 'ready' }));
+  const photos = items.flatMap(listPhotosWithOwner).map((photo) => ({ status: 'ready', ...photo }));
   await insertPhotos(database, photos);
-  const records = items.flatMap((item) => item.records);
-  await insertVersionRecords(database, records);
 }
 
 /** Returns findOrCreateGroupIds with a cache, because most items share their names with another. */

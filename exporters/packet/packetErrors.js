@@ -1,4 +1,4 @@
-import { quoteText } from '../../models/packets/packetNotices';
+import { quoteItemTitle, truncateLine } from '../../models/packets/packetNotices';
 import { UserError } from '../../utils/UserError';
 import { MAX_PACKET_BYTE_COUNT } from './packetFormat';
 
@@ -15,6 +15,6 @@ export class CorruptPacketError extends UserError {
 }
 
 /** Returns the words that name a packet's photo in an error message. */
-export function describePhoto({ itemTitle, file, fieldPath }) {
-  return `in ${itemTitle}, the photo ${quoteText(file)} at ${fieldPath}`;
+export function describePhoto({ owner, file, fieldPath }) {
+  return `in ${quoteItemTitle(owner)}, the photo “${truncateLine(file)}” at ${fieldPath}`;
 }

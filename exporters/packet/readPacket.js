@@ -1,9 +1,8 @@
 /* global require */
 import { createActivityItem, createCardItem, listItemPhotos } from '../../models/item';
-import { NO_LOCATION } from '../../models/location/location';
-import { quoteItemTitle } from '../../models/packets/packetNotices';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { sumBy } from '../../utils/sumBy';
+import { deserializeActivity, deserializeCard } from '../json/deserializeData';
 import { openPacketArchive, readPacketJsonBytes } from './openPacketArchive';
 import { assertPacketSize, CorruptPacketError, describePhoto } from './packetErrors';
 
@@ -31,48 +30,31 @@ export async function readPacket(bytes, signal) {
   const items = [...cards, ...activities];
   // Several photos can name the same file, and each gets its own copy.
   assertPacketSize(sumBy(items.flatMap(listItemPhotos), (photo) => photo.entry.byteCount));
-  return { exportedAt: data.exportedAt, part: data.part ?? null, items };
+  return { exportedAt: data.exportedAt, part: data.part, items };
 }
 
-function readCard(archive, { group, subgroup, ancestorHashes = [], ...card }, fieldPath) {
-  const { lat, lon, gpsSource } = card;
-  const item = createCardItem({
-    ...card,
-    // Only a device fix has an accuracy and an altitude.
-    ...(gpsSource !== 'device' && { ...NO_LOCATION, lat, lon, gpsSource }),
-    groupName: group,
-    subgroupName: subgroup,
-    nextShortId: getNextShortId(card, card.photos),
-    photos: readPhotos(archive, card.photos, fieldPath, quoteItemTitle({ card })),
-  });
-  return { ...item, ancestorHashes };
+function readCard(archive, { ancestorHashes, ...json }, fieldPath) {
+  const card = deserializeCard(json, (photos) =>
+    readPhotos(archive, photos, { card: json }, fieldPath),
+  );
+  return { ...createCardItem(card), ancestorHashes };
 }
 
-function readActivity(archive, { group, subgroup, ancestorHashes = [], ...activity }, fieldPath) {
-  const itemTitle = quoteItemTitle({ activity });
-  const events = activity.events.map((event, index) => ({
-    ...event,
-    photos: readPhotos(archive, event.photos, `${fieldPath}.events[${index}]`, itemTitle),
-  }));
-  const photos = events.flatMap((event) => event.photos);
-  const nextShortId = getNextShortId(activity, photos);
-  const groupNames = { groupName: group, subgroupName: subgroup };
-  const item = createActivityItem({ ...activity, ...groupNames, nextShortId, events });
-  return { ...item, ancestorHashes };
+function readActivity(archive, { ancestorHashes, ...json }, fieldPath) {
+  const activity = deserializeActivity(json, (photos, eventIndex) =>
+    readPhotos(archive, photos, { activity: json }, `${fieldPath}.events[${eventIndex}]`),
+  );
+  return { ...createActivityItem(activity), ancestorHashes };
 }
 
-// A declared value that is too low would give the next photo a number that is in use.
-function getNextShortId({ nextShortId }, photos) {
-  return photos.reduce((result, photo) => Math.max(result, photo.shortId + 1), nextShortId);
-}
-
-function readPhotos(archive, photos, ownerPath, itemTitle) {
-  return photos.map((photo, index) => {
-    const fieldPath = `${ownerPath}.photos[${index}].file`;
-    const packetPhoto = { ...photo, entry: archive.get(photo.file), fieldPath, itemTitle };
-    if (!packetPhoto.entry) {
-      throw new CorruptPacketError(`${describePhoto(packetPhoto)} is missing`);
+/** `owner` and `fieldPath` identify a photo in an error message. */
+function readPhotos(archive, photos, owner, parentPath) {
+  return photos.map((json, index) => {
+    const fieldPath = `${parentPath}.photos[${index}].file`;
+    const photo = { ...json, entry: archive.get(json.file), owner, fieldPath };
+    if (!photo.entry) {
+      throw new CorruptPacketError(`${describePhoto(photo)} is missing`);
     }
-    return packetPhoto;
+    return photo;
   });
 }

@@ -1,19 +1,24 @@
 import { formatCount } from '../../utils/formatCount';
 import { getCardTitle } from '../cards/card';
+import { normalizeSpaces } from '../names';
 import { formatItemCounts } from '../reports/reportItems';
 
-const MAX_QUOTED_LENGTH = 60;
+const MAX_LINE_LENGTH = 60;
 const MAX_LISTED_NAME_COUNT = 5;
 
-/** Returns `text` in quotation marks, truncated if it is long. */
-export function quoteText(text) {
-  const characters = Array.from(text.slice(0, 2 * MAX_QUOTED_LENGTH + 1));
-  const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
-  return `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
+/** Returns `text` as one line, which ends in an ellipsis if it is truncated. */
+export function truncateLine(text) {
+  const characters = Array.from(normalizeSpaces(text));
+  const ellipsis = characters.length > MAX_LINE_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_LINE_LENGTH).join('') + ellipsis;
 }
 
-export function quoteItemTitle({ card, activity }) {
-  return quoteText(card ? getCardTitle(card) : activity.title);
+export function getEntityTitle({ card, activity }) {
+  return card ? getCardTitle(card) : activity.title;
+}
+
+export function quoteItemTitle(item) {
+  return `“${truncateLine(getEntityTitle(item))}”`;
 }
 
 export function formatShortIds(photos) {
@@ -54,4 +59,9 @@ export function describeImport({ cardIds, activityIds }) {
   return cardIds.length + activityIds.length === 0
     ? 'Nothing new to import'
     : `Imported ${formatItemCounts(counts, ' and ')}`;
+}
+
+/** Returns the message for the `corruptTitles` of a result of importPacket. */
+export function describeCorruptItems(corruptTitles) {
+  return `Not imported, because a photo is damaged: ${joinNames(corruptTitles)}.`;
 }

@@ -8,7 +8,7 @@ import { sharedStyles } from '../../theme';
 /** The controls of `importJob`, a result of usePacketImport. */
 export function ImportFooter({ importJob, canImport, selectedIds }) {
   const navigation = useNavigation();
-  const { startJob, cancelJob, isRunning, percent, errorMessage } = importJob;
+  const { startJob, cancelJob, isRunning, percent, errorMessage, importIntactItems } = importJob;
   const hasSelection = selectedIds.length > 0;
 
   if (isRunning) {
@@ -32,13 +32,13 @@ export function ImportFooter({ importJob, canImport, selectedIds }) {
           variant={hasSelection ? 'primary' : 'secondary'}
           disabled={!hasSelection}
           style={styles.button}
-          onPress={() => startJob(selectedIds)}
+          onPress={() => startJob({ itemIds: selectedIds })}
         />
         <Button
-          title="Import all"
+          title={importIntactItems ? 'Import the rest' : 'Import all'}
           variant={hasSelection ? 'secondary' : 'primary'}
           style={styles.button}
-          onPress={startJob}
+          onPress={importIntactItems ?? startJob}
         />
       </View>
     </>

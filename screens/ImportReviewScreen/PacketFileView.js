@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/ui/Button';
 import { LoadingState } from '../../components/ui/LoadingState';
+import { OutcomeScreen } from '../../components/ui/OutcomeScreen';
 import { usePacketQuery } from '../../hooks/packets/usePackets';
 import { getErrorMessage } from '../../hooks/ui/toasts';
-import { OutcomeScreen } from './OutcomeScreen';
 import { PacketReview } from './PacketReview';
 
 /** Holds the packet at `uri` in memory while it is mounted. */

@@ -3,18 +3,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ActivityRow } from '../../components/activities/ActivityRow';
 import { ExportFooter } from '../../components/ui/ExportFooter';
 import { Screen } from '../../components/ui/Screen';
-import { Section } from '../../components/ui/Section';
 import { usePacketExport } from '../../hooks/packets/usePackets';
 import { useSelection } from '../../hooks/ui/useSelection';
-import { proposeActivityIds } from '../../models/packets/proposeActivityIds';
 import { sharedStyles, spacing } from '../../theme';
+import { ActivitiesHeader } from './ActivitiesHeader';
 import { PacketFiles } from './PacketFiles';
 import { PacketSize } from './PacketSize';
 
 export function PacketForm({ activities, cardIds, initialActivityIds }) {
-  const [proposedIds] = useState(() =>
-    proposeActivityIds(activities, { cardIds, activityIds: initialActivityIds }),
-  );
+  const [proposedIds] = useState(initialActivityIds);
   const selection = useSelection({ initialItems: proposedIds });
   const { selectedItems: activityIds, isItemSelected, setItemsSelected } = selection;
   const { estimateQuery, exportJob } = usePacketExport({ cardIds, activityIds });
@@ -33,9 +30,10 @@ export function PacketForm({ activities, cardIds, initialActivityIds }) {
         activityCount={activityIds.length}
       />
       {activities.length > 0 && (
-        <Section
-          title="Include activities"
-          hint="A running activity keeps running on your colleague’s phone, and on yours."
+        <ActivitiesHeader
+          activities={activities}
+          selection={selection}
+          disabled={exportJob.isRunning}
         />
       )}
     </View>

@@ -7,11 +7,11 @@ const NO_IDS = [];
 /** Shares the cards `route.params.cardIds` with a choice of activities, starting from `activityIds`. */
 export function SharePacketScreen({ route }) {
   const { cardIds = NO_IDS, activityIds = NO_IDS } = route.params;
-  const query = usePacketActivitiesQuery();
+  const query = usePacketActivitiesQuery({ cardIds, activityIds });
   return (
     <QueryView query={query}>
-      {(activities) => (
-        <PacketForm activities={activities} cardIds={cardIds} initialActivityIds={activityIds} />
+      {({ activities, proposedIds }) => (
+        <PacketForm activities={activities} cardIds={cardIds} initialActivityIds={proposedIds} />
       )}
     </QueryView>
   );

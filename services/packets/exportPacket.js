@@ -8,6 +8,7 @@ import { createVersionRecord } from '../../models/packets/versions';
 import { getLabels } from '../../storage/settings';
 import { getRecordsByItemId, upsertVersionRecords } from '../../storage/versionRecords';
 import { createYielder } from '../../utils/createYielder';
+import { isCompleteJpeg } from '../../utils/imageFiles';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { sumBy } from '../../utils/sumBy';
@@ -75,7 +76,7 @@ async function findUnreadablePhotos(fileSystem, items, signal) {
   for (const item of items) {
     const photos = [];
     for (const photo of listItemPhotos(item)) {
-      if (photo.entry === null) {
+      if (photo.entry === null || !(await isCompleteJpeg(fileSystem, photo.entry.uri))) {
         photos.push(photo);
       }
       await yieldIfDue();

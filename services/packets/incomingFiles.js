@@ -1,18 +1,44 @@
 import { v4 as createUuid } from 'uuid';
+import { readPhotoBytes } from '../../exporters/packet/openPacketArchive';
 import { assertPacketSize } from '../../exporters/packet/packetErrors';
+import { RENDITIONS } from '../../models/photos/photo';
 import { runWithSpaceCheck } from '../../utils/diskSpace';
+import { throwIfAborted } from '../../utils/throwIfAborted';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 
 const INCOMING_DIRECTORY_NAME = 'incoming';
 // expo-document-picker puts its copies here.
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
+function getIncomingDirectoryUri(fileSystem) {
+  return `${fileSystem.cacheDirectory}${INCOMING_DIRECTORY_NAME}/`;
+}
+
+/** iOS copies each file that is opened with the app to this directory. */
+function getInboxUri(fileSystem) {
+  return `${fileSystem.documentDirectory}Inbox/`;
+}
+
+function isInboxFile(fileSystem, uri) {
+  // iOS spells one directory as both /var and /private/var.
+  const normalizeUri = (value) => value.replace('file:///private/', 'file:///');
+  return normalizeUri(uri).startsWith(normalizeUri(getInboxUri(fileSystem)));
+}
+
+/**
+ * Returns the URIs of the files to open for the link `url`. If several files arrive while the app
+ * starts, iOS reports only the last, so a link into the Inbox opens every file that is still there.
+ */
+export async function listIncomingFiles({ fileSystem }, url) {
+  return isInboxFile(fileSystem, url) ? fileSystem.listDirectory(getInboxUri(fileSystem)) : [url];
+}
+
 /**
  * Copies the file that another app opened at `sourceUri` into the cache, and returns the copy's URI.
  * Android can revoke access to `sourceUri` at any time.
  */
 export async function copyIncomingFile({ fileSystem }, sourceUri) {
-  const directoryUri = `${fileSystem.cacheDirectory}${INCOMING_DIRECTORY_NAME}/`;
+  const directoryUri = getIncomingDirectoryUri(fileSystem);
   const uri = `${directoryUri}${createUuid()}`;
   const byteCount = findSourceSize(fileSystem, sourceUri) ?? 0;
   try {
@@ -25,8 +51,10 @@ export async function copyIncomingFile({ fileSystem }, sourceUri) {
     await tryDeleteEntry(fileSystem, uri);
     throw error;
   } finally {
-    // A later launch repeats a failed deletion.
-    await deleteInboxFiles({ fileSystem }).catch(() => {});
+    if (isInboxFile(fileSystem, sourceUri)) {
+      // A later launch repeats a failed deletion.
+      await tryDeleteEntry(fileSystem, sourceUri);
+    }
   }
   return uri;
 }
@@ -40,9 +68,26 @@ function findSourceSize(fileSystem, sourceUri) {
   }
 }
 
-/** iOS copies each opened packet to Inbox, and does not let an app delete that directory itself. */
+/** Writes a thumbnail of `photo`, a photo of an open packet, into the cache, and returns its URI. */
+export async function writeIncomingThumbnail({ fileSystem, imageProcessor }, photo, signal) {
+  throwIfAborted(signal);
+  const directoryUri = getIncomingDirectoryUri(fileSystem);
+  const sourceUri = `${directoryUri}${createUuid()}.jpg`;
+  const outputUri = `${directoryUri}${createUuid()}.jpg`;
+  const bytes = await readPhotoBytes(photo, signal);
+  try {
+    await fileSystem.createDirectory(directoryUri);
+    await fileSystem.writeBytes(sourceUri, bytes);
+    await imageProcessor.writeJpeg({ sourceUri, outputUri, ...RENDITIONS.thumbnail });
+    return outputUri;
+  } finally {
+    await tryDeleteEntry(fileSystem, sourceUri);
+  }
+}
+
+/** iOS does not let an app delete the Inbox directory itself. */
 export async function deleteInboxFiles({ fileSystem }) {
-  for (const uri of await fileSystem.listDirectory(`${fileSystem.documentDirectory}Inbox/`)) {
+  for (const uri of await fileSystem.listDirectory(getInboxUri(fileSystem))) {
     await fileSystem.deleteEntry(uri);
   }
 }

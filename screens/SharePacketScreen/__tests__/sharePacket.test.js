@@ -52,19 +52,32 @@ describe('a packet of cards', () => {
     expect(await screen.findByText('1 card · 2 photos')).toBeVisible();
   });
 
-  it('includes the running activities by default, and no others', async () => {
-    const card = await storeCard(runtime);
-    const runningActivity = await storeRunningActivity(runtime);
-    await storeActivity(runtime);
+  it('includes the activities of the same group and day by default, and no others', async () => {
+    const card = await storeCard(runtime, { groupName: 'Northside' });
+    const stoppedActivity = await storeActivity(runtime, { groupName: 'Northside' });
+    await storeRunningActivity(runtime, { groupName: 'Southside' });
     await openFromTimeline(card);
 
-    expect(await sharePacket()).toEqual([card.id, runningActivity.id]);
+    expect(await sharePacket()).toEqual([card.id, stoppedActivity.id]);
+  });
+
+  it('includes every activity after Select all', async () => {
+    const card = await storeCard(runtime);
+    const activity = await storeActivity(runtime, { groupName: 'Southside' });
+    await openFromTimeline(card);
+
+    await pressControl('Select all');
+
+    expect(await sharePacket()).toEqual([card.id, activity.id]);
   });
 
   it('includes the activities that the user chose instead', async () => {
     const card = await storeCard(runtime);
-    await storeRunningActivity(runtime, { title: 'Pressure hold' });
-    const stoppedActivity = await storeActivity(runtime, { title: 'Load test' });
+    await storeActivity(runtime, { title: 'Pressure hold' });
+    const stoppedActivity = await storeActivity(runtime, {
+      title: 'Load test',
+      groupName: 'Southside',
+    });
     await openFromTimeline(card);
 
     await pressControl('Pressure hold', 'checkbox');

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Screen } from '../../components/ui/Screen';
 import { sharedStyles } from '../../theme';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
 /** A centered message that scrolls if it is long, above `footer`. Other props go to EmptyState. */
 export function OutcomeScreen({ footer, ...messageProps }) {
