@@ -11,9 +11,9 @@ export function buildPacketJson(entities) {
   return serializeData(
     { ...partitionEntities(entities), reportContents: [] },
     {
-      exportedAt: '2027-03-01T18:00:00.000Z',
+      // A future time would shift running timers on import.
+      exportedAt: '2026-03-01T18:00:00.000Z',
       labels: DEFAULT_LABELS,
-
       getPhotoFields: (photo) => ({ file: `photos/${photo.id}.jpg` }),
     },
   );

@@ -1,7 +1,7 @@
 import { readPhotoBytes } from '../../exporters/packet/openPacketArchive';
 import { CorruptPacketError, describePhoto } from '../../exporters/packet/packetErrors';
 import { getPhotoDirectoryUri, getPhotoUri } from '../../models/photos/photo';
-import { writeReducedRenditions } from '../photos/photoRenditions';
+import { writeDerivedRenditions } from '../photos/photoRenditions';
 
 /** Verifies a packet's `photo`, writes its three renditions, and returns its `{ width, height }`. */
 export async function importPhotoFiles(runtime, photo, signal) {
@@ -13,7 +13,7 @@ export async function importPhotoFiles(runtime, photo, signal) {
   await fileSystem.createDirectory(getPhotoDirectoryUri(fileSystem, photo.id));
   await fileSystem.writeBytes(getPhotoUri(fileSystem, photo.id, 'full'), bytes);
   try {
-    return correctSize(photo, await writeReducedRenditions(runtime, photo.id));
+    return correctSize(photo, await writeDerivedRenditions(runtime, photo));
   } catch (error) {
     throw error.name === 'ImageDecodeError'
       ? new CorruptPacketError(`${describePhoto(photo)} is corrupted`, error)

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { readPhotoBytes } from '../../exporters/packet/openPacketArchive';
 import { assertPacketSize } from '../../exporters/packet/packetErrors';
+import { buildOverlay } from '../../models/photos/markup';
 import { RENDITIONS } from '../../models/photos/photo';
 import { runWithSpaceCheck } from '../../utils/diskSpace';
 import { throwIfAborted } from '../../utils/throwIfAborted';
@@ -74,11 +75,12 @@ export async function writeIncomingThumbnail({ fileSystem, imageProcessor }, pho
   const directoryUri = getIncomingDirectoryUri(fileSystem);
   const sourceUri = `${directoryUri}${createUuid()}.jpg`;
   const outputUri = `${directoryUri}${createUuid()}.jpg`;
+  const overlay = photo.markup.length > 0 ? buildOverlay(photo) : null;
   const bytes = await readPhotoBytes(photo, signal);
   try {
     await fileSystem.createDirectory(directoryUri);
     await fileSystem.writeBytes(sourceUri, bytes);
-    await imageProcessor.writeJpeg({ sourceUri, outputUri, ...RENDITIONS.thumbnail });
+    await imageProcessor.writeJpeg({ sourceUri, outputUri, overlay, ...RENDITIONS.thumbnail });
     return outputUri;
   } finally {
     await tryDeleteEntry(fileSystem, sourceUri);
