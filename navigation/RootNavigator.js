@@ -14,6 +14,7 @@ import { ExportScreen } from '../screens/ExportScreen';
 import { GroupNamesScreen } from '../screens/GroupNamesScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
 import { NewActivityScreen } from '../screens/NewActivityScreen';
+import { QuickCameraScreen } from '../screens/QuickCameraScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ReportSettingsScreen } from '../screens/ReportSettingsScreen';
 import { SharePacketScreen } from '../screens/SharePacketScreen';
@@ -26,6 +27,7 @@ const Stack = createNativeStackNavigator();
 
 const SCREENS = [
   { name: 'CardEditor', component: CardEditorScreen, title: 'Card' },
+  { name: 'QuickCamera', component: QuickCameraScreen, title: 'Quick camera', headerShown: false },
   { name: 'GroupNames', component: GroupNamesScreen, title: 'Edit names' },
   { name: 'NewActivity', component: NewActivityScreen, title: 'New activity' },
   { name: 'EditActivity', component: EditActivityScreen, title: 'Edit activity' },
@@ -78,8 +80,8 @@ export function RootNavigator({ draftCardId, initialUrl }) {
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-        {SCREENS.map(({ name, component, title }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        {SCREENS.map(({ name, component, ...options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

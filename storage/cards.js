@@ -9,7 +9,7 @@ import {
   dropImportedPositions,
   HAS_PRECISE_FIX,
 } from './inheritedLocations';
-import { getPhotosByOwnerId } from './photos';
+import { getPhotosByOwnerId, insertPhoto } from './photos';
 import { insertRows, joinWithAnd, selectIds, updateRows } from './rows';
 import { indexTexts } from './searchIndex';
 import { getTagsByCardId, replaceTags } from './tags';
@@ -102,6 +102,20 @@ export function updateCardContent(database, card) {
     await updateRows(transaction, 'cards', { id: card.id }, pickFields(card, EDITABLE_COLUMNS));
     await replaceTags(transaction, [card]);
     await indexTexts(transaction, 'cardId', [card]);
+  });
+}
+
+/** Inserts `photo` into the saved `card` under its next photo number. */
+export function insertCardPhoto(database, card, photo) {
+  const { id, nextShortId } = card;
+  return database.runTransaction(async (transaction) => {
+    await insertPhoto(transaction, { ...photo, cardId: id, shortId: nextShortId });
+    await updateRows(
+      transaction,
+      'cards',
+      { id },
+      { nextShortId: nextShortId + 1, updatedAt: new Date().toISOString() },
+    );
   });
 }
 

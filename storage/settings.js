@@ -11,8 +11,10 @@ export async function initializeSettings(database) {
 }
 
 export async function getSettings(database) {
-  const row = await database.getRow('SELECT deviceId, autoAttachGps, inheritRadiusM FROM settings');
-  return decodeBooleans(row, ['autoAttachGps']);
+  const row = await database.getRow(
+    'SELECT deviceId, autoAttachGps, inheritRadiusM, isOneCardPerPhoto FROM settings',
+  );
+  return decodeBooleans(row, ['autoAttachGps', 'isOneCardPerPhoto']);
 }
 
 /** Returns the fields of EMPTY_LETTERHEAD. updateSettings writes them. */

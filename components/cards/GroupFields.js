@@ -4,8 +4,16 @@ import { ModalScreen } from '../ui/ModalScreen';
 import { GroupOptionList } from './GroupOptionList';
 import { GroupSelectFields } from './GroupSelectFields';
 
-/** The group and subgroup pickers with inline create. Calls `onChange({ groupId, subgroupId })`. */
-export function GroupFields({ groupId, subgroupId, onChange }) {
+/**
+ * The group and subgroup pickers with inline create. Calls `onChange({ groupId, subgroupId })`.
+ * `FieldsComponent` shows the two values, with the props of GroupSelectFields.
+ */
+export function GroupFields({
+  groupId,
+  subgroupId,
+  onChange,
+  FieldsComponent = GroupSelectFields,
+}) {
   const labels = useLabels();
   const [openLevel, setOpenLevel] = useState(null);
 
@@ -16,7 +24,7 @@ export function GroupFields({ groupId, subgroupId, onChange }) {
 
   return (
     <>
-      <GroupSelectFields groupId={groupId} subgroupId={subgroupId} onOpen={setOpenLevel} />
+      <FieldsComponent groupId={groupId} subgroupId={subgroupId} onOpen={setOpenLevel} />
       {openLevel && (
         <ModalScreen title={labels[openLevel]} onClose={() => setOpenLevel(null)}>
           <GroupOptionList

@@ -12,12 +12,12 @@ export const LOCATION_STATUSES = {
   none: { text: 'No GPS', icon: 'location-outline', color: colors.textSecondary },
 };
 
-export function LocationBadge({ status }) {
+export function LocationBadge({ status, detail }) {
   const { text, icon, color } = LOCATION_STATUSES[status];
   return (
     <View style={styles.badge}>
       <Icon name={icon} size={14} color={color} />
-      <Text style={[typography.caption, { color }]}>{text}</Text>
+      <Text style={[typography.caption, { color }]}>{detail ? `${text} ${detail}` : text}</Text>
     </View>
   );
 }

@@ -7,11 +7,19 @@ import { Touchable } from './Touchable';
  * An icon above its `title`. `label` defaults to `title`. With `isColumn`, it is one of the equal
  * columns of a toolbar.
  */
-export function ActionButton({ title, label = title, icon, color, isColumn, ...touchableProps }) {
+export function ActionButton({
+  title,
+  label = title,
+  icon,
+  color,
+  isColumn,
+  style,
+  ...touchableProps
+}) {
   return (
     <Touchable
       label={label}
-      style={[styles.button, isColumn ? styles.column : styles.standalone]}
+      style={[styles.button, isColumn ? styles.column : styles.standalone, style]}
       {...touchableProps}
     >
       <Icon name={icon} color={color} size={isColumn ? 24 : sizes.icon} />

@@ -1,6 +1,7 @@
-import { StyleSheet, Switch } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import { ListRow } from './ListRow';
+import { ThemedSwitch } from './ThemedSwitch';
 
 export function SwitchRow({ title, subtitle, value, onValueChange }) {
   return (
@@ -14,13 +15,10 @@ export function SwitchRow({ title, subtitle, value, onValueChange }) {
       tabIndex={-1}
       onPress={() => onValueChange(!value)}
       trailing={
-        <Switch
-          // Unlike View, Switch does not convert aria-label to its native prop.
-          accessibilityLabel={title}
+        <ThemedSwitch
+          label={title}
           value={value}
           onValueChange={onValueChange}
-          trackColor={{ true: colors.primary, false: colors.textSecondary }}
-          thumbColor={colors.surface}
           style={styles.switch}
         />
       }

@@ -55,11 +55,15 @@ export function useKnownTags(groupId = null) {
   );
 }
 
-/** Returns `openCardEditor(cardId)`, which edits that card, or a new one if `cardId` is null. */
+/** Returns `openCardEditor(cardId, params)`, which edits that card, or a new one for null. */
 export function useOpenCardEditor() {
   const navigation = useNavigation();
-  const [openCardEditor] = useAction(async (runtime, cardId) => {
-    navigation.navigate('CardEditor', { cardId: await openDraft(runtime, cardId) }, { pop: true });
+  const [openCardEditor] = useAction(async (runtime, cardId, params) => {
+    navigation.navigate(
+      'CardEditor',
+      { ...params, cardId: await openDraft(runtime, cardId) },
+      { pop: true },
+    );
   });
   return openCardEditor;
 }

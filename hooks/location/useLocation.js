@@ -1,14 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { getLocationStatus, pickLocation } from '../../models/location/location';
 import { resolveDraftLocation } from '../../services/location/draftLocation';
-import { canWatchAhead } from '../../services/location/locationWatch';
+import { canWatchAhead, ensureLocationAccess } from '../../services/location/locationWatch';
 import { logError } from '../../utils/logError';
 import { pickFields } from '../../utils/pickFields';
 import { useDataQuery } from '../ui/useDataQuery';
 
 const FIX_EXPIRY_CHECK_INTERVAL_MS = 1000;
+const WATCH_RENEWAL_INTERVAL_MS = 60_000;
 
 /** Returns the `status` of `location`, and whether a GPS request for `cardId` is pending. */
 export function useLocationStatus(cardId, location) {
@@ -91,4 +93,24 @@ export function useDraftLocation(draft) {
     { enabled: !isMeasured, gcTime: 0 },
   );
   return query.data ?? location;
+}
+
+/** Asks for location permission, and keeps the watch running while the screen is focused. */
+export function useContinuousWatch(isEnabled) {
+  const runtime = useRuntime();
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) {
+        return undefined;
+      }
+      async function startWatch() {
+        if (await canWatchAhead(runtime)) {
+          runtime.locationWatch.startWatch();
+        }
+      }
+      ensureLocationAccess(runtime).then(startWatch).then(runtime.dataChanges.emit, logError);
+      const timer = setInterval(() => startWatch().catch(logError), WATCH_RENEWAL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [runtime, isEnabled]),
+  );
 }

@@ -50,6 +50,10 @@ export function formatCoordinates({ lat, lon }) {
   return `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 }
 
+export function formatAccuracy({ accuracyM }) {
+  return `±${Math.ceil(accuracyM)} m`;
+}
+
 /** Returns "±5 m · altitude 271 m" without the unknown parts, "Approximate · ±900 m" or "inherited". */
 export function formatLocationDetails({ accuracyM, altitudeM, gpsSource }) {
   if (gpsSource === 'inherited') {
@@ -57,7 +61,7 @@ export function formatLocationDetails({ accuracyM, altitudeM, gpsSource }) {
   }
   return [
     isCoarseFix({ accuracyM }) && 'Approximate',
-    accuracyM !== null && `±${Math.ceil(accuracyM)} m`,
+    accuracyM !== null && formatAccuracy({ accuracyM }),
     altitudeM !== null && `altitude ${Math.round(altitudeM)} m`,
   ]
     .filter(Boolean)

@@ -79,7 +79,7 @@ export function CardForm({ draft: storedDraft, mode }) {
         text={draft.text}
         photos={draft.photos}
         inputRef={inputRef}
-        autoFocus={draft.isNew && mode !== 'camera'}
+        autoFocus={draft.isNew ? mode !== 'camera' : mode === 'note'}
         onChangeText={(text) => changeFields({ text })}
         onMoveCursor={setCursorOffset}
         onOpenPhoto={openPhoto}

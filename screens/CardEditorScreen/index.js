@@ -2,7 +2,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { useDraftQuery } from '../../hooks/cards/useDraft';
 import { CardForm } from './CardForm';
 
-/** Edits the draft of `cardId`, which openDraft has created. A capture link also sets `mode`. */
+/** Edits the draft of `cardId`, which openDraft has created. A link or Add note sets `mode`. */
 export function CardEditorScreen({ route }) {
   const { cardId, mode } = route.params;
   const query = useDraftQuery(cardId);

@@ -6,8 +6,8 @@ import { useScrollReset } from '../../hooks/ui/useScrollReset';
 import { getLocalDate } from '../../models/captureTime';
 import { spacing } from '../../theme';
 import { groupByKey } from '../../utils/groupByKey';
+import { CAPTURE_BUTTON_SIZE } from './CaptureButtons';
 import { DayHeader } from './DayHeader';
-import { NEW_CARD_BUTTON_SIZE } from './NewCardButton';
 import { TimelineEntryRow } from './TimelineEntryRow';
 
 // In screen heights. It keeps the mounted rows within getContentWindow.
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.lg,
-    paddingBottom: NEW_CARD_BUTTON_SIZE + spacing.xl,
+    paddingBottom: CAPTURE_BUTTON_SIZE + spacing.xl,
   },
   entry: { paddingBottom: spacing.sm },
 });

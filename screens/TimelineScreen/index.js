@@ -1,15 +1,15 @@
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { useOpenCardEditor, useTimeline } from '../../hooks/cards/useCards';
+import { useTimeline } from '../../hooks/cards/useCards';
 import { useCardSelection } from '../../hooks/cards/useCardSelection';
-import { NewCardButton } from './NewCardButton';
+import { CaptureButtons } from './CaptureButtons';
 import { SelectionActions } from './SelectionActions';
 import { TimelineList } from './TimelineList';
 import { useSelectionHeader } from './useSelectionHeader';
 
 export function TimelineScreen() {
   const { rowsQuery, entriesQuery, loadNextPage, setVisibleIndex } = useTimeline();
-  const openCardEditor = useOpenCardEditor();
+
   const selection = useCardSelection();
   useSelectionHeader(selection, rowsQuery.data?.length > 0);
 
@@ -29,7 +29,7 @@ export function TimelineScreen() {
       {selection.isSelecting ? (
         <SelectionActions cardIds={selection.selectedIds} onDone={selection.endSelection} />
       ) : (
-        <NewCardButton onPress={() => openCardEditor(null)} />
+        <CaptureButtons />
       )}
     </Screen>
   );

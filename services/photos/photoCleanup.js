@@ -3,8 +3,8 @@ import { listPhotoIds } from '../../storage/photos';
 import { createYielder } from '../../utils/createYielder';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 
-// The cache directories of expo-image-picker and expo-image-manipulator.
-const PICKER_DIRECTORY_NAME = 'ImagePicker';
+// The cache directories of expo-image-picker, expo-camera and expo-image-manipulator.
+const PICKER_DIRECTORY_NAMES = ['ImagePicker', 'Camera'];
 const CONVERTER_DIRECTORY_NAME = 'ImageManipulator';
 
 /**
@@ -34,8 +34,10 @@ export async function deleteOrphanFiles(runtime) {
 }
 
 /** Call it only after camera recovery has succeeded, and before a screen can open a picker. */
-export function deletePickerFiles({ fileSystem }) {
-  return tryDeleteEntry(fileSystem, `${fileSystem.cacheDirectory}${PICKER_DIRECTORY_NAME}/`);
+export async function deletePickerFiles({ fileSystem }) {
+  for (const directoryName of PICKER_DIRECTORY_NAMES) {
+    await tryDeleteEntry(fileSystem, `${fileSystem.cacheDirectory}${directoryName}/`);
+  }
 }
 
 async function deletePhotoDirectories(fileSystem, photoIds) {

@@ -1,0 +1,93 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { SITE_CONFIRMED } from '../../models/cards/draft';
+import { addQuickLibraryPhotos, takeQuickPhoto } from '../../services/cards/quickCapture';
+import { getSiteDefaults } from '../../services/cards/siteDefaults';
+import { getStoredCards, setGroupOfCards } from '../../storage/cards';
+import { useSettingsForm } from '../settings/useSettings';
+import { useAction } from '../ui/useAction';
+import { useDataQuery } from '../ui/useDataQuery';
+import { useOpenCardEditor } from './useCards';
+
+/**
+ * Returns the state and actions of the quick camera. `lastCard` is the card of the latest photo, or
+ * null, and `isCardOpen` says whether the next photo is appended to it. `site` is undefined while it
+ * loads.
+ */
+export function useQuickCapture(storedSettings) {
+  const openCardEditor = useOpenCardEditor();
+  const { settings, changeSettings, errorMessage } = useSettingsForm(storedSettings);
+  const { isOneCardPerPhoto } = settings;
+  const [cardIds, setCardIds] = useState([]);
+  const [isCardOpen, setIsCardOpen] = useState(false);
+  // The user's choice for the next card. Once a card has it, getSiteDefaults returns it.
+  const [chosenSite, setChosenSite] = useState(null);
+  const lastCardId = cardIds.at(-1) ?? null;
+  const openCardId = isCardOpen ? lastCardId : null;
+
+  const { data } = useDataQuery(
+    ['quickCapture', lastCardId],
+    async (runtime) => {
+      const [lastCard = null] = await getStoredCards(runtime.database, cardIds.slice(-1));
+      return { lastCard, defaultSite: await getSiteDefaults(runtime, new Date()) };
+    },
+    { placeholderData: keepPreviousData, gcTime: 0 },
+  );
+  const site = chosenSite ?? data?.defaultSite;
+
+  // The query can be one photo behind, so an action reads the defaults itself.
+  async function getTarget(runtime) {
+    return { cardId: openCardId, site: chosenSite ?? (await getSiteDefaults(runtime, new Date())) };
+  }
+
+  function recordCardId(cardId) {
+    setCardIds((ids) => (ids.includes(cardId) ? ids : [...ids, cardId]));
+    setIsCardOpen(!isOneCardPerPhoto);
+    setChosenSite(null);
+  }
+
+  const [takePhoto, isTakingPhoto] = useAction(async (runtime, viewfinder) => {
+    recordCardId(await takeQuickPhoto(runtime, viewfinder, await getTarget(runtime)));
+  });
+
+  const [pickPhotos, isPickingPhotos] = useAction(async (runtime) => {
+    const options = { isOneCardPerPhoto, onStored: recordCardId };
+    await addQuickLibraryPhotos(runtime, await getTarget(runtime), options);
+  });
+
+  const [changeSite] = useAction(async ({ database, deviceId }, groupIds) => {
+    const nextSite = { ...site, ...groupIds, ...SITE_CONFIRMED };
+    if (openCardId !== null) {
+      await setGroupOfCards(database, [openCardId], nextSite, deviceId);
+    }
+    setChosenSite(nextSite);
+  });
+
+  const closeCard = () => setIsCardOpen(false);
+
+  function addNote() {
+    closeCard();
+    openCardEditor(lastCardId, { mode: 'note' });
+  }
+
+  function changeOneCardPerPhoto(isEnabled) {
+    closeCard();
+    changeSettings({ isOneCardPerPhoto: isEnabled });
+  }
+
+  return {
+    site,
+    lastCard: data?.lastCard ?? null,
+    cardCount: cardIds.length,
+    isCardOpen,
+    isOneCardPerPhoto,
+    isBusy: isTakingPhoto || isPickingPhotos,
+    errorMessage,
+    takePhoto,
+    pickPhotos,
+    changeSite,
+    closeCard,
+    addNote,
+    changeOneCardPerPhoto,
+  };
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GroupFields } from '../../components/cards/GroupFields';
+import { Screen } from '../../components/ui/Screen';
+import { useQuickCapture } from '../../hooks/cards/useQuickCapture';
+import { useContinuousWatch } from '../../hooks/location/useLocation';
+import { colors, sharedStyles, spacing } from '../../theme';
+import { CameraControls } from './CameraControls';
+import { CameraPreview } from './CameraPreview';
+import { GpsStatus } from './GpsStatus';
+import { LastCard } from './LastCard';
+import { LightSwitch } from './LightSwitch';
+import { SiteChips } from './SiteChips';
+import { useCamera } from './useCamera';
+
+export function QuickCamera({ settings }) {
+  const insets = useSafeAreaInsets();
+  const capture = useQuickCapture(settings);
+  const camera = useCamera();
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { site, lastCard, isCardOpen, changeSite } = capture;
+  // Android shows one permission prompt at a time, and denies a second one.
+  useContinuousWatch(settings.autoAttachGps && camera.status !== 'prompting');
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <Screen
+        errorMessage={capture.errorMessage}
+        footer={<CameraControls capture={capture} camera={camera} />}
+      >
+        <View style={styles.topBar}>
+          <View style={sharedStyles.fill}>
+            {site && (
+              <GroupFields
+                groupId={site.groupId}
+                subgroupId={site.subgroupId}
+                FieldsComponent={SiteChips}
+                onChange={changeSite}
+              />
+            )}
+          </View>
+          <LightSwitch title="Flash" icon="flash" isOn={isFlashOn} onChange={setIsFlashOn} />
+          <LightSwitch title="Torch" icon="flashlight" isOn={isTorchOn} onChange={setIsTorchOn} />
+        </View>
+        <CameraPreview camera={camera} isFlashOn={isFlashOn} isTorchOn={isTorchOn}>
+          <View>
+            {settings.autoAttachGps && site && <GpsStatus site={site} onChangeSite={changeSite} />}
+          </View>
+          {lastCard && (
+            <LastCard card={lastCard} cardCount={capture.cardCount} isOpen={isCardOpen} />
+          )}
+        </CameraPreview>
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  topBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    paddingLeft: spacing.md,
+    backgroundColor: colors.surface,
+  },
+});
