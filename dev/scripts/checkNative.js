@@ -7,7 +7,7 @@ import { createBundleChecks } from './nativeChecks/createBundleChecks';
 import { createCameraChecks } from './nativeChecks/createCameraChecks';
 import { createIosChecks } from './nativeChecks/createIosChecks';
 import { createIosWidgetChecks } from './nativeChecks/createIosWidgetChecks';
-import { createPrintChecks } from './nativeChecks/createPrintChecks';
+import { createPatchChecks } from './nativeChecks/createPatchChecks';
 import { prebuildProjectCopy } from './nativeChecks/prebuildProjectCopy';
 
 // Each factory returns an object that maps a check's name to a function that throws on failure.
@@ -16,7 +16,7 @@ const CHECK_FACTORIES = [
   createCameraChecks,
   createIosChecks,
   createIosWidgetChecks,
-  createPrintChecks,
+  createPatchChecks,
   createBundleChecks,
 ];
 

@@ -51,7 +51,7 @@ test('a draft comes back with its photo after a reload', async ({ page }) => {
 
 test('a reference in the text opens its photo', async ({ page }) => {
   await page.goto('/');
-  await captureCard(page, { text: 'Gauge is fine. Seal leaks [p2].', photoCount: 2 });
+  await captureCard(page, { text: 'Gauge is fine.\nSeal leaks [p2].', photoCount: 2 });
   await page.getByRole('button', { name: 'Gauge is fine' }).click();
 
   await page.getByRole('link', { name: '[p2]' }).click();

@@ -5,6 +5,7 @@ const SAMPLE_FIX = {
   altitudeM: 271.2,
   altitudeDatum: 'msl',
 };
+const APPROXIMATE_FIELDS = { accuracyM: 3000, altitudeM: null, altitudeDatum: null };
 const FIX_INTERVAL_MS = 1000;
 
 /**
@@ -20,7 +21,7 @@ export function createFakeLocation() {
   let timestampSkewMs = 0;
 
   function deliverFix(watch, fix) {
-    const accuracy = access === 'approximate' && { accuracyM: 3000 };
+    const accuracy = access === 'approximate' && APPROXIMATE_FIELDS;
     if (access !== 'none' && watches.has(watch)) {
       watch.onFix({
         ...SAMPLE_FIX,
