@@ -19,6 +19,7 @@ import { ReportScreen } from '../screens/ReportScreen';
 import { ReportSettingsScreen } from '../screens/ReportSettingsScreen';
 import { SharePacketScreen } from '../screens/SharePacketScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
+import { VersionsScreen } from '../screens/VersionsScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
 import { useLinks } from './useLinks';
@@ -38,6 +39,7 @@ const SCREENS = [
   { name: 'ReportSettings', component: ReportSettingsScreen, title: 'Report Settings' },
   { name: 'Export', component: ExportScreen, title: 'Export' },
   { name: 'SharePacket', component: SharePacketScreen, title: 'Share packet' },
+  { name: 'Versions', component: VersionsScreen, title: 'Versions' },
   { name: 'ImportReview', component: ImportReviewScreen, title: 'Import Review' },
 ];
 

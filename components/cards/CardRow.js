@@ -5,6 +5,7 @@ import { getCardTitle } from '../../models/cards/card';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { LocationBadge } from '../location/LocationBadge';
+import { VersionBadge } from '../packets/VersionBadge';
 import { RowThumbnail } from '../photos/RowThumbnail';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -36,6 +37,7 @@ export function CardRow({ card, timePattern = 'HH:mm', ...rowProps }) {
           </Text>
         </View>
       )}
+      <VersionBadge itemId={card.id} />
     </ListRow>
   );
 }

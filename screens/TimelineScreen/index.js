@@ -1,3 +1,4 @@
+import { VersionsNotice } from '../../components/packets/VersionsNotice';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useTimeline } from '../../hooks/cards/useCards';
@@ -15,6 +16,7 @@ export function TimelineScreen() {
 
   return (
     <Screen>
+      <VersionsNotice />
       <QueryView query={rowsQuery.data ? entriesQuery : rowsQuery}>
         {(entriesById) => (
           <TimelineList
