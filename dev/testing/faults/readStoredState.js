@@ -27,6 +27,10 @@ export function maskNewValues(state, initialState) {
   const initialJson = JSON.stringify(initialState);
   const maskValue = (value) => (initialJson.includes(value) ? value : '<new>');
   const maskedState = JSON.parse(JSON.stringify(state).replace(ID_OR_TIMESTAMP_PATTERN, maskValue));
+  // A table without a rowid is ordered by its key, which can be a new id.
+  for (const rows of Object.values(maskedState.rows)) {
+    rows.sort((first, second) => JSON.stringify(first).localeCompare(JSON.stringify(second)));
+  }
   return { ...maskedState, files: maskedState.files.sort() };
 }
 
