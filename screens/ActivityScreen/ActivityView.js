@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { CountdownAlertNotice } from '../../components/activities/CountdownAlertNotice';
+import { HeaderButton } from '../../components/ui/HeaderButton';
 import { Screen } from '../../components/ui/Screen';
 import { SheetHost } from '../../components/ui/Sheet';
 import { useAction } from '../../hooks/ui/useAction';
@@ -13,8 +15,17 @@ import { EventSheet } from './EventSheet';
 import { TimerPanel } from './TimerPanel';
 
 export function ActivityView({ activity, initialEventId }) {
+  const navigation = useNavigation();
   const [openEventId, setOpenEventId] = useState(initialEventId);
   const editedEvent = activity.events.find((event) => event.id === openEventId);
+  const isSheetOpen = editedEvent !== undefined;
+
+  useLayoutEffect(() => {
+    const openEditor = () => navigation.navigate('EditActivity', { activityId: activity.id });
+    const headerRight = () =>
+      !isSheetOpen && <HeaderButton title="Edit" label="Edit activity" onPress={openEditor} />;
+    navigation.setOptions({ headerRight });
+  }, [navigation, activity.id, isSheetOpen]);
 
   const [changeState] = useAction(async (runtime, eventType) => {
     const event = await recordEvent(runtime, activity.id, eventType);
