@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import {
   closeEventSheet,
   openActivity,
@@ -9,6 +8,7 @@ import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { buildPacketJson, createPacketFiles, zipFiles } from '../../../dev/testing/packets';
 import {
   advanceTime,
+  changeAppState,
   enterText,
   flushUpdates,
   openTab,
@@ -28,7 +28,6 @@ let runtime;
 beforeEach(async () => {
   runtime = await createTestRuntime();
   jest.setSystemTime(new Date(STARTED_AT));
-  AppState.addEventListener.mockClear();
 });
 
 function storeCountdown(durationSec = 60) {
@@ -52,11 +51,6 @@ async function submitCountdown(minutes) {
 async function listExpiryTimes(activity) {
   const { events } = await getActivity(runtime.database, activity.id);
   return events.filter((event) => event.type === 'expire').map((event) => event.at);
-}
-
-async function returnToForeground() {
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-  await flushUpdates();
 }
 
 describe('a countdown', () => {
@@ -177,7 +171,7 @@ describe('the alert notice', () => {
       await openCountdown();
       await screen.findByText(/there will be no alert/);
       runtime.notifications.setPermission({ isGranted: true });
-      await returnToForeground();
+      await changeAppState('active');
     });
 
     it('is hidden', () => {

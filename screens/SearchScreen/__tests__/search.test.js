@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildEvent } from '../../../dev/testing/builders';
+import { buildEvent, buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { enterText, openTab, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { storeActivity, storeCard } from '../../../dev/testing/storeEntities';
@@ -61,6 +61,31 @@ describe('searching', () => {
     await searchFor('urg north');
 
     expect(await screen.findByText('Group: Northside Tags: leak, urgent')).toBeVisible();
+  });
+
+  it.each([
+    ['card', (photos) => storeCard(runtime, { photos })],
+    ['event', (photos) => storeActivity(runtime, { events: [buildEvent({ photos })] })],
+  ])('highlights the word in a caption of the %s', async (ownerType, storeOwner) => {
+    await storeOwner(buildPhotos(1, { caption: 'Hairline crack' }));
+
+    await searchFor('crack');
+
+    expect(await screen.findByText('crack')).toHaveStyle(HIGHLIGHT_STYLE);
+    expect(screen.getByText('Photo P1: Hairline crack')).toBeVisible();
+  });
+
+  it('opens the event of a pressed result', async () => {
+    const events = [
+      buildEvent({ note: 'Cavitation' }),
+      buildEvent({ type: 'stop', note: 'Quiet' }),
+    ];
+    await storeActivity(runtime, { events });
+    await searchFor('cavitation');
+
+    await pressControl('Pump test');
+
+    expect(await screen.findByLabelText('Event note')).toHaveDisplayValue('Cavitation');
   });
 
   it('shows "No matches." for an empty result', async () => {
