@@ -3,6 +3,7 @@ import { hasRemainingTime } from '../../models/activities/activity';
 import { formatCaptureTime } from '../../models/captureTime';
 import { sharedStyles, spacing, typography } from '../../theme';
 import { GroupChips } from '../cards/GroupChips';
+import { VersionBadge } from '../packets/VersionBadge';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { ActivityClock } from './ActivityClock';
@@ -30,6 +31,7 @@ export function ActivityRow({ activity, ...rowProps }) {
         </Text>
       )}
       <GroupChips item={activity} />
+      <VersionBadge itemId={activity.id} />
     </ListRow>
   );
 }

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useNotificationPermission } from '../../hooks/activities/useCountdowns';
 import { useAction } from '../../hooks/ui/useAction';
 import { enableCountdownNotifications } from '../../services/activities/countdownNotifications';
@@ -10,17 +9,15 @@ const INEXACT_MESSAGE =
   'A countdown’s alert can be up to an hour late. Allow “Alarms & reminders” to get it on time.';
 
 /** Warns of a missing or late countdown notification, if a permission is off. */
-export function CountdownAlertNotice({ style }) {
+export function CountdownAlertNotice() {
   const permission = useNotificationPermission();
   const [enableNotifications] = useAction(enableCountdownNotifications);
   if (!permission || (permission.isGranted && permission.isExact)) {
     return null;
   }
   return (
-    <View style={style}>
-      <Notice message={permission.isGranted ? INEXACT_MESSAGE : DENIED_MESSAGE}>
-        <Button title="Open settings" variant="text" onPress={enableNotifications} />
-      </Notice>
-    </View>
+    <Notice message={permission.isGranted ? INEXACT_MESSAGE : DENIED_MESSAGE}>
+      <Button title="Open settings" variant="text" onPress={enableNotifications} />
+    </Notice>
   );
 }

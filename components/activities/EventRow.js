@@ -2,6 +2,7 @@ import { Text } from 'react-native';
 import { EVENT_LABELS } from '../../models/activities/activity';
 import { typography } from '../../theme';
 import { GroupChips } from '../cards/GroupChips';
+import { VersionBadge } from '../packets/VersionBadge';
 import { ListRow } from '../ui/ListRow';
 import { EventDetails } from './EventDetails';
 import { EventThumbnail } from './EventThumbnail';
@@ -26,6 +27,7 @@ export function EventRow({
         </Text>
       )}
       <GroupChips item={activity} />
+      <VersionBadge itemId={activity.id} />
     </ListRow>
   );
 }

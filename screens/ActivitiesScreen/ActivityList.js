@@ -1,6 +1,7 @@
 import { SectionList, StyleSheet, Text, View } from 'react-native';
 import { ActivityRow } from '../../components/activities/ActivityRow';
 import { CountdownAlertNotice } from '../../components/activities/CountdownAlertNotice';
+import { VersionsNotice } from '../../components/packets/VersionsNotice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { STATE_LABELS, isRunningCountdown } from '../../models/activities/activity';
 import { spacing, typography } from '../../theme';
@@ -46,9 +47,10 @@ export function ActivityList({ activities, onOpen, onEndReached }) {
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        activities.some(isRunningCountdown) ? (
-          <CountdownAlertNotice style={styles.sectionHeader} />
-        ) : null
+        <View style={styles.notices}>
+          <VersionsNotice />
+          {activities.some(isRunningCountdown) && <CountdownAlertNotice />}
+        </View>
       }
       ListEmptyComponent={
         <EmptyState
@@ -63,6 +65,7 @@ export function ActivityList({ activities, onOpen, onEndReached }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  notices: { gap: spacing.sm, paddingTop: spacing.sm },
   sectionHeader: { paddingTop: spacing.lg },
   item: { paddingTop: spacing.sm },
 });
