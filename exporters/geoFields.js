@@ -19,6 +19,15 @@ export function listCardItems(document) {
   return document.items.filter((item) => item.itemType === 'card');
 }
 
+export function listLocatedCards(document) {
+  return listCardItems(document).filter((card) => card.location);
+}
+
+/** Returns why a geo-export omits the document item `item`, or null. */
+export function getGeoOmissionReason(item) {
+  return item.itemType === 'card' ? null : 'cards only';
+}
+
 export function getSiteFields({ group, subgroup }) {
   return [
     defineTextField('group', group, `${group} name`, (card) => card.groupName),

@@ -21,6 +21,7 @@ const ATTACHMENT_FIELDS = [
   defineTextField('cardId', 'Card ID', 'UUID of the photo’s card', (photo) => photo.cardId),
   defineTextField('file', 'File', 'Path in this bundle; empty if missing', getImagePath),
   defineTextField('reference', 'Photo ID', 'ID in this report', (photo) => photo.reference),
+  defineTextField('caption', 'Caption', 'Photo caption; empty if none', (photo) => photo.caption),
 ];
 
 const DICTIONARY_FIELDS = [

@@ -1,6 +1,6 @@
 import { UserError } from '../../utils/UserError';
-import { getZipByteCount } from '../../utils/writeZip';
-import { CARDS_ONLY_NOTICE, listCardItems } from '../geoFields';
+import { estimateDataByteCount } from '../estimateDataByteCount';
+import { CARDS_ONLY_NOTICE, getGeoOmissionReason, listCardItems } from '../geoFields';
 import { writeZipVolumes, ZIP_FILE_TYPE } from '../writeZipVolumes';
 import { buildGisEntries } from './buildGisEntries';
 
@@ -10,10 +10,21 @@ export const gisExporter = {
   description: 'GeoJSON, tables and photos for GIS software. Cards only, no activities.',
   notice: CARDS_ONLY_NOTICE,
   mappingToggle: { reportField: 'gisBundle', description: 'Each export adds GeoJSON and tables' },
-  estimateByteCount: (document) => getZipByteCount(buildGisEntries(document)),
+  getOmissionReason: getGeoOmissionReason,
+  estimateByteCount,
   assertExportable,
   writeFiles,
 };
+
+function estimateByteCount(document) {
+  return estimateDataByteCount(listCardItems(document), {
+    perFile: 4300,
+    perRecord: 750,
+    perPhoto: 220,
+    textCopyCount: 1,
+    renditions: ['report'],
+  });
+}
 
 function assertExportable(document) {
   if (listCardItems(document).length === 0) {

@@ -1,10 +1,14 @@
+import { isCoarseFix } from '../../models/location/location';
 import { groupByKey } from '../../utils/groupByKey';
 import { sumBy } from '../../utils/sumBy';
 
-/** Returns one site for each subgroup of the card items `cards` that has a device fix. */
+/** Returns one site for each subgroup of the card items `cards` with a device fix that is not coarse. */
 export function listSites(cards) {
   const measuredCards = cards.filter(
-    (card) => card.subgroupId !== null && card.location?.gpsSource === 'device',
+    (card) =>
+      card.subgroupId !== null &&
+      card.location?.gpsSource === 'device' &&
+      !isCoarseFix(card.location),
   );
   const cardsBySubgroupId = groupByKey(measuredCards, (card) => card.subgroupId);
   return Array.from(cardsBySubgroupId.values(), (siteCards) => {

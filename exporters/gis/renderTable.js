@@ -7,9 +7,19 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // so a negative number stays a number.
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
 
+// A spreadsheet whose list separator is ";" ignores the quotes around a field, so it starts a cell
+// after each semicolon and line break in the text.
+const EMBEDDED_FORMULA_PATTERN = /[;\r\n](?=(?:[^\S\r\n]|")*[=+\-@])/g;
+
+function escapeEmbeddedFormulas(value) {
+  return typeof value === 'string' ? value.replace(EMBEDDED_FORMULA_PATTERN, "$&'") : value;
+}
+
 export function renderCsv({ fields, records }) {
   const header = fields.map((field) => field.name);
-  const rows = records.map((record) => fields.map((field) => field.getValue(record)));
+  const rows = records.map((record) =>
+    fields.map((field) => escapeEmbeddedFormulas(field.getValue(record))),
+  );
   const csv = Papa.unparse([header, ...rows], { escapeFormulae: FORMULA_PATTERN });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }

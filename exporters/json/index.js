@@ -1,10 +1,8 @@
-import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
 import { indexById } from '../../utils/indexById';
-import { sumBy } from '../../utils/sumBy';
 import { throwIfAborted } from '../../utils/throwIfAborted';
-import { getZipByteCount } from '../../utils/writeZip';
 import { listDocumentPhotos } from '../buildReportDocument';
 import { describeOutputFile } from '../describeOutputFile';
+import { estimateDataByteCount } from '../estimateDataByteCount';
 import { writeZipVolumes, ZIP_FILE_TYPE } from '../writeZipVolumes';
 import { buildPhotoEntry } from './photoEntries';
 import { serializeData } from './serializeData';
@@ -26,9 +24,13 @@ export const jsonExporter = {
 };
 
 function estimateByteCount(document, options) {
-  return options?.includePhotos
-    ? sumBy(buildVolumes(document), getZipByteCount)
-    : getUtf8ByteCount(renderJson(document, { includePhotos: false }));
+  return estimateDataByteCount(document.items, {
+    perFile: 900,
+    perRecord: 850,
+    perPhoto: 400,
+    textCopyCount: 1,
+    renditions: options?.includePhotos ? ['full'] : [],
+  });
 }
 
 async function writeFiles({ document, options, adapters, outputDirectory, onProgress, signal }) {

@@ -1,23 +1,26 @@
 import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
+import { mapWithYields } from '../../utils/mapWithYields';
 import { MAX_VOLUME_BYTE_COUNT, splitIntoVolumes } from '../../utils/splitIntoVolumes';
 import { getZipByteCount, getZipEntriesByteCount } from '../../utils/writeZip';
-import { listCardItems } from '../geoFields';
+import { listLocatedCards } from '../geoFields';
 import { formatVolumeName } from '../writeZipVolumes';
 import { getImagePath, getThumbnailPath } from './renderBalloon';
 import { renderKml, renderPlacemark } from './renderKml';
 
 /** Returns the zip entries of each self-contained volume; none if no card has a location. */
-export function buildKmzVolumes(document) {
+export async function buildKmzVolumes(document, signal) {
   const { title, labels } = document;
-  const cards = listCardItems(document).filter((card) => card.location);
+  const cards = listLocatedCards(document);
   const longestName = formatVolumeName(title, cards.length - 1, cards.length);
   const maxByteCount = MAX_VOLUME_BYTE_COUNT - getZipByteCount(buildEntries(longestName, []));
 
-  const placemarks = cards.map((card) => {
+  function buildPlacemark(card) {
     const xml = renderPlacemark(card, labels);
     const placemark = attachImages(xml, card, 'full');
     return placemark.byteCount <= maxByteCount ? placemark : attachImages(xml, card, 'report');
-  });
+  }
+
+  const placemarks = await mapWithYields(cards, buildPlacemark, signal);
   return splitIntoVolumes(placemarks, maxByteCount).map((volume, index, volumes) =>
     buildEntries(formatVolumeName(title, index, volumes.length), volume),
   );

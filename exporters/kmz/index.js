@@ -1,7 +1,6 @@
-import { sumBy } from '../../utils/sumBy';
 import { UserError } from '../../utils/UserError';
-import { getZipByteCount } from '../../utils/writeZip';
-import { CARDS_ONLY_NOTICE, listCardItems } from '../geoFields';
+import { estimateDataByteCount } from '../estimateDataByteCount';
+import { CARDS_ONLY_NOTICE, getGeoOmissionReason, listLocatedCards } from '../geoFields';
 import { writeZipVolumes } from '../writeZipVolumes';
 import { buildKmzVolumes } from './buildKmzVolumes';
 
@@ -11,13 +10,25 @@ export const kmzExporter = {
   description: 'Placemarks with photos for globe viewers. Cards only, no activities.',
   notice: CARDS_ONLY_NOTICE,
   mappingToggle: { reportField: 'kmz', description: 'Each export adds a file for globe viewers' },
-  estimateByteCount: (document) => sumBy(buildKmzVolumes(document), getZipByteCount),
+  getOmissionReason: (item) => getGeoOmissionReason(item) ?? (item.location ? null : 'no GPS'),
+  estimateByteCount,
   assertExportable,
   writeFiles,
 };
 
+function estimateByteCount(document) {
+  const cards = listLocatedCards(document);
+  return estimateDataByteCount(cards, {
+    perFile: cards.length > 0 ? 400 : 0,
+    perRecord: 2950,
+    perPhoto: 400,
+    textCopyCount: 2,
+    renditions: ['thumbnail', 'full'],
+  });
+}
+
 function assertExportable(document) {
-  if (!listCardItems(document).some((card) => card.location)) {
+  if (listLocatedCards(document).length === 0) {
     throw new UserError('No card in this report has GPS, so there is no KMZ');
   }
 }
@@ -28,7 +39,7 @@ async function writeFiles({ document, adapters, outputDirectory, onProgress, sig
     outputDirectory,
     fileBaseName: document.fileBaseName,
     fileType: { extension: 'kmz', mimeType: 'application/vnd.google-earth.kmz' },
-    volumes: buildKmzVolumes(document),
+    volumes: await buildKmzVolumes(document, signal),
     onProgress,
     signal,
   });

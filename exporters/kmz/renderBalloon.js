@@ -41,11 +41,12 @@ function listDetails({ groupName, subgroupName, tags, createdAt, updatedAt, loca
 }
 
 function renderPhoto(photo) {
+  const label = renderText([photo.reference, photo.caption].filter(Boolean).join(': '));
   if (!photo.files) {
-    return `<p>${photo.reference} (photo missing)</p>`;
+    return `<p>${label} (photo missing)</p>`;
   }
   const image = `<img src="${getThumbnailPath(photo)}" alt="${photo.reference}"/>`;
-  return `<p><a href="${getImagePath(photo)}">${image}</a><br/>${photo.reference}</p>`;
+  return `<p><a href="${getImagePath(photo)}">${image}</a><br/>${label}</p>`;
 }
 
 // A KML viewer replaces entities such as $[name] in a balloon.

@@ -80,6 +80,15 @@ describe('gisExporter', () => {
     expect(readCoordinates(bundle, 'sites.geojson')).toEqual([[22, 11]]);
   });
 
+  it('excludes a coarse fix from the centroid', async () => {
+    const bundle = await exportBundle([
+      buildSiteCard({ lat: 10, lon: 20 }),
+      buildSiteCard({ lat: 12, lon: 24, accuracyM: 900 }),
+    ]);
+
+    expect(readCoordinates(bundle, 'sites.geojson')).toEqual([[20, 10]]);
+  });
+
   it('computes the centroid of a site that spans the antimeridian', async () => {
     const bundle = await exportBundle([179.5, -178.5].map((lon) => buildSiteCard({ lat: 0, lon })));
 
@@ -94,6 +103,14 @@ describe('gisExporter', () => {
     const [attachment] = readRecords(bundle, 'attachments.csv');
     expect(attachment).toMatchObject({ photoId: card.photos[0].id, cardId: card.id });
     expect((await sharp(bundle[attachment.file]).metadata()).width).toBe(1280);
+  });
+
+  it('writes the caption as the last column of attachments.csv', async () => {
+    const card = buildCard({ photos: buildPhotos(1, { caption: 'Flange, "north"' }) });
+
+    const [attachment] = readRecords(await exportBundle([card]), 'attachments.csv');
+
+    expect(Object.entries(attachment).at(-1)).toEqual(['caption', 'Flange, "north"']);
   });
 
   it('leaves `file` empty for a missing photo', async () => {

@@ -20,6 +20,19 @@ describe('renderCsv', () => {
     },
   );
 
+  it.each(['Reading;=1+1;end', 'Reading; +1;end', 'Reading;"=1+1";end', 'Reading\n@SUM(A1);end'])(
+    'gives no formula if %j is read with ";" as the separator',
+    (text) => {
+      const cells = renderValue(text).split(/[;\r\n]/);
+
+      expect(cells.filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
+    },
+  );
+
+  it('leaves a semicolon before other text as it is', () => {
+    expect(renderValue('Dry; no leak')).toContain('\r\nDry; no leak\r\n');
+  });
+
   it('leaves a negative number as it is', () => {
     expect(renderValue(-89.3838)).toContain('\r\n-89.3838\r\n');
   });

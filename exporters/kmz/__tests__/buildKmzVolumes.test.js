@@ -33,7 +33,7 @@ describe('buildKmzVolumes', () => {
 
     for (let fullByteCount = 39_995_000; fullByteCount <= 40_000_000; fullByteCount += 5) {
       byteCounts.push(
-        ...buildKmzVolumes(await buildDocument(cards, fullByteCount)).map(getZipByteCount),
+        ...(await buildKmzVolumes(await buildDocument(cards, fullByteCount))).map(getZipByteCount),
       );
     }
 
@@ -42,7 +42,9 @@ describe('buildKmzVolumes', () => {
   });
 
   it('never splits a card across volumes', async () => {
-    const volumes = buildKmzVolumes(await buildDocument([2, 2].map(buildLocatedCard), 25_000_000));
+    const volumes = await buildKmzVolumes(
+      await buildDocument([2, 2].map(buildLocatedCard), 25_000_000),
+    );
 
     const imageNames = volumes.map((entries) =>
       entries.map(({ name }) => name).filter((name) => name.startsWith('images/')),
@@ -54,7 +56,7 @@ describe('buildKmzVolumes', () => {
   });
 
   it('uses the report renditions only for a card that exceeds 80 MB alone', async () => {
-    const [entries] = buildKmzVolumes(
+    const [entries] = await buildKmzVolumes(
       await buildDocument([12, 1].map(buildLocatedCard), 7_000_000),
     );
 
@@ -72,6 +74,6 @@ describe('formatGpsCoverage', () => {
   ])('describes located cards with the photo counts %j', async (photoCounts, expected) => {
     const cards = [...photoCounts.map(buildLocatedCard), buildCard({ photos: buildPhotos(1) })];
 
-    expect(formatGpsCoverage(await buildDocument(cards, 50_000_000))).toBe(expected);
+    expect(await formatGpsCoverage(await buildDocument(cards, 50_000_000))).toBe(expected);
   });
 });

@@ -127,6 +127,14 @@ describe('kmzExporter', () => {
     expect(await Promise.all(images)).toMatchObject([{ width: 400 }, { width: 1600 }]);
   });
 
+  it('shows the caption of a photo as typed, after its ID', async () => {
+    const { balloon } = await exportPlacemark({
+      photos: buildPhotos(1, { caption: 'Gap <2 mm & rust' }),
+    });
+
+    expect(balloon.getElementsByTagName('p')[1].textContent).toBe('C1-P1: Gap <2 mm & rust');
+  });
+
   it('names a missing photo instead of linking it', async () => {
     const placemark = await exportPlacemark(
       { photos: buildPhotos(1) },
