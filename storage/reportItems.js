@@ -1,5 +1,9 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { getLocalDate } from '../models/captureTime';
 import { getItemKey } from '../models/reports/reportItems';
 import { decodeThumbnailPhotos, THUMBNAIL_PHOTOS_JSON } from './photos';
+import { updateRows } from './rows';
 
 /** Returns the `{ itemType, itemId, sortOrder }` items of `reportId`, numbered from 1. */
 export function listReportItems(database, reportId) {
@@ -34,7 +38,13 @@ export function replaceReportItems(database, reportId, items) {
   return database.runTransaction(async (transaction) => {
     await transaction.runStatement('DELETE FROM report_items WHERE reportId = ?', [reportId]);
     await appendReportItems(transaction, reportId, items);
+    await clearPristineFlag(transaction, reportId);
   });
+}
+
+/** Records that the user edited or exported `reportId`, so that New report does not reuse it. */
+export function clearPristineFlag(database, reportId) {
+  return updateRows(database, 'reports', { id: reportId, isPristine: true }, { isPristine: false });
 }
 
 /** Returns `items` as a `json_each` parameter, each as `{ card: id }` or `{ activity: id }`. */
@@ -91,13 +101,17 @@ export function listReportItemRows(database, reportId) {
   );
 }
 
-/** Returns the item rows of the cards of `localDate`, and of the activities with an event on it. */
-export async function listDayItemRows(database, localDate) {
+/**
+ * Returns the item rows of the cards made on the day of `date`, including those dated by an earlier
+ * photo, and of the activities with an event on that day.
+ */
+export async function listDayItemRows(database, date) {
   const items = await database.getRows(
-    `SELECT 'card' AS itemType, id AS itemId FROM cards WHERE localDate = ?1
+    `SELECT 'card' AS itemType, id AS itemId FROM cards
+     WHERE localDate = ?1 OR enteredAt BETWEEN ?2 AND ?3
      UNION ALL
      SELECT DISTINCT 'activity', activityId FROM activity_events WHERE localDate = ?1`,
-    [localDate],
+    [getLocalDate(date), startOfDay(date).toISOString(), endOfDay(date).toISOString()],
   );
   return getItemRows(database, items);
 }

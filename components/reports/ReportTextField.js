@@ -7,22 +7,13 @@ import { TextField } from '../ui/TextField';
  * `isRequired`, clearing it saves the `value` from before the edit.
  */
 export function ReportTextField({ value, isRequired, onSave, ...fieldProps }) {
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
-
+  const [edit, setEdit] = useState(null);
+  const { text, previousValue } = edit ?? { text: value, previousValue: value };
   const fallbackValue = isRequired ? previousValue : '';
 
   function changeText(nextText) {
-    setText(nextText);
+    setEdit({ text: nextText, previousValue });
     onSave(normalizeSpaces(nextText) || fallbackValue);
-  }
-
-  function finishEditing() {
-    const finalValue = normalizeSpaces(text) || fallbackValue;
-    setPreviousValue(finalValue);
-    if (finalValue !== text) {
-      changeText(finalValue);
-    }
   }
 
   return (
@@ -30,11 +21,10 @@ export function ReportTextField({ value, isRequired, onSave, ...fieldProps }) {
       value={text}
       maxLength={MAX_TITLE_LENGTH}
       hint={text.length >= MAX_TITLE_LENGTH && `Maximum ${MAX_TITLE_LENGTH} characters`}
-
       placeholder={fallbackValue}
       returnKeyType="done"
       onChangeText={changeText}
-      onBlur={finishEditing}
+      onBlur={() => setEdit(null)}
       {...fieldProps}
     />
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { confirmDestructiveAction } from '../../services/dialogs';
-import { deleteReport, getReport, listReportRows, updateReport } from '../../storage/reports';
+import { saveReportFields } from '../../services/reports/saveReportFields';
+import { deleteReport, getReport, listReportRows } from '../../storage/reports';
 import { useAction } from '../ui/useAction';
 import { useAutoSave } from '../ui/useAutoSave';
 import { useDataQuery, useFormQuery } from '../ui/useDataQuery';
@@ -16,8 +17,8 @@ export function useReportRowsQuery() {
 export function useReportForm(reportId) {
   const query = useFormQuery(['report', reportId], ({ database }) => getReport(database, reportId));
   // Other screens reload when they regain focus, so a keystroke need not reload any query.
-  const { edits, changeFields, errorMessage } = useAutoSave(({ database }, fields) =>
-    updateReport(database, reportId, fields),
+  const { edits, changeFields, errorMessage } = useAutoSave((runtime, fields) =>
+    saveReportFields(runtime, reportId, fields),
   );
   const report = query.data && { ...query.data, ...edits };
   return { query, report, changeReport: changeFields, errorMessage };

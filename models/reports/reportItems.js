@@ -1,6 +1,7 @@
 import { formatCount } from '../../utils/formatCount';
 import { sumBy } from '../../utils/sumBy';
 import { getCardTitle } from '../cards/card';
+import { compareNames } from '../names';
 
 // The functions take item rows; see storage/reportItems.js.
 
@@ -26,12 +27,15 @@ export function sortItemsByTime(items) {
 
 /** Returns a copy of `items` by group name, subgroup name and time. "Unit 2" precedes "Unit 10". */
 export function sortItemsByGroup(items) {
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  const compareNames = (a, b) => (a === b ? 0 : collator.compare(a ?? '', b ?? ''));
   return sortItemsByTime(items).sort(
     (a, b) =>
-      compareNames(a.groupName, b.groupName) || compareNames(a.subgroupName, b.subgroupName),
+      compareOptionalNames(a.groupName, b.groupName) ||
+      compareOptionalNames(a.subgroupName, b.subgroupName),
   );
+}
+
+function compareOptionalNames(a, b) {
+  return a === b ? 0 : compareNames(a ?? '', b ?? '');
 }
 
 /** Returns the typed `input` as a position from 1 to `itemCount`, or null if it is not one. */
@@ -78,10 +82,13 @@ export function describeAddition(addedItems, selectedCount) {
     : `${message}. ${formatCount(skippedCount, 'was', 'were')} already in it.`;
 }
 
-/** Returns a title for a report of `items`. It has no date, because timestamps can be turned off. */
-export function proposeTitle(items) {
-  const groupNames = [...new Set(items.flatMap((item) => item.groupName ?? []))];
-  return groupNames.length === 1 ? `${groupNames[0]} field report` : 'Field report';
+/**
+ * Returns a title for a report whose items have `groupNames`, each a name or null. It has no date,
+ * because timestamps can be turned off.
+ */
+export function proposeTitle(groupNames) {
+  const names = [...new Set(groupNames.filter(Boolean))];
+  return names.length === 1 ? `${names[0]} field report` : 'Field report';
 }
 
 /**

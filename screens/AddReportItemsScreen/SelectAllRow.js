@@ -3,7 +3,10 @@ import { Button } from '../../components/ui/Button';
 import { describeItems } from '../../models/reports/reportItems';
 import { sharedStyles, spacing, typography } from '../../theme';
 
-/** The count of `items`, loaded or not, and the button that selects or deselects them all. */
+/**
+ * The count of `items`, loaded or not, and the button that selects them all. Deselect all also clears
+ * the selected items that the filter hides.
+ */
 export function SelectAllRow({ items, selection }) {
   const isAllSelected = items.every(selection.isItemSelected);
   return (
@@ -15,7 +18,9 @@ export function SelectAllRow({ items, selection }) {
         title={isAllSelected ? 'Deselect all' : 'Select all'}
         variant="text"
         isDestructive={isAllSelected}
-        onPress={() => selection.setItemsSelected(items, !isAllSelected)}
+        onPress={() =>
+          isAllSelected ? selection.replaceSelection([]) : selection.setItemsSelected(items, true)
+        }
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { VersionBadge } from '../../components/packets/VersionBadge';
 import { RowThumbnail } from '../../components/photos/RowThumbnail';
 import { STATE_LABELS } from '../../models/activities/activity';
 import { formatCaptureTime } from '../../models/captureTime';
@@ -35,6 +36,7 @@ export function ItemDescription({ item, position, titleLineCount = 1 }) {
         <Text style={typography.caption} numberOfLines={1}>
           {formatDetails(item)}
         </Text>
+        <VersionBadge itemId={item.itemId} />
       </View>
     </View>
   );

@@ -1,20 +1,32 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
 import { ChipButton } from '../../components/ui/ChipButton';
-import { Section } from '../../components/ui/Section';
 import { useLabels } from '../../hooks/settings/useSettings';
 import {
   countItemsAndPhotos,
+  describeItems,
   formatItemCounts,
   sortItemsByGroup,
   sortItemsByTime,
 } from '../../models/reports/reportItems';
-import { sharedStyles } from '../../theme';
+import { sharedStyles, typography } from '../../theme';
 
-/** The counts of `items`, with Add and the two sorts. `onSort` receives the items and a message. */
-export function ItemToolbar({ items, onAdd, onSort }) {
+/** The counts of `items` and the actions on all of them. `onChange` receives items and a message. */
+export function ItemToolbar({ items, onAdd, onChange }) {
   const labels = useLabels();
   return (
-    <Section title={formatItemCounts(countItemsAndPhotos(items))}>
+    <View>
+      <View style={sharedStyles.row}>
+        <Text style={[typography.label, sharedStyles.fill]}>
+          {formatItemCounts(countItemsAndPhotos(items))}
+        </Text>
+        <Button
+          title="Remove all"
+          variant="text"
+          isDestructive
+          onPress={() => onChange([], `Removed ${describeItems(items)}`)}
+        />
+      </View>
       <View style={sharedStyles.wrappingRow}>
         <ChipButton title="Add" label="Add cards or activities" icon="add" onPress={onAdd} />
         {items.length > 1 && (
@@ -23,17 +35,17 @@ export function ItemToolbar({ items, onAdd, onSort }) {
               title="By time"
               label="Sort by time"
               icon="swap-vertical"
-              onPress={() => onSort(sortItemsByTime(items), 'Sorted by time')}
+              onPress={() => onChange(sortItemsByTime(items), 'Sorted by time')}
             />
             <ChipButton
               title={`By ${labels.group}`}
               label={`Sort by ${labels.group}`}
               icon="swap-vertical"
-              onPress={() => onSort(sortItemsByGroup(items), `Sorted by ${labels.group}`)}
+              onPress={() => onChange(sortItemsByGroup(items), `Sorted by ${labels.group}`)}
             />
           </>
         )}
       </View>
-    </Section>
+    </View>
   );
 }

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ReportTextField } from '../../components/reports/ReportTextField';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { SheetHost } from '../../components/ui/Sheet';
 import { useReportItems } from '../../hooks/reports/useReportItems';
 import { describeItems, getItemKey, moveItem } from '../../models/reports/reportItems';
-import { spacing, typography } from '../../theme';
+import { spacing } from '../../theme';
 import { DeleteReportButton } from './DeleteReportButton';
 import { ItemList } from './ItemList';
 import { ItemSheet } from './ItemSheet';
 import { ItemToolbar } from './ItemToolbar';
 import { OmissionsNotice } from './OmissionsNotice';
 import { ReportActions } from './ReportActions';
+import { TitleField } from './TitleField';
 
 export function ReportBuilder({ report, changeReport, errorMessage, omissions }) {
   const navigation = useNavigation();
@@ -47,14 +47,7 @@ export function ReportBuilder({ report, changeReport, errorMessage, omissions })
 
   const header = (
     <View style={styles.header}>
-      <ReportTextField
-        title="Title"
-        label="Report title"
-        value={report.title}
-        isRequired
-        inputStyle={typography.title}
-        onSave={(title) => changeReport({ title })}
-      />
+      <TitleField report={report} items={items} changeReport={changeReport} />
       {omissions && (
         <OmissionsNotice
           omissions={omissions}
@@ -64,7 +57,7 @@ export function ReportBuilder({ report, changeReport, errorMessage, omissions })
         />
       )}
       {items.length > 0 && (
-        <ItemToolbar items={items} onAdd={openItemPicker} onSort={changeItems} />
+        <ItemToolbar items={items} onAdd={openItemPicker} onChange={changeItems} />
       )}
     </View>
   );

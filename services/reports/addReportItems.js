@@ -1,7 +1,12 @@
 import { sortItemsByTime } from '../../models/reports/reportItems';
 import { listActivityIds } from '../../storage/activities';
 import { listCardIds } from '../../storage/cards';
-import { getItemRows, appendReportItems, excludeReportItems } from '../../storage/reportItems';
+import {
+  getItemRows,
+  appendReportItems,
+  clearPristineFlag,
+  excludeReportItems,
+} from '../../storage/reportItems';
 
 /**
  * Returns the `{ itemType, itemId }` items of `itemType` that `reportId` does not hold, newest
@@ -22,6 +27,7 @@ export function addReportItems({ database }, reportId, items) {
     const newItems = await excludeReportItems(transaction, reportId, items);
     const addedItems = sortItemsByTime(await getItemRows(transaction, newItems));
     await appendReportItems(transaction, reportId, addedItems);
+    await clearPristineFlag(transaction, reportId);
     return addedItems;
   });
 }

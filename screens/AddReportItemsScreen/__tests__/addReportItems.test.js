@@ -58,6 +58,19 @@ describe('the item picker', () => {
     expect(await listStoredExcerpts()).toEqual(['Pump']);
   });
 
+  it('clears the cards that the filter hides with Deselect all', async () => {
+    await storeCard(runtime, { text: 'Pump', tags: ['leak'] });
+    await storeCard(runtime, { text: 'Roof' });
+    await openPicker();
+    await pressControl('Select all');
+    await pressControl('Tag filter');
+    await pressControl('leak', 'radio');
+
+    await pressControl('Deselect all');
+
+    expect(screen.getByRole('button', { name: 'Select what to add' })).toBeDisabled();
+  });
+
   it('adds a card and an activity together', async () => {
     await storeCard(runtime, { text: 'Roof' });
     await storeActivity(runtime, { title: 'Pump test' });

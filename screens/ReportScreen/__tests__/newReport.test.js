@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { readPdfText } from '../../../dev/testing/readPdfText';
 import {
+  enterText,
   flushUpdates,
   openTab,
   pressBack,
@@ -74,6 +75,33 @@ describe('a new report', () => {
 
     const row = await screen.findByRole('button', { name: 'Northside field report' });
     expect(row).toHaveTextContent(/1 card · 1 activity/);
+  });
+
+  it('is reopened by New report until it is changed', async () => {
+    for (let visitCount = 0; visitCount < 3; visitCount += 1) {
+      await pressControl('New report');
+      await pressBack();
+    }
+
+    expect(await listReportRows(runtime.database)).toHaveLength(1);
+  });
+
+  it('takes its title from the cards that replace the proposed ones', async () => {
+    await pressControl('New report');
+
+    await pressControl('Remove all');
+    await pressControl('Add today’s');
+
+    expect(screen.getByLabelText('Report title')).toHaveDisplayValue('Harbor field report');
+  });
+
+  it('keeps a typed title when its cards change', async () => {
+    await pressControl('New report');
+    await enterText('Report title', 'Spring survey');
+
+    await pressControl('Remove all');
+
+    expect(await listReportRows(runtime.database)).toMatchObject([{ title: 'Spring survey' }]);
   });
 
   it('is created once on a double tap', async () => {

@@ -106,6 +106,20 @@ describe('sorting', () => {
   });
 });
 
+describe('Remove all', () => {
+  beforeEach(() => pressControl('Remove all'));
+
+  it('empties the report', () => {
+    expect(screen.getByText('No cards in this report yet')).toBeVisible();
+  });
+
+  it('can be undone', async () => {
+    await pressControl('Undo');
+
+    expect(listItemTitles()).toEqual(['Pump', 'Roof', 'Valve']);
+  });
+});
+
 describe('the actions on an item', () => {
   beforeEach(() => pressControl('Pump'));
 
