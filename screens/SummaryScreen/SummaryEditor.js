@@ -20,7 +20,7 @@ export function SummaryEditor({ form, items }) {
   }
 
   function citePhoto(photo) {
-    form.setText(insertAtCursor(photo.reference));
+    form.changeText(insertAtCursor(photo.reference), [photo]);
     setIsPickerOpen(false);
   }
 
@@ -39,14 +39,14 @@ export function SummaryEditor({ form, items }) {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} errorMessage={form.draftErrorMessage}>
       <TextField
         label="Summary text"
         placeholder="What should the reader know first? Start a line with - for a bullet."
         multiline
         autoFocus
         value={form.text}
-        onChangeText={form.setText}
+        onChangeText={(text) => form.changeText(text)}
         onSelectionChange={({ nativeEvent }) => setCursorOffset(nativeEvent.selection.end)}
         style={styles.field}
         inputStyle={sharedStyles.fill}

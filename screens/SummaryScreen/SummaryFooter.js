@@ -17,7 +17,7 @@ export function SummaryFooter({ form, children }) {
         {children}
         <Button
           title="Save"
-          disabled={!form.hasChanges}
+          disabled={!form.canSave}
           style={sharedStyles.fill}
           onPress={form.saveText}
         />

@@ -11,7 +11,7 @@ import { SummaryFooter } from './SummaryFooter';
 import { SummaryPreview } from './SummaryPreview';
 
 export function SummaryForm({ content }) {
-  const { report, items, isModelAvailable } = content;
+  const { report, items, isModelAvailable, outdatedMessage } = content;
   const navigation = useNavigation();
   const form = useSummaryForm(content);
   const [isEditing, setIsEditing] = useState(false);
@@ -32,7 +32,13 @@ export function SummaryForm({ content }) {
     return <SummaryEditor form={form} items={items} />;
   }
   return (
-    <FormScreen footer={<SummaryFooter form={form} />}>
+    <FormScreen footer={<SummaryFooter form={form} />} errorMessage={form.draftErrorMessage}>
+      {form.isDraftRestored && (
+        <Notice message="Your unsaved changes are back. Save to keep them." />
+      )}
+      {outdatedMessage !== null && (
+        <Notice tone="error" message={`${outdatedMessage} Check it, then save.`} />
+      )}
       {isModelAvailable ? (
         <GenerateControls form={form} />
       ) : (
@@ -48,7 +54,7 @@ export function SummaryForm({ content }) {
           onPress={() => setIsEditing(true)}
         />
       ) : (
-        <SummaryPreview text={form.text} photos={form.photos} />
+        <SummaryPreview text={form.text} photos={form.citablePhotos} />
       )}
     </FormScreen>
   );

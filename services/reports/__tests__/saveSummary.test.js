@@ -3,11 +3,14 @@ import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { readJsonFile } from '../../../dev/testing/readJsonFile';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { storeCard, storeReport } from '../../../dev/testing/storeEntities';
+import { createCardItem } from '../../../models/item';
 import { moveItem } from '../../../models/reports/reportItems';
 import { listReportItems, replaceReportItems } from '../../../storage/reportItems';
 import { getReportContent } from '../../../storage/reports';
 import { deleteCards } from '../../cards/deleteCards';
+import { addReportItems } from '../addReportItems';
 import { exportReport } from '../exportReport';
+import { loadReportDocument } from '../loadReportDocument';
 import { saveSummary } from '../saveSummary';
 
 let runtime;
@@ -29,6 +32,11 @@ async function getSummary() {
 
 async function exportFile(format) {
   return (await exportReport(runtime, { reportId, format })).files[0].uri;
+}
+
+async function moveLastItemToStart() {
+  const items = await listReportItems(runtime.database, reportId);
+  await replaceReportItems(runtime.database, reportId, moveItem(items, 2, 0));
 }
 
 function stripTags(markup) {
@@ -68,10 +76,7 @@ describe('saveSummary', () => {
 });
 
 describe('a summary that cites C3-P1, after card 3 moved to position 1', () => {
-  beforeEach(async () => {
-    const items = await listReportItems(runtime.database, reportId);
-    await replaceReportItems(runtime.database, reportId, moveItem(items, 2, 0));
-  });
+  beforeEach(moveLastItemToStart);
 
   it('cites C1-P1 in the DOCX', async () => {
     const entries = await readZipEntries(runtime.fileSystem, await exportFile('docx'));
@@ -91,5 +96,24 @@ describe('a summary that cites C3-P1, after card 3 moved to position 1', () => {
     await exportFile('pdf');
 
     expect(stripTags(renderPdf.mock.calls[0][0].html)).toContain('Seal leaks (C1-P1).');
+  });
+});
+
+describe('a name that resembles a photo ID', () => {
+  it('is not rewritten by a reorder', async () => {
+    await saveSummary(runtime, reportId, 'Column C2 - P1');
+
+    await moveLastItemToStart();
+
+    expect((await getSummary()).text).toBe('Column C2 - P1');
+  });
+
+  it('does not become a citation when a photo gets that ID', async () => {
+    await saveSummary(runtime, reportId, 'Breaker C4-P1 (C1-P1)');
+    const card = await storeCard(runtime, { photos: buildPhotos(1) });
+
+    await addReportItems(runtime, reportId, [createCardItem(card)]);
+
+    expect((await loadReportDocument(runtime, reportId)).summaryReferences).toEqual(['C1-P1']);
   });
 });
