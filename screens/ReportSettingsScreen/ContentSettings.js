@@ -13,6 +13,18 @@ export function ContentSettings({ report, changeReport }) {
       />
       <TimestampsNotice report={report} />
       <SwitchRow
+        title="Include coordinates"
+        subtitle="In PDF, DOCX and JSON. KMZ and the GIS bundle always keep them."
+        value={report.includeCoordinates}
+        onValueChange={(includeCoordinates) => changeReport({ includeCoordinates })}
+      />
+      <SwitchRow
+        title="Card list"
+        subtitle="A linked table of the cards, from six cards up"
+        value={report.includeCardList}
+        onValueChange={(includeCardList) => changeReport({ includeCardList })}
+      />
+      <SwitchRow
         title="Include summary"
         subtitle="Before the cards, once you save one"
         value={report.includeSummary}

@@ -1,5 +1,6 @@
-import { PhotoSizeControl } from '../../components/reports/PhotoSizeControl';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { getLayout } from '../../exporters/layout/registry';
+import { LayoutPicker } from './LayoutPicker';
 
 const PAPER_SIZE_OPTIONS = [
   { value: 'a4', label: 'A4' },
@@ -11,22 +12,20 @@ const PHOTOS_PER_ROW_OPTIONS = [1, 2, 3].map((value) => ({ value, label: String(
 export function LayoutSettings({ report, changeReport }) {
   return (
     <>
+      <LayoutPicker value={report.layout} onChange={(layout) => changeReport({ layout })} />
+      {getLayout(report.layout).usesPhotosPerRow && (
+        <SegmentedControl
+          title="Photos per row"
+          options={PHOTOS_PER_ROW_OPTIONS}
+          value={report.photosPerRow}
+          onChange={(photosPerRow) => changeReport({ photosPerRow })}
+        />
+      )}
       <SegmentedControl
         title="Paper size"
         options={PAPER_SIZE_OPTIONS}
         value={report.paperSize}
         onChange={(paperSize) => changeReport({ paperSize })}
-      />
-      <SegmentedControl
-        title="Photos per row"
-        options={PHOTOS_PER_ROW_OPTIONS}
-        value={report.photosPerRow}
-        onChange={(photosPerRow) => changeReport({ photosPerRow })}
-      />
-      <PhotoSizeControl
-        report={report}
-        changeReport={changeReport}
-        hint="Small photos make a PDF or DOCX easier to e-mail."
       />
     </>
   );

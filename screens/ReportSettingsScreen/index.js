@@ -3,7 +3,7 @@ import { FormScreen } from '../../components/ui/FormScreen';
 import { ContentSettings } from './ContentSettings';
 import { LayoutSettings } from './LayoutSettings';
 import { MappingSettings } from './MappingSettings';
-import { NameSettings } from './NameSettings';
+import { OpeningPageSettings } from './OpeningPageSettings';
 
 /** Edits the settings of `route.params.reportId`. Each change is saved at once. */
 export function ReportSettingsScreen({ route }) {
@@ -11,9 +11,9 @@ export function ReportSettingsScreen({ route }) {
     <ReportFormView reportId={route.params.reportId}>
       {(form) => (
         <FormScreen errorMessage={form.errorMessage}>
-          <NameSettings {...form} />
-          <ContentSettings {...form} />
+          <OpeningPageSettings {...form} />
           <LayoutSettings {...form} />
+          <ContentSettings {...form} />
           <MappingSettings {...form} />
         </FormScreen>
       )}

@@ -1,11 +1,13 @@
 import { ReportTextField } from '../../components/reports/ReportTextField';
+import { LetterheadRow } from './LetterheadRow';
 
-export function NameSettings({ report, changeReport }) {
+export function OpeningPageSettings({ report, changeReport }) {
   return (
     <>
+      <LetterheadRow />
       <ReportTextField
         title="Prepared by"
-        placeholder="Your name or company"
+        placeholder="Your name"
         autoCapitalize="words"
         value={report.preparedBy}
         onSave={(preparedBy) => changeReport({ preparedBy })}
@@ -16,6 +18,14 @@ export function NameSettings({ report, changeReport }) {
         autoCapitalize="words"
         value={report.preparedFor}
         onSave={(preparedFor) => changeReport({ preparedFor })}
+      />
+      <ReportTextField
+        title="Job reference"
+        placeholder="Job, order or project number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={report.jobReference}
+        onSave={(jobReference) => changeReport({ jobReference })}
       />
     </>
   );
