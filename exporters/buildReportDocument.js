@@ -2,10 +2,13 @@ import { describeActivity, EVENT_LABELS } from '../models/activities/activity';
 import { getLocalDate, getUtcOffsetMinutes } from '../models/captureTime';
 import { DEFAULT_INHERIT_RADIUS_M } from '../models/location/inheritance';
 import { getDistanceMeters, NO_LOCATION, pickLocation } from '../models/location/location';
-import { normalizeSpaces } from '../models/names';
 import { getPhotoUri, RENDITIONS } from '../models/photos/photo';
-import { formatReportPhotoId, getReferencedShortIds } from '../models/photos/photoReferences';
-import { EMPTY_LETTERHEAD, getLogoUri } from '../models/reports/letterhead';
+import {
+  formatReportPhotoId,
+  getMissingShortIds,
+  getReferencedShortIds,
+} from '../models/photos/photoReferences';
+import { EMPTY_LETTERHEAD, getLogoUri, listDetailLines } from '../models/reports/letterhead';
 import {
   indexByReference,
   listCitablePhotos,
@@ -26,7 +29,7 @@ const MAX_SAME_TIME_INTERVAL_MS = 60 * 60_000;
  *
  * A time is `{ utc, utcOffsetMinutes, includeOffset }`, or null with timestamps off. A `location` is
  * null with coordinates off. `text` has its references printed as photo IDs, `typedText` is as stored,
- * and `unresolvedShortIds` are the numbers that it references and no photo has.
+ * and `missingShortIds` are the numbers that it references and no photo has.
  *
  * A photo's `files` maps each rendition to `{ uri, byteCount }`, and is null if a file is missing. Its
  * `takenAt` and `location` are its own, and `hasDistinctTime` and `hasDistinctLocation` say whether
@@ -112,10 +115,7 @@ function buildLetterhead(
   const byteCount = uri && fileSystem.getFileSize(uri);
   return {
     companyName,
-    detailLines: companyDetails
-      .split(/[\r\n]/)
-      .map(normalizeSpaces)
-      .filter(Boolean),
+    detailLines: listDetailLines(companyDetails),
     logo: byteCount ? { uri, byteCount, width: logoWidth, height: logoHeight } : null,
   };
 }
@@ -191,7 +191,7 @@ function buildText(typedText, photosByShortId) {
   return {
     typedText,
     text: joinSegments(resolveReferences(typedText, photos)),
-    unresolvedShortIds: shortIds.filter((shortId) => !photosByShortId.has(shortId)),
+    missingShortIds: getMissingShortIds(typedText, photos),
   };
 }
 

@@ -1,6 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useAction } from '../../hooks/ui/useAction';
-
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { formatFileSize } from '../../utils/formatFileSize';
@@ -8,7 +7,10 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Section } from './Section';
 
-/** Lists exported `files`, each with its size, Share and, if `canPreview`, Preview. */
+/**
+ * Lists exported `files`, each with its size, the messages in its optional `omissions`, Share and, if
+ * `canPreview`, Preview.
+ */
 export function ExportResults({ files, hint, canPreview = true }) {
   const [previewFile] = useAction(({ sharing }, file) => sharing.previewFile(file));
   const [shareFile] = useAction(({ sharing }, file) => sharing.shareFile(file));
@@ -21,12 +23,21 @@ export function ExportResults({ files, hint, canPreview = true }) {
       {files.map((file) => (
         <View key={file.uri} style={[sharedStyles.panel, styles.file]}>
           <View style={styles.description}>
-            <Icon name="checkmark-circle" size={32} color={colors.success} />
+            {file.omissions?.length > 0 ? (
+              <Icon name="alert-circle" size={32} />
+            ) : (
+              <Icon name="checkmark-circle" size={32} color={colors.success} />
+            )}
             <View style={styles.lines}>
               <Text style={typography.title}>{file.name}</Text>
               <Text style={typography.caption}>{formatFileSize(file.byteCount)}</Text>
             </View>
           </View>
+          {file.omissions?.map((message) => (
+            <Text key={message} role="alert" style={typography.body}>
+              {message}
+            </Text>
+          ))}
           <View style={sharedStyles.wrappingRow}>
             {canPreview && (
               <Button

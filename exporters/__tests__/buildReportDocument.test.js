@@ -115,7 +115,7 @@ describe('buildReportDocument', () => {
   it('lists the referenced numbers that no photo has', async () => {
     const item = await createItem(buildCard({ text: '[P1] [P3]', photos: buildPhotos(2) }));
 
-    expect(item.unresolvedShortIds).toEqual([3]);
+    expect(item.missingShortIds).toEqual([3]);
   });
 
   it.each([

@@ -7,9 +7,9 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { EXPORTERS } from '../../exporters/registry';
 import { useExportEstimateQuery, useReportExport } from '../../hooks/reports/useReportExport';
-import { describeMissingPhotos } from '../../models/reports/exportNotices';
 import { sharedStyles } from '../../theme';
 import { ExportOutcome } from './ExportOutcome';
+import { ExportWarnings } from './ExportWarnings';
 import { FormatOptions } from './FormatOptions';
 import { FormatRow } from './FormatRow';
 import { ReportHeading } from './ReportHeading';
@@ -19,9 +19,8 @@ export function ExportForm({ report, changeReport, errorMessage }) {
   const [options, setOptions] = useState({});
   const { format, label } = selectedExporter;
   const { data: estimate, isError: hasEstimateFailed } = useExportEstimateQuery(report, options);
-  const exportJob = useReportExport({ reportId: report.id, format, options });
-  const { result, isRunning } = exportJob;
-  const { missingPhotoReferences = [] } = result ?? estimate ?? {};
+  const exportJob = useReportExport({ report, format, options });
+  const { result, files, isRunning } = exportJob;
 
   const scrollViewRef = useRef(null);
   useEffect(() => {
@@ -37,14 +36,19 @@ export function ExportForm({ report, changeReport, errorMessage }) {
         <ExportFooter
           exportJob={exportJob}
           title={`Export ${label}`}
-          variant={result?.files[0].format === format ? 'secondary' : 'primary'}
+          variant={exportJob.hasCurrentFile ? 'secondary' : 'primary'}
         />
       }
     >
       <ScrollView ref={scrollViewRef} contentContainerStyle={sharedStyles.content}>
-        {result ? <ExportOutcome result={result} /> : <ReportHeading report={report} />}
-        {missingPhotoReferences.length > 0 && (
-          <Notice tone="error" message={describeMissingPhotos(missingPhotoReferences)} />
+        {files.length === 0 && <ReportHeading report={report} />}
+        <ExportWarnings reportId={report.id} />
+        {files.length === 0 ? (
+          estimate?.omissions.map((message) => (
+            <Notice key={message} tone="error" message={message} />
+          ))
+        ) : (
+          <ExportOutcome files={files} result={result} />
         )}
         <TimestampsNotice report={report} />
         <Section title="Format" error={hasEstimateFailed && 'The sizes could not be estimated.'}>

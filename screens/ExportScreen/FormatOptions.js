@@ -1,11 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { PhotoSizeControl } from '../../components/reports/PhotoSizeControl';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { getExporter } from '../../exporters/registry';
-
 import { spacing, typography } from '../../theme';
 import { EmailSizeNotice } from './EmailSizeNotice';
+import { PhotoSizeControl } from './PhotoSizeControl';
 
 /** The options and notices of the selected `exporter`. `estimate` is undefined while it loads. */
 export function FormatOptions({

@@ -1,30 +1,29 @@
-import { listMissingPhotoReferences } from '../../exporters/buildReportDocument';
-import { EXPORTERS, listMappingExporters } from '../../exporters/registry';
+import { EXPORTERS, isGeoFormat, listMappingExporters } from '../../exporters/registry';
+import { describeExportOmissions, MAX_EMAIL_BYTE_COUNT } from '../../models/reports/exportNotices';
 import { createYielder } from '../../utils/createYielder';
-import { loadReportDocument } from './loadReportDocument';
+import { loadExportDocuments } from './loadReportDocument';
 import { estimateSmallPhotos } from './smallPhotos';
 
-// Base64 encoding brings an attachment of this size close to the common limit of 25 MB.
-const MAX_EMAIL_BYTE_COUNT = 18_000_000;
-
 /**
- * Returns `{ itemCount, missingPhotoReferences, formats }` for the Export screen. `formats` maps each
- * format to `{ byteCount, smallByteCount, isTooLargeToEmail, mappingFormats }`.
+ * Returns `{ itemCount, omissions, formats }` for the Export screen. `omissions` are the messages
+ * about content that every format would lack. `formats` maps each format to
+ * `{ byteCount, smallByteCount, isTooLargeToEmail, mappingFormats }`.
  *
  * `byteCount` uses the report's photo size. `smallByteCount` is the estimate with Small photos, or
  * null if choosing Small would change nothing. `mappingFormats` are the formats written with it.
  */
 export async function estimateReportExport(runtime, { reportId, options = {} }) {
-  const document = await loadReportDocument(runtime, reportId);
+  const { reportDocument, geoDocument } = await loadExportDocuments(runtime, reportId);
   const yieldIfDue = createYielder();
   const formats = {};
   for (const exporter of EXPORTERS) {
+    const document = isGeoFormat(exporter.format) ? geoDocument : reportDocument;
     formats[exporter.format] = estimateFormat(exporter, document, options);
     await yieldIfDue();
   }
   return {
-    itemCount: document.items.length,
-    missingPhotoReferences: listMissingPhotoReferences(document),
+    itemCount: reportDocument.items.length,
+    omissions: describeExportOmissions(reportDocument.items),
     formats,
   };
 }

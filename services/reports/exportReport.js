@@ -1,29 +1,35 @@
 import { listMissingPhotoReferences } from '../../exporters/buildReportDocument';
-import { getExporter, listMappingExporters } from '../../exporters/registry';
-import { rejectOnAbort } from '../../utils/rejectOnAbort';
+import { getExporter, isGeoFormat, listMappingExporters } from '../../exporters/registry';
+import { describeExportOmissions } from '../../models/reports/exportNotices';
 import { splitProgress } from '../../utils/splitProgress';
 import { sumBy } from '../../utils/sumBy';
 import { UserError } from '../../utils/UserError';
-import { convertPendingPhotos } from '../photos/convertPendingPhotos';
+import { prepareReportPhotos } from '../photos/repairPhotos';
 import { runExportJob } from '../runExportJob';
-import { loadReportDocument } from './loadReportDocument';
+import { loadExportDocuments } from './loadReportDocument';
 import { estimateSmallPhotos, writeSmallPhotos } from './smallPhotos';
 
 /**
  * Writes the report `reportId` in `format`, then in the formats of its mapping toggles.
  * `onProgress` receives a fraction from 0 to 1. After a rejection no file remains.
  *
- * Returns `{ files, missingPhotoReferences, skippedFormats }`. A file is
- * `{ uri, name, mimeType, byteCount, format }`. A skipped format is `{ format, reason }`: a mapping
- * format that refused this report, with its message for the user.
+ * Returns `{ files, source, missingPhotoReferences, skippedFormats }`. A file is
+ * `{ uri, name, mimeType, byteCount, format, omissions }`, where the first file of a format has the
+ * messages about what that format lacks. `source` is the exported result of loadReportSource. A skipped
+ * format is `{ format, reason }`: a mapping format that refused this report, with its message.
  */
 export async function exportReport(
   runtime,
   { reportId, format, options = {}, onProgress, signal },
 ) {
   const exporter = getExporter(format);
-  await rejectOnAbort(convertPendingPhotos(runtime), signal);
-  const document = await loadReportDocument(runtime, reportId, signal);
+  await prepareReportPhotos(runtime, reportId, signal);
+  const { source, reportDocument, geoDocument } = await loadExportDocuments(
+    runtime,
+    reportId,
+    signal,
+  );
+  const document = isGeoFormat(format) ? geoDocument : reportDocument;
   if (document.items.length === 0) {
     throw new UserError('This report has no cards. Add a card, then export it.');
   }
@@ -32,11 +38,11 @@ export async function exportReport(
   const estimatedDocument = hasSmallPhotos ? estimateSmallPhotos(document) : document;
   exporter.assertExportable?.(estimatedDocument);
 
-  const { mappingExporters, skippedFormats } = checkMappingFormats(format, document);
+  const { mappingExporters, skippedFormats } = checkMappingFormats(format, geoDocument);
   const byteCounts = [
     exporter.estimateByteCount(estimatedDocument, options),
     ...mappingExporters.map((mappingExporter) =>
-      mappingExporter.estimateByteCount(document, options),
+      mappingExporter.estimateByteCount(geoDocument, options),
     ),
   ];
   const [onMainProgress, ...mappingProgressHandlers] = splitProgress(onProgress, byteCounts);
@@ -50,7 +56,11 @@ export async function exportReport(
       onProgress: onMainProgress,
     });
     for (const [index, mappingExporter] of mappingExporters.entries()) {
-      const mappingRequest = { ...request, onProgress: mappingProgressHandlers[index] };
+      const mappingRequest = {
+        ...request,
+        document: geoDocument,
+        onProgress: mappingProgressHandlers[index],
+      };
       writtenFiles.push(...(await writeFormat(mappingExporter, mappingRequest)));
     }
     return writtenFiles;
@@ -58,7 +68,12 @@ export async function exportReport(
 
   const files = await runExportJob(runtime, { estimatedByteCount, signal }, writeFiles);
   onProgress?.(1);
-  return { files, missingPhotoReferences: listMissingPhotoReferences(document), skippedFormats };
+  return {
+    files,
+    source,
+    missingPhotoReferences: listMissingPhotoReferences(document),
+    skippedFormats,
+  };
 }
 
 /** Splits the formats that are written with `format` into those that accept `document` and the rest. */
@@ -81,7 +96,12 @@ function checkMappingFormats(format, document) {
 
 async function writeFormat(exporter, request) {
   const files = await exporter.writeFiles(request);
-  return files.map((file) => ({ ...file, format: exporter.format }));
+  const omissions = describeExportOmissions(request.document.items, exporter.getOmissionReason);
+  return files.map((file, index) => ({
+    ...file,
+    format: exporter.format,
+    omissions: index === 0 ? omissions : [],
+  }));
 }
 
 async function writeFormatWithSmallPhotos(exporter, request) {

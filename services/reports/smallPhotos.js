@@ -1,5 +1,5 @@
 import { listDocumentPhotos } from '../../exporters/buildReportDocument';
-import { RENDITIONS } from '../../models/photos/photo';
+import { getMaxEdgePx, RENDITIONS } from '../../models/photos/photo';
 import { throwIfAborted } from '../../utils/throwIfAborted';
 import { UserError } from '../../utils/UserError';
 
@@ -10,9 +10,13 @@ const QUALITY_SIZE_RATIO = 0.95;
 
 /** Returns `document` with each `report` byteCount replaced by an estimate for the Small size. */
 export function estimateSmallPhotos(document) {
-  return replaceReportFiles(document, ({ width, height, files }) => {
-    const reportEdgePx = Math.min(RENDITIONS.report.maxEdgePx, Math.max(width, height));
-    const scale = Math.min(1, SMALL_RENDITION.maxEdgePx / reportEdgePx);
+  return replaceReportFiles(document, (photo) => {
+    const { width, height, files } = photo;
+    const reportEdgePx = Math.min(
+      getMaxEdgePx(photo, RENDITIONS.report.maxEdgePx),
+      Math.max(width, height),
+    );
+    const scale = Math.min(1, getMaxEdgePx(photo, SMALL_RENDITION.maxEdgePx) / reportEdgePx);
     return { ...files.report, byteCount: files.report.byteCount * scale ** 2 * QUALITY_SIZE_RATIO };
   });
 }
@@ -36,7 +40,8 @@ async function writeSmallPhoto({ fileSystem, imageProcessor }, photo, outputDire
     await imageProcessor.writeJpeg({
       sourceUri: photo.files.report.uri,
       outputUri,
-      ...SMALL_RENDITION,
+      maxEdgePx: getMaxEdgePx(photo, SMALL_RENDITION.maxEdgePx),
+      quality: SMALL_RENDITION.quality,
     });
   } catch (error) {
     if (error.name === 'ImageDecodeError') {

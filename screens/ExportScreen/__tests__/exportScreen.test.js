@@ -11,10 +11,11 @@ import {
   setSwitch,
 } from '../../../dev/testing/reportSteps';
 import { storeCard } from '../../../dev/testing/storeEntities';
-import { getPhotoUri } from '../../../models/photos/photo';
+import { getPhotoDirectoryUri, getPhotoUri } from '../../../models/photos/photo';
 import { getReport } from '../../../storage/reports';
 import { updateSettings } from '../../../storage/settings';
 
+const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
 const ADVISORY_PATTERN = /Auto-Attach GPS is off/;
 
 let runtime;
@@ -22,8 +23,7 @@ let card;
 
 beforeEach(async () => {
   runtime = await createTestRuntime();
-  const photos = buildPhotos(1, { width: 1280, height: 80 });
-  card = await storeCard(runtime, { ...DEVICE_LOCATION, photos });
+  card = await storeCard(runtime, { ...DEVICE_LOCATION, photos: buildPhotos(1) });
 });
 
 async function openExportScreen(overrides, entities = [card]) {
@@ -79,13 +79,25 @@ describe('a finished export', () => {
   });
 
   it('names a missing photo in a notice that stays', async () => {
-    await runtime.fileSystem.deleteEntry(getReportRenditionUri());
+    await runtime.fileSystem.deleteEntry(
+      getPhotoDirectoryUri(runtime.fileSystem, card.photos[0].id),
+    );
     await openExportScreen();
 
     await exportFormat('DOCX');
     await advanceTime(60_000);
 
     expect(screen.getByText(/^1 photo is missing.*C1-P1/)).toBeVisible();
+  });
+
+  it('holds a photo whose report rendition was missing', async () => {
+    await runtime.fileSystem.deleteEntry(getReportRenditionUri());
+    await openExportScreen();
+
+    await exportFormat('DOCX');
+
+    const entries = await readZipEntries(runtime.fileSystem, getLastSharedUri(runtime));
+    expect(Object.keys(entries)).toContain('word/media/C1-P1.jpg');
   });
 
   it('shows why it skipped a mapping format', async () => {
@@ -143,8 +155,10 @@ describe('a running export', () => {
 
 describe('an estimate above 18 MB', () => {
   it('offers Small photos with their estimate, in one tap', async () => {
+    card = await storeCard(runtime, { photos: buildPhotos(1, { width: 1280, height: 960 }) });
     await runtime.fileSystem.deleteEntry(getReportRenditionUri());
-    await runtime.fileSystem.writeBytes(getReportRenditionUri(), new Uint8Array(19_000_000));
+    const bytes = Buffer.concat([Buffer.alloc(19_000_000), JPEG_END_MARKER]);
+    await runtime.fileSystem.writeBytes(getReportRenditionUri(), bytes);
     const report = await openExportScreen();
     await screen.findByText('This file may be too large to e-mail.');
 

@@ -1,11 +1,13 @@
 import fs from 'node:fs';
 import { buildPhotos, DEVICE_LOCATION } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
+import { readJsonFile } from '../../../dev/testing/readJsonFile';
 import { readKmz } from '../../../dev/testing/readKmz';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { storeCard, storeReport } from '../../../dev/testing/storeEntities';
 import { storeLargeCard } from '../../../dev/testing/storeLargeCard';
 import { formatGpsCoverage } from '../../../exporters/kmz/formatGpsCoverage';
+import { NO_LOCATION } from '../../../models/location/location';
 import { getPhotoDirectoryUri } from '../../../models/photos/photo';
 import { exportReport } from '../exportReport';
 import { loadReportDocument } from '../loadReportDocument';
@@ -67,7 +69,9 @@ describe('KMZ export', () => {
     }
     expect(cardIds).toEqual(cards.map((card) => card.id));
     expect(files.at(-1).name).toMatch(/ part 4 of 4\.kmz$/);
-    expect(formatGpsCoverage(await loadReportDocument(runtime, reportId))).toContain('4 volumes');
+    expect(await formatGpsCoverage(await loadReportDocument(runtime, reportId))).toContain(
+      '4 volumes',
+    );
   });
 
   it('writes unique entries for the same image on two cards', async () => {
@@ -100,5 +104,26 @@ describe('GIS bundle export', () => {
       create_loc: '2027-03-01T10:05:00.000-06:00',
     });
     expect(Object.keys(properties).filter((name) => name.length > 10)).toEqual([]);
+  });
+});
+
+describe('with Include coordinates off', () => {
+  async function exportFiles(format) {
+    const card = await storeCard(runtime, DEVICE_LOCATION);
+    const report = await storeReport(runtime, [card], { includeCoordinates: false, kmz: true });
+    return (await exportReport(runtime, { reportId: report.id, format })).files;
+  }
+
+  it('the JSON has no position', async () => {
+    const [file] = await exportFiles('json');
+
+    expect((await readJsonFile(runtime.fileSystem, file.uri)).cards).toMatchObject([NO_LOCATION]);
+  });
+
+  it.each(['kmz', 'json'])('the KMZ of a %s export keeps the position', async (format) => {
+    const files = await exportFiles(format);
+
+    const { placemarks } = await readKmz(runtime.fileSystem, files.at(-1).uri);
+    expect(placemarks).toMatchObject([{ coordinates: '-89.3838,43.0735' }]);
   });
 });
