@@ -13,6 +13,7 @@ import { EditActivityScreen } from '../screens/EditActivityScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { GroupNamesScreen } from '../screens/GroupNamesScreen';
 import { ImportReviewScreen } from '../screens/ImportReviewScreen';
+import { LetterheadScreen } from '../screens/LetterheadScreen';
 import { NewActivityScreen } from '../screens/NewActivityScreen';
 import { QuickCameraScreen } from '../screens/QuickCameraScreen';
 import { ReportScreen } from '../screens/ReportScreen';
@@ -37,6 +38,7 @@ const SCREENS = [
   { name: 'Report', component: ReportScreen, title: 'Report' },
   { name: 'AddReportItems', component: AddReportItemsScreen, title: 'Add to report' },
   { name: 'ReportSettings', component: ReportSettingsScreen, title: 'Report Settings' },
+  { name: 'Letterhead', component: LetterheadScreen, title: 'Letterhead' },
   { name: 'Export', component: ExportScreen, title: 'Export' },
   { name: 'SharePacket', component: SharePacketScreen, title: 'Share packet' },
   { name: 'Versions', component: VersionsScreen, title: 'Versions' },

@@ -145,14 +145,6 @@ export async function countCards(database) {
   return cardCount;
 }
 
-export async function countOtherDayCards(database, localDate) {
-  const { cardCount } = await database.getRow(
-    'SELECT count(*) AS cardCount FROM cards WHERE localDate <> ?',
-    [localDate],
-  );
-  return cardCount;
-}
-
 /** Returns the ids of the cards that pass `filter`, oldest first. */
 export function listCardIds(database, filter) {
   const { sql, params } = buildFilterCondition(filter);

@@ -147,6 +147,8 @@ export const SAMPLE_ACTIVITIES = [
 ];
 
 export const SAMPLE_REPORT = {
+  layout: 'compact',
+  includeCardList: true,
   title: 'Northside Water annual inspection',
   preparedFor: 'Northside Water',
 };

@@ -125,6 +125,8 @@ function buildReport(overrides = {}) {
     jobReference: '',
     includeCardList: false,
     includeCoordinates: true,
+    isTitleProposed: false,
+    isPristine: false,
     ...overrides,
   };
 }
