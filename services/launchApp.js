@@ -2,6 +2,7 @@ import { isDisposable } from '../models/cards/draft';
 import { getDraft } from '../storage/draft';
 import { logError } from '../utils/logError';
 import { restoreCountdownNotifications } from './activities/countdownNotifications';
+import { moveDataToRecovery, recoverEarlierFiles } from './backups/databaseRecovery';
 import { discardDraft } from './cards/drafts';
 import { requestAutomaticFix } from './location/draftLocation';
 import { openRuntime } from './openRuntime';
@@ -39,7 +40,8 @@ const runtimesByAdapters = new WeakMap();
  */
 export async function launchApp(adapters, onBackgroundError) {
   if (!runtimesByAdapters.has(adapters)) {
-    const newRuntime = await openRuntime(adapters);
+    const beforeCreation = () => recoverEarlierFiles(adapters);
+    const newRuntime = await openRuntime(adapters, { beforeCreation });
     newRuntime.backgroundErrors.addListener(onBackgroundError);
     runtimesByAdapters.set(adapters, newRuntime);
   }
@@ -57,6 +59,13 @@ export async function launchApp(adapters, onBackgroundError) {
   const tasks = initialUrl ? LAUNCH_TASKS : [...LAUNCH_TASKS, deleteInboxFiles];
   const launchTasks = Promise.all(tasks.map((runTask) => runTask(runtime).catch(logError)));
   return { runtime, draftCardId: draft?.cardId ?? null, initialUrl, launchTasks };
+}
+
+/** Like launchApp, with a new database in place of one that could not be opened. */
+export async function launchAfterRecovery(adapters, onBackgroundError) {
+  runtimesByAdapters.delete(adapters);
+  await moveDataToRecovery(adapters);
+  return launchApp(adapters, onBackgroundError);
 }
 
 async function recoverCameraPhotos(runtime) {

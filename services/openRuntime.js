@@ -6,10 +6,10 @@ import { createLocationWatch } from './location/locationWatch';
 
 /**
  * Returns the `runtime` that every service takes first: `adapters` with an open database, plus the
- * state of work that outlives a screen.
+ * state of work that outlives a screen. The optional `databaseOptions` go to openDatabase.
  */
-export async function openRuntime(adapters) {
-  const database = await openDatabase(adapters.database);
+export async function openRuntime(adapters, databaseOptions) {
+  const database = await openDatabase(adapters.database, databaseOptions);
   await initializeSettings(database);
   const { deviceId } = await getSettings(database);
   return {
@@ -22,6 +22,8 @@ export async function openRuntime(adapters) {
     backgroundErrors: createEmitter(),
     /** Serializes the conversion and deletion of photo files. */
     enqueuePhotoTask: createSerialQueue(),
+    /** Serializes Back up, Restore and Delete all data. */
+    enqueueBackupTask: createSerialQueue(),
     /** Serializes the scheduling and cancellation of notifications. */
     enqueueNotificationUpdate: createSerialQueue(),
     /** The promises of the open dialogs and pickers; see trackPrompt. */

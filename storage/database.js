@@ -4,13 +4,15 @@ import { insertRow, selectIds } from './rows';
 import { serializeConnection } from './serializeConnection';
 import { getSettings } from './settings';
 
-/** Opens the app's one connection through `databaseAdapter`, and applies pending migrations. */
-export async function openDatabase(databaseAdapter) {
-  const database = serializeConnection(await databaseAdapter.openConnection());
-  // With an exclusive lock, WAL needs no shared-memory file, which a full disk could not create.
-  await database.executeScript('PRAGMA locking_mode = EXCLUSIVE');
+// The smallest page size of SQLite.
+const MIN_DATABASE_BYTE_COUNT = 512;
 
-  const { user_version: storedVersion } = await database.getRow('PRAGMA user_version');
+/**
+ * Opens the app's one connection through `databaseAdapter`, and applies pending migrations. If the
+ * database is missing, empty or without a schema, it first awaits the optional `beforeCreation()`.
+ */
+export async function openDatabase(databaseAdapter, { beforeCreation } = {}) {
+  const { database, storedVersion } = await connectOrCreate(databaseAdapter, beforeCreation);
   if (storedVersion > MIGRATIONS.length) {
     throw new UserError(
       'Your cards were saved by a newer version of Field Notes Capture. Update the app to open them. Nothing was changed.',
@@ -31,6 +33,26 @@ function runMigration(transaction, migration) {
   return typeof migration === 'string'
     ? transaction.executeScript(migration)
     : migration(transaction);
+}
+
+async function connectOrCreate(databaseAdapter, beforeCreation) {
+  // The size comes first, because opening an empty file makes SQLite delete its write-ahead log.
+  if ((await databaseAdapter.getDatabaseSize()) >= MIN_DATABASE_BYTE_COUNT) {
+    const connection = await connectToDatabase(databaseAdapter);
+    if (connection.storedVersion > 0) {
+      return connection;
+    }
+  }
+  await beforeCreation?.();
+  return connectToDatabase(databaseAdapter);
+}
+
+async function connectToDatabase(databaseAdapter) {
+  const database = serializeConnection(await databaseAdapter.openConnection());
+  // With an exclusive lock, WAL needs no shared-memory file, which a full disk could not create.
+  await database.executeScript('PRAGMA locking_mode = EXCLUSIVE');
+  const { user_version: storedVersion } = await database.getRow('PRAGMA user_version');
+  return { database, storedVersion };
 }
 
 /**
@@ -70,5 +92,5 @@ export function listEntityIds(database) {
 }
 
 function listIds(database, table) {
-  return selectIds(database, `SELECT id FROM ${table} ORDER BY createdAt, id`);
+  return selectIds(database, `SELECT id FROM ${table} ORDER BY createdAt, rowid`);
 }

@@ -43,9 +43,18 @@ export function setLabel(keyValueStore, level, label) {
 
 const GEO_EXPORT_COUNT_KEY = 'geoExportCount';
 
-/** Adds 1 to the count of geo-exports made with Auto-Attach GPS off, and returns the new count. */
+/** Returns the count of geo-exports made with Auto-Attach GPS off. */
+export async function getGeoExportCount(keyValueStore) {
+  return Number(await keyValueStore.getItem(GEO_EXPORT_COUNT_KEY));
+}
+
+export function setGeoExportCount(keyValueStore, geoExportCount) {
+  return keyValueStore.setItem(GEO_EXPORT_COUNT_KEY, String(geoExportCount));
+}
+
+/** Adds 1 to the geo-export count, and returns the new count. */
 export async function incrementGeoExportCount(keyValueStore) {
-  const geoExportCount = Number(await keyValueStore.getItem(GEO_EXPORT_COUNT_KEY)) + 1;
-  await keyValueStore.setItem(GEO_EXPORT_COUNT_KEY, String(geoExportCount));
+  const geoExportCount = (await getGeoExportCount(keyValueStore)) + 1;
+  await setGeoExportCount(keyValueStore, geoExportCount);
   return geoExportCount;
 }

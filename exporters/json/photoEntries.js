@@ -1,8 +1,9 @@
+import { getPhotoFileName, PHOTO_DIRECTORY_NAME } from '../../models/backups/backupFiles';
 import { getPhotoUri } from '../../models/photos/photo';
 
 /** Returns the zip entry of a photo. `file` is the `{ uri, byteCount }` of its full rendition. */
 export function buildPhotoEntry(photoId, file) {
-  return { name: `photos/${photoId}.jpg`, ...file };
+  return { name: `${PHOTO_DIRECTORY_NAME}/${getPhotoFileName(photoId)}`, ...file };
 }
 
 /** Returns the zip entry of the stored `photo`, or null if it has no full rendition. */

@@ -57,7 +57,7 @@ export const BACKUP_FIELDS = {
     enteredAt: timestamp.nullable(),
     siteConfirmedAt: timestamp.nullable(),
   }),
-  photo: makeOptional({ byteCount }),
+  photo: makeOptional({ byteCount, isCameraCapture: z.boolean() }),
   report: makeOptional({
     isTitleProposed: z.boolean(),
     isPristine: z.boolean(),

@@ -1,7 +1,9 @@
 import { getPhotoRootUri } from '../../models/photos/photo';
+import { getLogoDirectoryUri } from '../../models/reports/letterhead';
 import { eraseDatabase } from '../../storage/database';
 import { retryOnFullDisk } from '../../utils/diskSpace';
 import { restoreCountdownNotifications } from '../activities/countdownNotifications';
+import { getRecoveredRootUri } from '../backups/databaseRecovery';
 import { cancelAllLocationRequests } from '../location/locationRequests';
 import { deleteInboxFiles } from '../packets/incomingFiles';
 import { deleteCachedExports } from '../runExportJob';
@@ -11,7 +13,12 @@ import { getReserveUri } from '../spaceReserve';
 const APP_ASSET_PREFIX = 'ExponentAsset-';
 
 /** Returns the app to its state after installation. After a failure it can be called again. */
-export async function deleteAllData(runtime) {
+export function deleteAllData(runtime) {
+  // A running backup must not end with the empty state as its newest data file.
+  return runtime.enqueueBackupTask(() => cancelWorkAndDeleteData(runtime));
+}
+
+async function cancelWorkAndDeleteData(runtime) {
   cancelAllLocationRequests(runtime);
   // Cancelling comes first: after a kill, no launch could find the notification of a deleted row.
   await runtime.notifications.cancelAllNotifications();
@@ -54,6 +61,8 @@ async function deleteCacheFiles(runtime) {
 async function deleteDocumentFiles(runtime) {
   const { fileSystem } = runtime;
   await fileSystem.deleteEntry(getPhotoRootUri(fileSystem));
+  await fileSystem.deleteEntry(getLogoDirectoryUri(fileSystem));
+  await fileSystem.deleteEntry(getRecoveredRootUri(fileSystem));
   await fileSystem.deleteEntry(getReserveUri(fileSystem));
   await deleteInboxFiles(runtime);
 }

@@ -1,0 +1,189 @@
+import { listItemPhotos } from '../../models/item';
+import { DEFAULT_LABELS } from '../../models/names';
+import { getLogoDirectoryUri, getLogoUri } from '../../models/reports/letterhead';
+import { insertMissingGroups } from '../../storage/backupRows';
+import { findUsedIds } from '../../storage/importedItems';
+import { appendReportItems } from '../../storage/reportItems';
+import { insertReport, upsertSummary, setSummaryDraft } from '../../storage/reports';
+import { setGeoExportCount, setLabel, updateSettings } from '../../storage/settings';
+import { insertKeptVersionIds, insertVersionRecords } from '../../storage/versionRecords';
+import { createYielder } from '../../utils/createYielder';
+import { hasSpace } from '../../utils/diskSpace';
+import { formatFileSize } from '../../utils/formatFileSize';
+import { logError } from '../../utils/logError';
+import { mapWithYields } from '../../utils/mapWithYields';
+import { sumBy } from '../../utils/sumBy';
+import { UserError } from '../../utils/UserError';
+import { restoreCountdownNotifications } from '../activities/countdownNotifications';
+import { convertPendingPhotos } from '../photos/convertPendingPhotos';
+import { loadBackupContent } from './openBackups';
+import { countEntities, planRestore } from './planRestore';
+import { deleteRestoredDuplicates } from './recoveredPhotos';
+import { fillInPhoto, restoreItems } from './restoreItems';
+import { runBackupTask } from './runBackupTask';
+import { readImageBytes } from './sourceFiles';
+
+// The time to restore one photo, relative to the time to insert one item.
+const PHOTO_WEIGHT = 25;
+// A batch holds the photo queue, so the photo of a new card waits for at most this much work.
+const MAX_BATCH_WEIGHT = 200;
+
+/**
+ * Adds what `backup`, a result of openBackups, holds and this phone lacks. Each batch is committed by
+ * itself, so after a failure or cancellation another call continues with the rest.
+ *
+ * Returns `{ cardCount, activityCount, reportCount, photoCount, missingPhotoCount }`.
+ */
+export function restoreBackup(runtime, backup, { onProgress, signal } = {}) {
+  return runBackupTask(runtime, async () => {
+    try {
+      return await restoreContent(runtime, backup, { onProgress, signal });
+    } finally {
+      convertPendingPhotos(runtime);
+      restoreCountdownNotifications(runtime).catch(runtime.backgroundErrors.emit);
+    }
+  });
+}
+
+async function restoreContent(runtime, backup, { onProgress, signal }) {
+  const { database, fileSystem } = runtime;
+  const { imageFilesById } = backup;
+  const content = await loadBackupContent(backup, signal);
+  const plan = await planRestore(runtime, content, imageFilesById, signal);
+  const readImage = (image) =>
+    readImageBytes(fileSystem, imageFilesById.get(image.id) ?? [], image, signal);
+  await assertSpace(fileSystem, plan, imageFilesById, signal);
+
+  // Settings come first: once an item is stored, the app is no longer empty.
+  if (plan.appliesSettings) {
+    await restoreSettings(runtime, content, readImage);
+  }
+  const getCurrentNames = await insertMissingGroups(database, content.groups);
+  const applyCurrentNames = (entity) => entity && { ...entity, ...getCurrentNames(entity) };
+  const items = await mapWithYields(
+    plan.items,
+    (item) => ({
+      ...item,
+      card: applyCurrentNames(item.card),
+      activity: applyCurrentNames(item.activity),
+    }),
+    signal,
+  );
+  const steps = [
+    ...splitIntoBatches(items).map((batch) => ({
+      weight: sumBy(batch, getItemWeight),
+      runStep: () => restoreItems(runtime, batch, readImage),
+    })),
+    ...plan.incompletePhotos.map((photo) => ({
+      weight: PHOTO_WEIGHT,
+      runStep: () => fillInPhoto(runtime, photo, readImage),
+    })),
+  ];
+  const results = await runSteps(runtime, steps, { onProgress, signal });
+  await restoreReferringRows(database, content, plan.reports);
+  await deleteRestoredDuplicates(runtime).catch(logError);
+  onProgress?.(1);
+  return {
+    ...countEntities(items, plan.reports),
+    photoCount: sumBy(results, (result) => result.photoCount),
+    missingPhotoCount: sumBy(results, (result) => result.missingPhotoCount),
+  };
+}
+
+async function assertSpace(fileSystem, { items, incompletePhotos }, imageFilesById, signal) {
+  const byteCounts = await mapWithYields(
+    [...items.flatMap(listItemPhotos), ...incompletePhotos],
+    (photo) => imageFilesById.get(photo.id)?.[0].getByteCount() ?? 0,
+    signal,
+  );
+  const requiredBytes = sumBy(byteCounts, (byteCount) => byteCount);
+  if (requiredBytes > 0 && !hasSpace(fileSystem, requiredBytes)) {
+    throw new UserError(`Not enough space. The photos need ${formatFileSize(requiredBytes)}.`);
+  }
+}
+
+async function restoreSettings(runtime, { exportedAt, labels, settings, letterhead }, readImage) {
+  const { database, keyValueStore } = runtime;
+  const { geoExportCount, ...columns } = settings;
+  const { logo, ...companyColumns } = letterhead ?? {};
+  for (const level of Object.keys(DEFAULT_LABELS)) {
+    await setLabel(keyValueStore, level, labels[level]);
+  }
+  if (geoExportCount) {
+    await setGeoExportCount(keyValueStore, geoExportCount);
+  }
+  const logoBytes = logo && (await readImage(logo));
+  const logoColumns = logoBytes && (await writeLogo(runtime.fileSystem, logo, logoBytes));
+  await updateSettings(database, {
+    ...columns,
+    ...companyColumns,
+    ...logoColumns,
+    lastBackupAt: exportedAt,
+  });
+}
+
+/** Writes the file of `logo`, and returns its columns in the settings. */
+async function writeLogo(fileSystem, { id, width, height }, bytes) {
+  await fileSystem.createDirectory(getLogoDirectoryUri(fileSystem));
+  await fileSystem.deleteEntry(getLogoUri(fileSystem, id));
+  await fileSystem.writeBytes(getLogoUri(fileSystem, id), bytes);
+  return { logoId: id, logoWidth: width, logoHeight: height };
+}
+
+function getItemWeight(item) {
+  return 1 + PHOTO_WEIGHT * listItemPhotos(item).length;
+}
+
+function splitIntoBatches(items) {
+  const batches = [];
+  let batchWeight = Infinity;
+  for (const item of items) {
+    if (batchWeight >= MAX_BATCH_WEIGHT) {
+      batches.push([]);
+      batchWeight = 0;
+    }
+    batches.at(-1).push(item);
+    batchWeight += getItemWeight(item);
+  }
+  return batches;
+}
+
+async function runSteps({ enqueuePhotoTask }, steps, { onProgress, signal }) {
+  const yieldIfDue = createYielder(signal);
+  const totalWeight = sumBy(steps, (step) => step.weight);
+  const results = [];
+  let finishedWeight = 0;
+  for (const { weight, runStep } of steps) {
+    await yieldIfDue();
+    results.push(await enqueuePhotoTask(runStep));
+    finishedWeight += weight;
+    onProgress?.(finishedWeight / totalWeight);
+  }
+  return results;
+}
+
+/** Inserts the rows that refer to items. They come last, because an existing report is never changed. */
+function restoreReferringRows(database, { versionRecords, keptVersionIds }, reports) {
+  return database.runTransaction(async (transaction) => {
+    await insertVersionRecords(transaction, versionRecords);
+    await insertKeptVersionIds(transaction, keptVersionIds);
+    for (const { report, items, summary, summaryDraft } of reports) {
+      const storedIds = await findUsedIds(
+        transaction,
+        items.map((item) => item.itemId),
+      );
+      await insertReport(transaction, report);
+      await appendReportItems(
+        transaction,
+        report.id,
+        items.filter((item) => storedIds.has(item.itemId)),
+      );
+      if (summary) {
+        await upsertSummary(transaction, report.id, summary);
+      }
+      if (summaryDraft !== null) {
+        await setSummaryDraft(transaction, report.id, summaryDraft);
+      }
+    }
+  });
+}
