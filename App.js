@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CountdownMonitor } from './components/activities/CountdownMonitor';
+import { LaunchError } from './components/backups/LaunchError';
 import { ErrorState } from './components/ui/ErrorState';
 import { LoadingState } from './components/ui/LoadingState';
 import { ToastHost } from './components/ui/ToastHost';
@@ -18,14 +19,18 @@ function renderErrorFallback({ error, resetErrorBoundary }) {
 
 /** The whole app. `adapters` is its only access to the device; see docs/adapters.md. */
 export function App({ adapters }) {
-  const { runtime, draftCardId, initialUrl, error, retryLaunch, clearLaunchRoute } =
+  const { runtime, draftCardId, initialUrl, error, retryLaunch, recoverData, clearLaunchRoute } =
     useLaunch(adapters);
   return (
     <GestureHandlerRootView style={sharedStyles.screen}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         {!runtime &&
-          (error ? <ErrorState error={error} onRetry={retryLaunch} /> : <LoadingState />)}
+          (error ? (
+            <LaunchError error={error} onRetry={retryLaunch} onRecover={recoverData} />
+          ) : (
+            <LoadingState />
+          ))}
         {runtime && (
           <RuntimeProvider runtime={runtime}>
             <CountdownMonitor />

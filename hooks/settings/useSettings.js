@@ -1,11 +1,10 @@
 import { parseInheritRadius } from '../../models/location/inheritance';
 import { DEFAULT_LABELS } from '../../models/names';
-import { EXPORT_FAILURE_MESSAGE, shareSingleFile } from '../../services/runExportJob';
 import { exportAllData } from '../../services/settings/exportAllData';
 import { getLabels, getSettings, setLabel, updateSettings } from '../../storage/settings';
 import { useAutoSave } from '../ui/useAutoSave';
+import { useDataExportJob } from '../ui/useDataExportJob';
 import { useDataQuery } from '../ui/useDataQuery';
-import { useJob } from '../ui/useJob';
 
 export function useSettingsQuery() {
   return useDataQuery(['settings'], ({ database }) => getSettings(database));
@@ -48,9 +47,5 @@ export function useSettingsForm(storedSettings) {
 
 /** Returns the job for Export all data. */
 export function useDataExport({ includePhotos }) {
-  return useJob(
-    async (runtime, options) =>
-      shareSingleFile(runtime, await exportAllData(runtime, { ...options, includePhotos })),
-    { failureMessage: EXPORT_FAILURE_MESSAGE },
-  );
+  return useDataExportJob(exportAllData, { includePhotos });
 }

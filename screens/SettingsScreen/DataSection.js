@@ -5,35 +5,37 @@ import { ExportFooter } from '../../components/ui/ExportFooter';
 import { ExportResults } from '../../components/ui/ExportResults';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { getFileRoute } from '../../hooks/backups/useRestore';
 import { useDataExport } from '../../hooks/settings/useSettings';
 import { useAction } from '../../hooks/ui/useAction';
+import { trackPrompt } from '../../services/dialogs';
 import { formatCount } from '../../utils/formatCount';
 import { DeleteAllDataButton } from './DeleteAllDataButton';
 import { SettingsSection } from './SettingsSection';
 
 export function DataSection() {
   const navigation = useNavigation();
-  const [includePhotos, setIncludePhotos] = useState(false);
+  const [includePhotos, setIncludePhotos] = useState(true);
   const exportJob = useDataExport({ includePhotos });
   const { result, isRunning: isExporting } = exportJob;
 
-  const [pickPacket, isPicking] = useAction(async ({ documentPicker }) => {
-    const uri = await documentPicker.pickFile();
+  const [pickPacket, isPicking] = useAction(async (runtime) => {
+    const uri = await trackPrompt(runtime, runtime.documentPicker.pickFile());
     if (uri !== null) {
-      navigation.navigate('ImportReview', { uri });
+      const { name, params } = await getFileRoute(runtime, uri);
+      navigation.navigate(name, params);
     }
   });
 
   return (
     <SettingsSection title="Your data">
-      <Notice message="Your data exists only on this phone. Export it to keep a copy." />
       <SwitchRow
         title="Include photos"
         subtitle="The export becomes a zip with the JSON file and full-size photos."
         value={includePhotos}
         onValueChange={setIncludePhotos}
       />
-      <ExportFooter exportJob={exportJob} title="Export all data as JSON" />
+      <ExportFooter exportJob={exportJob} title="Export all data as JSON" variant="secondary" />
       {result?.missingPhotoCount > 0 && (
         <Notice
           tone="error"

@@ -2,26 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
+import { useStartBackup } from '../../hooks/backups/useBackups';
 import { showSuccessToast } from '../../hooks/ui/toasts';
 import { useAction } from '../../hooks/ui/useAction';
-import { confirmDestructiveAction } from '../../services/dialogs';
+import { askToDeleteAllData } from '../../services/settings/askToDeleteAllData';
 import { deleteAllData } from '../../services/settings/deleteAllData';
-
-const CONFIRMATION = {
-  title: 'Delete all data?',
-  message:
-    'Every card, photo, activity, report and setting is removed from this phone. This cannot be undone, so export what you need first.',
-  confirmLabel: 'Delete everything',
-};
 
 export function DeleteAllDataButton({ disabled }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const startBackup = useStartBackup();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   const [confirmDeletion, isRunning] = useAction(async (runtime) => {
     setIsConfirmed(false);
-    if (!(await confirmDestructiveAction(runtime, CONFIRMATION))) {
+    const choice = await askToDeleteAllData(runtime);
+    if (choice === 'backUp') {
+      await startBackup();
+    }
+    if (choice !== 'delete') {
       return;
     }
     setIsConfirmed(true);

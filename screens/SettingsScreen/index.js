@@ -1,6 +1,7 @@
 import { FormScreen } from '../../components/ui/FormScreen';
 import { QueryView } from '../../components/ui/QueryView';
 import { useSettingsQuery } from '../../hooks/settings/useSettings';
+import { BackupSection } from './BackupSection';
 import { DataSection } from './DataSection';
 import { GpsSection } from './GpsSection';
 import { TerminologySection } from './TerminologySection';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
         <FormScreen>
           <TerminologySection />
           <GpsSection settings={settings} />
+          <BackupSection />
           <DataSection />
         </FormScreen>
       )}

@@ -1,0 +1,27 @@
+import { useBackupNotices, useStartBackup } from '../../hooks/backups/useBackups';
+import { useAction } from '../../hooks/ui/useAction';
+import { dismissReminder } from '../../services/backups/backupReminder';
+import { formatCount } from '../../utils/formatCount';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { RecoveryNotice } from './RecoveryNotice';
+
+/** The Timeline's notice of a database recovery, or else its reminder to back up. Usually neither. */
+export function BackupNotice() {
+  const { hasRecovery, reminderCardCount } = useBackupNotices() ?? {};
+  const startBackup = useStartBackup();
+  const [dismissNotice] = useAction(dismissReminder);
+
+  if (hasRecovery) {
+    return <RecoveryNotice />;
+  }
+  if (!reminderCardCount) {
+    return null;
+  }
+  return (
+    <Notice message={`${formatCount(reminderCardCount, 'card')} have gone a week without a backup.`}>
+      <Button title="Not now" variant="text" isDestructive onPress={dismissNotice} />
+      <Button title="Back up" variant="text" onPress={startBackup} />
+    </Notice>
+  );
+}

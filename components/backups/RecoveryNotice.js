@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, Text, View } from 'react-native';
+import { useAction } from '../../hooks/ui/useAction';
+import { dismissRecoveries } from '../../services/backups/databaseRecovery';
+import { colors, sharedStyles, sizes, spacing, typography } from '../../theme';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { RecoveredPhotos } from './RecoveredPhotos';
+
+/** Tells the user that the database was replaced, and offers the two ways to get data back. */
+export function RecoveryNotice() {
+  const navigation = useNavigation();
+  const [dismissNotice] = useAction(dismissRecoveries);
+  return (
+    <View style={styles.notice}>
+      <View style={styles.header}>
+        <Text role="alert" style={[typography.title, sharedStyles.fill]}>
+          Your saved cards could not be read
+        </Text>
+        <IconButton icon="close" label="Dismiss notice" color={colors.textSecondary} isDestructive onPress={dismissNotice} />
+      </View>
+      <Text style={typography.body}>
+        Their photos are still on this phone. If you have a backup, restore it first.
+      </Text>
+      <Button title="Restore" onPress={() => navigation.navigate('Restore')} />
+      <RecoveredPhotos />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: 0,
+    borderRadius: sizes.borderRadius,
+    backgroundColor: colors.dangerTint,
+  },
+  header: { ...sharedStyles.row, marginRight: -spacing.md, marginBottom: -spacing.sm },
+});

@@ -1,0 +1,56 @@
+import { Button } from '../../components/ui/Button';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { JobProgress } from '../../components/ui/JobProgress';
+import { Notice } from '../../components/ui/Notice';
+import { Section } from '../../components/ui/Section';
+import { useRestoreJob } from '../../hooks/backups/useRestore';
+import { formatEntityCounts } from '../../models/backups/backupMessages';
+import { formatCount } from '../../utils/formatCount';
+import { BackupRow } from './BackupRow';
+import { CountTable } from './CountTable';
+import { MissingPhotosNotice } from './MissingPhotosNotice';
+import { RestoreResult } from './RestoreResult';
+
+/** Shows what restoring `backup` will add, and runs the restore. `children` are further notices. */
+export function RestoreReview({ backup, onChooseAnother, children }) {
+  const { startJob, cancelJob, isRunning, percent, result, errorMessage } = useRestoreJob(backup);
+  const { counts, isFallback } = backup;
+  const hasChanges = counts.appliesSettings || formatEntityCounts(counts) !== '';
+
+  function renderFooter() {
+    if (isRunning) {
+      return <JobProgress title="Restoring…" percent={percent} onCancel={cancelJob} />;
+    }
+    const isInterrupted = percent > 0;
+    return (
+      <>
+        {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
+        {errorMessage === null && isInterrupted && <Notice message={`Stopped at ${percent}%. What was added is kept.`} />}
+        {hasChanges && <Button title={isInterrupted ? 'Continue' : 'Restore'} onPress={startJob} />}
+        {!isInterrupted && <Button title="Choose another" variant="text" onPress={onChooseAnother} />}
+      </>
+    );
+  }
+
+  if (result) {
+    return <RestoreResult result={result} />;
+  }
+  return (
+    <FormScreen footer={renderFooter()}>
+      <BackupRow backup={backup} />
+      {isFallback && <Notice message="A later backup is incomplete or damaged. This is the one before it." />}
+      {children}
+      <MissingPhotosNotice photoCount={counts.missingPhotoCount} />
+      {hasChanges ? (
+        <Section
+          title="Restore will add"
+          hint={counts.existingCount > 0 && `${formatCount(counts.existingCount, 'item is', 'items are')} already on this phone, and will not change.`}
+        >
+          <CountTable counts={counts} />
+        </Section>
+      ) : (
+        <Notice message="Everything in this backup is already on this phone." />
+      )}
+    </FormScreen>
+  );
+}
