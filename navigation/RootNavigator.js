@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useForegroundWatch } from '../hooks/location/useLocation';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddReportItemsScreen } from '../screens/AddReportItemsScreen';
+import { BackupScreen } from '../screens/BackupScreen';
 import { CardEditorScreen } from '../screens/CardEditorScreen';
 import { EditActivityScreen } from '../screens/EditActivityScreen';
 import { ExportScreen } from '../screens/ExportScreen';
@@ -18,6 +19,7 @@ import { NewActivityScreen } from '../screens/NewActivityScreen';
 import { QuickCameraScreen } from '../screens/QuickCameraScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { ReportSettingsScreen } from '../screens/ReportSettingsScreen';
+import { RestoreScreen } from '../screens/RestoreScreen';
 import { SharePacketScreen } from '../screens/SharePacketScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { VersionsScreen } from '../screens/VersionsScreen';
@@ -41,6 +43,8 @@ const SCREENS = [
   { name: 'Letterhead', component: LetterheadScreen, title: 'Letterhead' },
   { name: 'Export', component: ExportScreen, title: 'Export' },
   { name: 'SharePacket', component: SharePacketScreen, title: 'Share packet' },
+  { name: 'Backup', component: BackupScreen, title: 'Back up' },
+  { name: 'Restore', component: RestoreScreen, title: 'Restore' },
   { name: 'Versions', component: VersionsScreen, title: 'Versions' },
   { name: 'ImportReview', component: ImportReviewScreen, title: 'Import Review' },
 ];

@@ -1,4 +1,5 @@
 import { StackActions, TabActions } from '@react-navigation/native';
+import { getFileRoute } from '../hooks/backups/useRestore';
 import { parseLink } from '../models/parseLink';
 import { openDraft } from '../services/cards/drafts';
 import { waitForPrompts } from '../services/dialogs';
@@ -37,8 +38,9 @@ async function openFiles(runtime, navigation, url) {
   async function openFile(sourceUri) {
     // The copy comes first, because Android can revoke access to the file while the link waits.
     const uri = await copyIncomingFile(runtime, sourceUri);
+    const { name, params } = await getFileRoute(runtime, uri);
     await showTimelineTab(runtime, navigation);
-    navigation.dispatch(StackActions.push('ImportReview', { uri }));
+    navigation.dispatch(StackActions.push(name, params));
   }
 
   for (const sourceUri of await listIncomingFiles(runtime, url)) {

@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { BackupNotice } from '../../components/backups/BackupNotice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useOpenEntry } from '../../hooks/cards/useCards';
 import { useScrollReset } from '../../hooks/ui/useScrollReset';
@@ -62,6 +63,7 @@ export function TimelineList({ rows, entriesById, selection, onChangeVisibleInde
       onViewableItemsChanged={handleViewableItemsChanged}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={<BackupNotice />}
       ListEmptyComponent={
         <EmptyState icon="albums-outline" title="No cards yet — tap + to capture." />
       }

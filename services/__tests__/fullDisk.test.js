@@ -18,6 +18,7 @@ let runtime;
 /** Returns a database adapter whose statements fail, as in SQLite, while no space is available. */
 function limitDatabaseToDisk({ database, fileSystem }) {
   return {
+    ...database,
     async openConnection() {
       const connection = await database.openConnection();
       async function runStatement(sql, params) {
