@@ -1,13 +1,16 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useIsUndecodable } from '../../hooks/photos/usePhotos';
 import { MAX_PHOTO_COUNT } from '../../models/photos/photo';
 import { colors, sharedStyles, sizes, spacing } from '../../theme';
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Touchable } from '../ui/Touchable';
+import { MarkedUpPhoto } from './MarkedUpPhoto';
 import { PhotoImage } from './PhotoImage';
 
-const TILE_SIZE = 80;
+const TILE_SIZE = { width: 80, height: 80 };
 
 /** Numbered thumbnails of `photos`. `onAdd(source)` receives 'camera' or 'library'. */
 export function PhotoStrip({ photos, onAdd, onOpen }) {
@@ -38,7 +41,7 @@ export function PhotoStrip({ photos, onAdd, onOpen }) {
               style={styles.tile}
               onPress={() => onOpen(photo)}
             >
-              <PhotoImage photo={photo} style={sharedStyles.fill} />
+              <TileImage photo={photo} />
               <Text style={styles.number} maxFontSizeMultiplier={1.5}>
                 P{photo.shortId}
               </Text>
@@ -66,10 +69,23 @@ export function PhotoStrip({ photos, onAdd, onOpen }) {
   );
 }
 
+function TileImage({ photo }) {
+  const isUndecodable = useIsUndecodable(photo.id);
+  if (isUndecodable) {
+    return <Icon name="alert-circle" color={colors.danger} />;
+  }
+  return photo.isMarkupEdited ? (
+    <MarkedUpPhoto photo={photo} bounds={TILE_SIZE} fit="cover" />
+  ) : (
+    <PhotoImage photo={photo} style={TILE_SIZE} />
+  );
+}
+
 const styles = StyleSheet.create({
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    ...TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: sizes.borderRadius,
     backgroundColor: colors.border,
@@ -77,6 +93,7 @@ const styles = StyleSheet.create({
   number: {
     position: 'absolute',
     bottom: 0,
+    left: 0,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderTopRightRadius: sizes.borderRadius,

@@ -23,6 +23,7 @@ self.addEventListener('message', (event) => event.waitUntil(self.clients.claim()
 
 self.addEventListener('fetch', (event) => {
   if (event.request.url.startsWith(`${self.origin}/files/`)) {
-    event.respondWith(createFileResponse(event.request.url));
+    // As on a phone, a query string is not part of a file's path.
+    event.respondWith(createFileResponse(event.request.url.split('?')[0]));
   }
 });

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { hasCardContent } from '../../models/cards/card';
 import { isDisposable } from '../../models/cards/draft';
+import { addPhotoEdit, applyPhotoEdits } from '../../models/photos/photo';
 import { deleteCards } from '../../services/cards/deleteCards';
 import { discardDraft, restartIdleDraft } from '../../services/cards/drafts';
 import { saveCard } from '../../services/cards/saveCard';
@@ -37,6 +38,8 @@ export function useDraftForm(storedDraft) {
   const [addPhotos, isAddingPhotos] = useAction((_, source) =>
     addDraftPhotos(runtime, cardId, source),
   );
+  const changePhoto = (photoId, changes) =>
+    changeFields({ photoEdits: addPhotoEdit(draft.photoEdits, photoId, changes) });
   const [removePhoto] = useAction((_, photoId) => removeDraftPhoto(runtime, cardId, photoId));
 
   useIdleDraftRestart(draft, isAddingPhotos);
@@ -70,11 +73,12 @@ export function useDraftForm(storedDraft) {
   });
 
   return {
-    draft,
+    draft: { ...draft, photos: applyPhotoEdits(draft.photos, draft.photoEdits) },
     errorMessage: autoSave.errorMessage,
     changeFields,
     addPhotos,
     isAddingPhotos,
+    changePhoto,
     removePhoto,
     saveDraft,
     deleteCard,

@@ -28,7 +28,12 @@ export function getMaxEdgePx({ width, height }, maxEdgePx) {
   return Math.min(MAX_JPEG_EDGE_PX, Math.floor(maxEdgePx * Math.sqrt((3 / 4) * aspectRatio)));
 }
 
-/** Returns `photos` with `photoEdits` applied, which maps a photo id to its new `caption` or `markup`. */
+/** Returns `photoEdits`, which maps a photo id to its new `caption` or `markup`, with `changes` added. */
+export function addPhotoEdit(photoEdits, photoId, changes) {
+  return { ...photoEdits, [photoId]: { ...photoEdits[photoId], ...changes } };
+}
+
+/** Returns `photos` as edited. With `isMarkupEdited`, a photo's thumbnail may show earlier markup. */
 export function applyPhotoEdits(photos, photoEdits) {
   return photos.map((photo) => {
     const edit = photoEdits[photo.id];

@@ -7,12 +7,11 @@ import { Sheet } from '../../components/ui/Sheet';
 import { TextField } from '../../components/ui/TextField';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useEventNote } from '../../hooks/activities/useActivities';
-import { useAction } from '../../hooks/ui/useAction';
+import { useEventPhotos } from '../../hooks/photos/useEventPhotos';
 import { EVENT_LABELS } from '../../models/activities/activity';
 import { formatCaptureTime } from '../../models/captureTime';
 import { formatCoordinates } from '../../models/location/location';
 import { confirmDestructiveAction } from '../../services/dialogs';
-import { addEventPhotos, deleteEventPhoto } from '../../services/photos/eventPhotos';
 import { typography } from '../../theme';
 
 const DISCARD_NOTE_DIALOG = {
@@ -32,14 +31,20 @@ function formatSubtitle(event) {
 export function EventSheet({ event, onClose }) {
   const runtime = useRuntime();
   const { note, errorMessage, changeNote, flushNote } = useEventNote(event);
+  const eventPhotos = useEventPhotos(event);
   const [openPhotoId, setOpenPhotoId] = useState(null);
-  const viewedPhoto = event.photos.find((photo) => photo.id === openPhotoId);
+  const viewedPhoto = eventPhotos.photos.find((photo) => photo.id === openPhotoId);
 
-  const [addPhotos] = useAction((_, source) => addEventPhotos(runtime, event.id, source));
-  const [removePhoto] = useAction(() => deleteEventPhoto(runtime, event.id, openPhotoId));
+  const openPhoto = (photo) => setOpenPhotoId(photo.id);
+
+  function closePhoto() {
+    setOpenPhotoId(null);
+    eventPhotos.finishEdits();
+  }
 
   async function confirmClose() {
-    return (await flushNote()) || confirmDestructiveAction(runtime, DISCARD_NOTE_DIALOG);
+    const results = await Promise.all([flushNote(), eventPhotos.finishEdits()]);
+    return results.every(Boolean) || confirmDestructiveAction(runtime, DISCARD_NOTE_DIALOG);
   }
 
   return (
@@ -64,22 +69,23 @@ export function EventSheet({ event, onClose }) {
           multiline
           placeholder="Readings, conditions, reason…"
           value={note}
-          error={errorMessage}
+          error={errorMessage ?? eventPhotos.errorMessage}
           onChangeText={changeNote}
           inputStyle={styles.note}
         />
-        <PhotoStrip
-          photos={event.photos}
-          onAdd={addPhotos}
-          onOpen={(photo) => setOpenPhotoId(photo.id)}
-        />
+        <PhotoStrip photos={eventPhotos.photos} onAdd={eventPhotos.addPhotos} onOpen={openPhoto} />
       </Sheet>
       {viewedPhoto && (
         <PhotoViewer
           photo={viewedPhoto}
+          photos={eventPhotos.photos}
           text={note}
-          onRemove={removePhoto}
-          onClose={() => setOpenPhotoId(null)}
+          ownerUtcOffsetMinutes={event.utcOffsetMinutes}
+          errorMessage={eventPhotos.errorMessage}
+          onSelect={openPhoto}
+          onChange={(changes) => eventPhotos.changePhoto(viewedPhoto.id, changes)}
+          onRemove={() => eventPhotos.removePhoto(viewedPhoto.id)}
+          onClose={closePhoto}
         />
       )}
     </>

@@ -26,6 +26,7 @@ export function CardForm({ draft: storedDraft, mode }) {
     changeFields,
     addPhotos,
     isAddingPhotos,
+    changePhoto,
     removePhoto,
     saveDraft,
     deleteCard,
@@ -99,7 +100,12 @@ export function CardForm({ draft: storedDraft, mode }) {
       {viewedPhoto && (
         <PhotoViewer
           photo={viewedPhoto}
+          photos={draft.photos}
           text={draft.text}
+          ownerUtcOffsetMinutes={draft.utcOffsetMinutes}
+          errorMessage={errorMessage}
+          onSelect={openPhoto}
+          onChange={(changes) => changePhoto(viewedPhoto.id, changes)}
           onInsertReference={insertReference}
           onRemove={() => removePhoto(viewedPhoto.id)}
           onClose={closePhoto}

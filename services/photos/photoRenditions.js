@@ -44,10 +44,6 @@ export async function writeDerivedRenditions(runtime, photo) {
   return reportSize;
 }
 
-export function writeReducedRenditions(runtime, photoId) {
-  return writeDerivedRenditions(runtime, { id: photoId, markup: [] });
-}
-
 function buildRequest(fileSystem, photoId, sourceRendition, rendition) {
   return {
     sourceUri: getPhotoUri(fileSystem, photoId, sourceRendition),

@@ -4,7 +4,11 @@ import sharp from 'sharp';
 import { createSamplePhoto } from '../../../dev/sampleData/createSamplePhoto';
 import { captureCard, readCard } from '../../../dev/testing/captureCard';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { createTransparentPng, readPixels } from '../../../dev/testing/readPixels';
+import {
+  createPlainPhoto,
+  createTransparentPng,
+  readPixels,
+} from '../../../dev/testing/readPixels';
 import { getPhotoDirectoryUri, getPhotoRootUri, getPhotoUri } from '../../../models/photos/photo';
 import { openDraft } from '../../cards/drafts';
 import { saveCard } from '../../cards/saveCard';
@@ -121,9 +125,9 @@ describe('renditions', () => {
     { source: [1080, 9000], full: [1080, 9000], report: [382, 3185] },
     { source: [14000, 2800], full: [7741, 1548], report: [2473, 495] },
   ])('of a $source image measure $full and $report', async ({ source, ...expectedSizes }) => {
-    const create = { width: source[0], height: source[1], channels: 3, background: 'gray' };
+    const bytes = await createPlainPhoto({ width: source[0], height: source[1], color: 'gray' });
 
-    const { photos } = await saveLibraryCard(await sharp({ create }).jpeg().toBuffer());
+    const { photos } = await saveLibraryCard(bytes);
 
     for (const [rendition, [width, height]] of Object.entries(expectedSizes)) {
       expect(await readRendition(photos[0], rendition)).toMatchObject({ width, height });
