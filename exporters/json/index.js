@@ -19,6 +19,7 @@ export const jsonExporter = {
       description: 'A zip with the full-size photos',
     },
   ],
+  usesOriginals: (options) => Boolean(options.includePhotos),
   estimateByteCount,
   writeFiles,
 };

@@ -11,6 +11,7 @@ export const kmzExporter = {
   notice: CARDS_ONLY_NOTICE,
   mappingToggle: { reportField: 'kmz', description: 'Each export adds a file for globe viewers' },
   getOmissionReason: (item) => getGeoOmissionReason(item) ?? (item.location ? null : 'no GPS'),
+  usesOriginals: () => true,
   estimateByteCount,
   assertExportable,
   writeFiles,

@@ -1,11 +1,11 @@
 import { listMissingPhotoReferences } from '../../exporters/buildReportDocument';
 import { getExporter, isGeoFormat, listMappingExporters } from '../../exporters/registry';
-import { describeExportOmissions } from '../../models/reports/exportNotices';
 import { splitProgress } from '../../utils/splitProgress';
 import { sumBy } from '../../utils/sumBy';
 import { UserError } from '../../utils/UserError';
 import { prepareReportPhotos } from '../photos/repairPhotos';
 import { runExportJob } from '../runExportJob';
+import { describeFormatOmissions } from './describeFormatOmissions';
 import { loadExportDocuments } from './loadReportDocument';
 import { estimateSmallPhotos, writeSmallPhotos } from './smallPhotos';
 
@@ -96,7 +96,7 @@ function checkMappingFormats(format, document) {
 
 async function writeFormat(exporter, request) {
   const files = await exporter.writeFiles(request);
-  const omissions = describeExportOmissions(request.document.items, exporter.getOmissionReason);
+  const omissions = await describeFormatOmissions(exporter, request);
   return files.map((file, index) => ({
     ...file,
     format: exporter.format,

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import sharp from 'sharp';
 import { createSamplePhoto } from '../../../dev/sampleData/createSamplePhoto';
 import {
@@ -12,6 +13,7 @@ import { readDocx } from '../../../dev/testing/readDocx';
 import { storeActivity, storeCard, storeReport } from '../../../dev/testing/storeEntities';
 import { storePendingPhoto } from '../../../dev/testing/storePendingPhoto';
 import { PRINT_TIMEOUT_MS } from '../../../exporters/pdf/printHtml';
+import { getPhotoUri } from '../../../models/photos/photo';
 import { listReportItems, replaceReportItems } from '../../../storage/reportItems';
 import { estimateReportExport } from '../estimateReportExport';
 import { exportReport } from '../exportReport';
@@ -59,6 +61,19 @@ describe('exportReport', () => {
       'word/media/C1-P1.jpg',
       'word/media/C2-P1.jpg',
     ]);
+  });
+
+  it.each([
+    ['kmz', ['1 full-size photo is damaged and may not open: C1-P1.']],
+    ['docx', []],
+  ])('with a truncated original, gives a %s file the omissions %j', async (format, expected) => {
+    const photo = buildPhoto();
+    const reportId = await storeCardReport({ ...DEVICE_LOCATION, photos: [photo] });
+    fs.truncateSync(new URL(getPhotoUri(runtime.fileSystem, photo.id, 'full')), 1000);
+
+    const { files } = await exportReport(runtime, { reportId, format });
+
+    expect(files[0].omissions).toEqual(expected);
   });
 
   it('refuses a deleted report', async () => {
