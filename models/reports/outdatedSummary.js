@@ -27,7 +27,7 @@ export async function describeOutdatedSummary({ summary, items }) {
   const removedCitations = listRemovedCitations(summary.storedText, listReportPhotos(items));
   if (removedCitations.length > 0) {
     const list = formatList(removedCitations.map(formatCitation), MAX_LISTED_CITATION_COUNT);
-    return `The summary is outdated. It cited what is no longer in the report: ${list}.`;
+    return `The summary is outdated. It lost its citation of ${list}.`;
   }
   // Release 1.0.0 stored no hash.
   const hasChanged = summary.contentHash && summary.contentHash !== (await hashReportItems(items));
@@ -51,8 +51,8 @@ function hashValue(value) {
 }
 
 function formatCitation({ reference, sentence }) {
-  const name = reference ? `photo ${reference}` : 'a photo';
-  const characters = [...sentence];
+  const name = reference ?? 'a photo';
+  const characters = [...sentence.replace(/\.$/, '')];
   const ellipsis = characters.length > MAX_QUOTE_LENGTH ? '…' : '';
   return sentence
     ? `${name} in “${characters.slice(0, MAX_QUOTE_LENGTH).join('')}${ellipsis}”`

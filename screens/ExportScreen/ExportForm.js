@@ -50,7 +50,7 @@ export function ExportForm({ report, changeReport, errorMessage }) {
         ) : (
           <ExportOutcome files={files} result={result} />
         )}
-        <TimestampsNotice report={report} />
+        {!report.includeTimestamps && <TimestampsNotice />}
         <Section title="Format" error={hasEstimateFailed && 'The sizes could not be estimated.'}>
           {EXPORTERS.map((exporter) => (
             <FormatRow

@@ -14,12 +14,12 @@ import { sharedStyles, typography } from '../../theme';
 /** The counts of `items` and the actions on all of them. `onChange` receives items and a message. */
 export function ItemToolbar({ items, onAdd, onChange }) {
   const labels = useLabels();
+  // On a narrow screen the line must not wrap between a number and its noun.
+  const counts = formatItemCounts(countItemsAndPhotos(items)).replace(/(\d) /g, '$1\u00a0');
   return (
     <View>
       <View style={sharedStyles.row}>
-        <Text style={[typography.label, sharedStyles.fill]}>
-          {formatItemCounts(countItemsAndPhotos(items))}
-        </Text>
+        <Text style={[typography.label, sharedStyles.fill]}>{counts}</Text>
         <Button
           title="Remove all"
           variant="text"

@@ -97,4 +97,4 @@ export function ReportBuilder({ report, changeReport, errorMessage, omissions })
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ header: { gap: spacing.sm, paddingBottom: spacing.md } });

@@ -1,6 +1,6 @@
-import { TimestampsNotice } from '../../components/reports/TimestampsNotice';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { MIN_CARD_LIST_COUNT } from '../../exporters/layout/cardList';
 
 export function ContentSettings({ report, changeReport }) {
   return (
@@ -11,7 +11,6 @@ export function ContentSettings({ report, changeReport }) {
         value={report.includeTimestamps}
         onValueChange={(includeTimestamps) => changeReport({ includeTimestamps })}
       />
-      <TimestampsNotice report={report} />
       <SwitchRow
         title="Include coordinates"
         subtitle="In PDF, DOCX and JSON. KMZ and the GIS bundle always keep them."
@@ -20,7 +19,7 @@ export function ContentSettings({ report, changeReport }) {
       />
       <SwitchRow
         title="Card list"
-        subtitle="A linked table of the cards, from six cards up"
+        subtitle={`A linked table, in reports of ${MIN_CARD_LIST_COUNT} or more cards`}
         value={report.includeCardList}
         onValueChange={(includeCardList) => changeReport({ includeCardList })}
       />

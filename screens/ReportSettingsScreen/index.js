@@ -1,4 +1,5 @@
 import { ReportFormView } from '../../components/reports/ReportFormView';
+import { TimestampsNotice } from '../../components/reports/TimestampsNotice';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { ContentSettings } from './ContentSettings';
 import { LayoutSettings } from './LayoutSettings';
@@ -10,7 +11,10 @@ export function ReportSettingsScreen({ route }) {
   return (
     <ReportFormView reportId={route.params.reportId}>
       {(form) => (
-        <FormScreen errorMessage={form.errorMessage}>
+        <FormScreen
+          errorMessage={form.errorMessage}
+          footer={!form.report.includeTimestamps && <TimestampsNotice />}
+        >
           <OpeningPageSettings {...form} />
           <LayoutSettings {...form} />
           <ContentSettings {...form} />

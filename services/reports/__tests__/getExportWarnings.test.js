@@ -36,7 +36,7 @@ describe('summaryMessage', () => {
   it('names the citation of a deleted card', async () => {
     await deleteCards(runtime, [cards[1].id]);
 
-    expect(await getMessage()).toMatch(/^The summary is outdated.*C2-P1 in “Roof needs tiles\.”/);
+    expect(await getMessage()).toMatch(/^The summary is outdated.*C2-P1 in “Roof needs tiles”/);
   });
 
   it.each([
