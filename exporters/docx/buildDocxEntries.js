@@ -1,5 +1,4 @@
 import { escapeXml } from '../../utils/escapeXml';
-import { listDocumentPhotos } from '../buildReportDocument';
 import { buildReportLayout } from '../layout/buildReportLayout';
 import { renderDocument, renderFooter, renderHeader } from './renderDocument';
 import { renderNumbering, renderStyles } from './renderStyles';
@@ -27,24 +26,23 @@ const PACKAGE_RELATIONSHIPS = [
 /** Returns the zip entries of the Word file for `document`. */
 export async function buildDocxEntries(document, signal) {
   const layout = await buildReportLayout(document, signal);
-  const documentBytes = await renderDocument(layout, signal);
+  const { bytes: documentBytes, photos } = await renderDocument(layout, signal);
+  const footerXml = renderFooter(layout.footer, layout.page);
   // `id` is the relationship ID by which word/document.xml refers to the part.
   const xmlParts = [
     { id: 'styles', type: 'styles', target: 'styles.xml', text: renderStyles() },
     { id: 'numbering', type: 'numbering', target: 'numbering.xml', text: renderNumbering() },
     { id: 'settings', type: 'settings', target: 'settings.xml', text: renderSettings() },
     { id: 'header', type: 'header', target: 'header1.xml', text: renderHeader(layout.header) },
-    { id: 'footer', type: 'footer', target: 'footer1.xml', text: renderFooter() },
-    { id: 'firstFooter', type: 'footer', target: 'footer2.xml', text: renderFooter() },
+    { id: 'footer', type: 'footer', target: 'footer1.xml', text: footerXml },
+    { id: 'firstFooter', type: 'footer', target: 'footer2.xml', text: footerXml },
   ];
-  const imageParts = listDocumentPhotos(document)
-    .filter((photo) => photo.files)
-    .map(({ reference, files }) => ({
-      id: reference,
-      type: 'image',
-      target: `media/${reference}.jpg`,
-      file: files.report,
-    }));
+  const imageParts = photos.map(({ name, file }) => ({
+    id: name,
+    type: 'image',
+    target: `media/${name}.jpg`,
+    file,
+  }));
   const relationships = [...xmlParts, ...imageParts].map(({ id, type, target }) => ({
     id,
     typeUri: `${OFFICE_RELATIONSHIP_URL}/${type}`,

@@ -1,48 +1,40 @@
 import { createUtf8Buffer } from '../../utils/createUtf8Buffer';
 import { createYielder } from '../../utils/createYielder';
-import { renderParagraph } from './renderParagraph';
-import { renderTable } from './renderTable';
+import { renderBlocks } from './renderBlocks';
+import { renderParagraph, renderRuns } from './renderParagraph';
 import { convertToTwips, joinXml, renderPartStart, renderXmlPart } from './xml';
 
-/** Returns the bytes of word/document.xml for the result of buildReportLayout. */
-export async function renderDocument({ page, sections }, signal) {
-  const blocks = sections.flat();
-  const yieldIfDue = createYielder(signal);
+/**
+ * Returns `{ bytes, photos }` for the result of buildReportLayout: word/document.xml, and the photo
+ * blocks that it shows.
+ */
+export async function renderDocument({ page, blocks }, signal) {
   let lastId = 0;
-  const createId = () => ++lastId;
-
+  // Bookmarks and drawings need IDs that are unique in the document.
+  const context = { createId: () => ++lastId, photos: [] };
+  const yieldIfDue = createYielder(signal);
   const buffer = createUtf8Buffer();
   buffer.appendText(`${renderPartStart('w:document')}<w:body>`);
-  let tableRows = [];
-  for (const [index, block] of blocks.entries()) {
-    if (block.type === 'paragraph') {
-      buffer.appendText(renderParagraph(block, createId));
-    } else if (blocks[index + 1]?.type === 'row') {
-      tableRows.push(block);
-    } else {
-      buffer.appendText(renderTable([...tableRows, block], createId));
-      tableRows = [];
-    }
+  for (const fragment of renderBlocks(blocks, context)) {
+    buffer.appendText(fragment);
     await yieldIfDue();
   }
-  if (blocks.at(-1).type === 'row') {
-    // Word requires a paragraph after the last table. At 1 pt it does not start a blank page.
-    buffer.appendText('<w:p><w:pPr><w:spacing w:line="20" w:lineRule="exact"/></w:pPr></w:p>');
-  }
   buffer.appendText(`${renderPageSetup(page)}</w:body></w:document>`);
-  return buffer.getBytes();
+  return { bytes: buffer.getBytes(), photos: context.photos };
 }
 
 export function renderHeader(headerParagraph) {
   return renderXmlPart('w:hdr', renderParagraph(headerParagraph));
 }
 
-export function renderFooter() {
+export function renderFooter(footerParagraph, page) {
   return renderXmlPart(
     'w:ftr',
     joinXml([
-      '<w:p><w:pPr><w:pStyle w:val="Footer"/><w:jc w:val="right"/></w:pPr>',
-      '<w:r><w:t xml:space="preserve">Page </w:t></w:r>',
+      '<w:p><w:pPr><w:pStyle w:val="Footer"/>',
+      `<w:tabs><w:tab w:val="right" w:pos="${convertToTwips(page.contentWidthPt)}"/></w:tabs></w:pPr>`,
+      renderRuns(footerParagraph),
+      '<w:r><w:tab/><w:t xml:space="preserve">Page </w:t></w:r>',
       renderField('PAGE'),
       '<w:r><w:t xml:space="preserve"> of </w:t></w:r>',
       renderField('NUMPAGES'),

@@ -5,34 +5,42 @@ import { convertToTwips, joinXml } from './xml';
 const TEXT_START_TAG = '<w:t xml:space="preserve">';
 const CONTROL_ELEMENTS = { '\n': '<w:br/>', '\t': '<w:tab/>' };
 
-/** `createId()` returns the next ID that is unique in the document. */
-export function renderParagraph(paragraph, createId) {
-  const { style, runs, isRtl, keepWithNext, spaceBeforePt, anchor } = paragraph;
+/** `context` is that of renderDocument. A paragraph without anchors needs none. */
+export function renderParagraph(paragraph, context) {
+  const { style, isRtl, keepWithNext, spaceBeforePt, alignment, anchor, target } = paragraph;
   const properties = joinXml([
     `<w:pStyle w:val="${style}"/>`,
     keepWithNext && '<w:keepNext/>',
+    // Heading styles have keepNext, which a heading with nothing under it turns off.
+    keepWithNext === false && '<w:keepNext w:val="0"/>',
     isRtl && '<w:bidi/>',
     spaceBeforePt !== undefined && `<w:spacing w:before="${convertToTwips(spaceBeforePt)}"/>`,
+    // A right-to-left paragraph starts at the right, and Word would mirror the value.
+    alignment && !(isRtl && alignment === 'right') && `<w:jc w:val="${alignment}"/>`,
   ]);
-  const content = joinXml(
-    runs.map((run) => renderBookmark(run.anchor, renderRun(run, isRtl), createId)),
+  const content = renderLink(target, renderRuns(paragraph, context));
+  return `<w:p><w:pPr>${properties}</w:pPr>${renderBookmark(anchor, content, context)}</w:p>`;
+}
+
+export function renderRuns({ runs, isRtl }, context) {
+  return joinXml(
+    runs.map(({ text, style, target, anchor }) => {
+      const parts = splitByDirection(text, isRtl).map((part) => renderRunPart(part, style));
+      return renderBookmark(anchor, renderLink(target, joinXml(parts)), context);
+    }),
   );
-  return `<w:p><w:pPr>${properties}</w:pPr>${renderBookmark(anchor, content, createId)}</w:p>`;
 }
 
 /** Wraps `content` in a bookmark if `anchor` is defined. */
-export function renderBookmark(anchor, content, createId) {
+export function renderBookmark(anchor, content, context) {
   if (!anchor) {
     return content;
   }
-  const id = createId();
+  const id = context.createId();
   return `<w:bookmarkStart w:id="${id}" w:name="${anchor}"/>${content}<w:bookmarkEnd w:id="${id}"/>`;
 }
 
-function renderRun({ text, style, target }, isParagraphRtl) {
-  const content = joinXml(
-    splitByDirection(text, isParagraphRtl).map((part) => renderRunPart(part, style)),
-  );
+function renderLink(target, content) {
   return target ? `<w:hyperlink w:anchor="${target}">${content}</w:hyperlink>` : content;
 }
 

@@ -1,5 +1,12 @@
-import { COLORS, PARAGRAPH_STYLES, RUN_STYLES } from '../layout/styles';
-import { convertToTwips, joinXml, renderBorder, renderXmlPart } from './xml';
+import { COLORS, PARAGRAPH_STYLES, ROW_STYLES, RUN_STYLES } from '../layout/styles';
+import {
+  convertToTwips,
+  joinXml,
+  renderBorder,
+  renderLength,
+  renderShading,
+  renderXmlPart,
+} from './xml';
 
 // Windows, macOS and iOS have this font, and other systems substitute one with the same metrics.
 const FONT_NAME = 'Arial';
@@ -37,6 +44,9 @@ export function renderStyles() {
       ...Object.entries(RUN_STYLES).map(([id, style]) =>
         renderStyle('character', id, `<w:rPr>${renderRunFormat(style)}</w:rPr>`),
       ),
+      '<w:style w:type="table" w:default="1" w:styleId="TableNormal">',
+      '<w:name w:val="Normal Table"/></w:style>',
+      ...Object.entries(ROW_STYLES).map(([id, style]) => renderTableStyle(id, style)),
     ]),
   );
 }
@@ -78,11 +88,29 @@ function renderParagraphStyle(id, style) {
   return renderStyle('paragraph', id, content);
 }
 
+function renderTableStyle(id, { paddingTopPt, paddingBottomPt, rule }) {
+  const content = joinXml([
+    '<w:basedOn w:val="TableNormal"/><w:tblPr>',
+    rule &&
+      `<w:tblBorders>${renderBorder(rule)}${renderBorder({ ...rule, side: 'insideH' })}</w:tblBorders>`,
+    '<w:tblCellMar>',
+    renderLength('top', paddingTopPt),
+    renderLength('left', 0),
+    renderLength('bottom', paddingBottomPt),
+    renderLength('right', 0),
+    '</w:tblCellMar></w:tblPr>',
+  ]);
+  return renderStyle('table', id, content);
+}
+
 // Sizes are in half points. The `Cs` elements format complex scripts, such as Arabic.
-function renderRunFormat({ isBold, color, sizePt }) {
+function renderRunFormat({ isBold, color, sizePt, fillColor }) {
   return joinXml([
     isBold && '<w:b/><w:bCs/>',
     `<w:color w:val="${color}"/>`,
     sizePt && `<w:sz w:val="${sizePt * 2}"/><w:szCs w:val="${sizePt * 2}"/>`,
+    // A border in the fill color pads the text.
+    fillColor && renderBorder({ side: 'bdr', widthPt: 1.5, color: fillColor }),
+    fillColor && renderShading(fillColor),
   ]);
 }

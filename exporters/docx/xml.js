@@ -30,6 +30,15 @@ export function convertToTwips(lengthPt) {
   return Math.round(lengthPt * 20);
 }
 
+/** Renders the table length element `name`, such as a width or one side of a cell's margins. */
+export function renderLength(name, lengthPt) {
+  return `<w:${name} w:w="${convertToTwips(lengthPt)}" w:type="dxa"/>`;
+}
+
+export function renderShading(fillColor) {
+  return `<w:shd w:val="clear" w:color="auto" w:fill="${fillColor}"/>`;
+}
+
 export function renderBorder({ side, widthPt, color, gapPt = 0 }) {
   // `w:sz` is in eighths of a point.
   return `<w:${side} w:val="single" w:sz="${widthPt * 8}" w:space="${gapPt}" w:color="${color}"/>`;

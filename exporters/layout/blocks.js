@@ -1,15 +1,17 @@
 // The blocks that the PDF and DOCX exporters render: paragraphs, and rows whose cells also hold
-// photos and placeholders. A run is `{ text, style, target, anchor, reference }`, with only `text`
+// photos, frames and rows. A run is `{ text, style, target, anchor, reference }`, with only `text`
 // required: `target` is the anchor it links to, `anchor` names it, and `reference` marks a photo ID.
 import { sumBy } from '../../utils/sumBy';
 import { joinSegments } from '../resolveReferences';
+import { CELL_GAP_PT } from './styles';
 import { isRtlText } from './textDirection';
 
-const CHARACTERS_PER_LINE = 95;
-const MAX_SHORT_TEXT_LINE_COUNT = 8;
+const CHARACTERS_PER_FULL_LINE = 100;
+const MAX_SHORT_TEXT_LINE_COUNT = 10;
 
 /**
- * `content` is a string or an array of runs. `properties` may hold `anchor`, `keepWithNext`, and a
+ * `content` is a string or an array of runs. `properties` may hold `anchor`, a `target` that the
+ * whole paragraph links to, `keepWithNext`, an `alignment` of 'center' or 'right', and a
  * `spaceBeforePt` that overrides the style's.
  */
 export function createParagraph(style, content, properties) {
@@ -19,37 +21,69 @@ export function createParagraph(style, content, properties) {
   return { type: 'paragraph', style, runs, isRtl, ...properties };
 }
 
-export function createHeading(style, text, properties) {
-  return createParagraph(style, text, { keepWithNext: true, ...properties });
+export function createHeading(style, content, properties) {
+  return createParagraph(style, content, { keepWithNext: true, ...properties });
 }
 
 /**
- * A table row that is never split across pages. A cell is `{ widthPt, blocks }`, and its width
- * excludes CELL_GAP_PT. `properties` may hold `isHeader` and `keepWithNext`.
+ * A table row that is never split across pages. A cell is `{ widthPt, gapPt, blocks }`, where the
+ * optional `gapPt` is the space before the next cell. `properties` may hold `isHeader` and
+ * `keepWithNext`.
  */
 export function createRow(style, cells, properties) {
-  return { type: 'row', style, cells, ...properties };
+  const spacedCells = cells.map((cell) => ({
+    ...cell,
+    gapPt: cell === cells.at(-1) ? 0 : (cell.gapPt ?? CELL_GAP_PT),
+  }));
+  return { type: 'row', style, cells: spacedCells, ...properties };
 }
 
-/** Returns every block and run in `blocks`, those inside cells included. */
-export function listNodes(blocks) {
-  return blocks.flatMap((block) => [
-    block,
-    ...(block.runs ?? []),
-    ...(block.cells ?? []).flatMap((cell) => listNodes(cell.blocks)),
-  ]);
+export function getRowWidthPt(row) {
+  return sumBy(row.cells, (cell) => cell.widthPt + cell.gapPt);
 }
 
-export function listAnchors(blocks) {
-  return listNodes(blocks).flatMap((node) => node.anchor ?? []);
+/**
+ * The JPEG `file` of `width` by `height` pixels, as large as fits in `bounds`. `name` is unique in
+ * the report, and valid in a file name. `properties` holds `altText`, and may hold `anchor`.
+ */
+export function createPhoto({ name, file, width, height }, bounds, properties) {
+  const scale = Math.min(bounds.widthPt / width, bounds.heightPt / height);
+  return {
+    type: 'photo',
+    name,
+    file,
+    widthPt: width * scale,
+    heightPt: height * scale,
+    ...properties,
+  };
+}
+
+/** A shaded box with the photo or paragraph `content` at its center. */
+export function createFrame(content, { widthPt, heightPt }) {
+  return { type: 'frame', content, widthPt, heightPt };
+}
+
+export function estimateLineCount(paragraphs, charactersPerLine) {
+  return sumBy(paragraphs, ({ runs }) => Math.ceil(joinSegments(runs).length / charactersPerLine));
 }
 
 /** Returns whether `paragraphs` can move to the next page whole without leaving a large gap. */
 export function isShortText(paragraphs) {
-  const lineCount = sumBy(paragraphs, ({ runs }) =>
-    Math.ceil(joinSegments(runs).length / CHARACTERS_PER_LINE),
+  return estimateLineCount(paragraphs, CHARACTERS_PER_FULL_LINE) <= MAX_SHORT_TEXT_LINE_COUNT;
+}
+
+/** Returns `paragraphs`, then `rows`. Short text stays on one page, with the first row. */
+export function stackTextAndRows(paragraphs, rows) {
+  const blocks = [...paragraphs, ...rows];
+  const keptCount = isShortText(paragraphs) ? Math.min(paragraphs.length, blocks.length - 1) : 0;
+  return blocks.map((block, index) =>
+    index < keptCount ? { ...block, keepWithNext: true } : block,
   );
-  return lineCount <= MAX_SHORT_TEXT_LINE_COUNT;
+}
+
+/** Returns `blocks` with `spaceBeforePt` above the first one, if that is a paragraph. */
+export function setSpaceBefore(blocks, spaceBeforePt) {
+  return blocks.map((block, index) => (index === 0 ? { ...block, spaceBeforePt } : block));
 }
 
 // Anchors are valid Word bookmark names: a letter, then letters, digits and underscores.

@@ -9,5 +9,6 @@ export function estimateDocumentByteCount(document, { perFile, perItem, perPhoto
     listDocumentPhotos(document),
     (photo) => perPhoto + (photo.files?.report.byteCount ?? 0),
   );
-  return Math.round(perFile + textByteCount + photoByteCount);
+  const logoByteCount = document.letterhead.logo?.byteCount ?? 0;
+  return Math.round(perFile + logoByteCount + textByteCount + photoByteCount);
 }

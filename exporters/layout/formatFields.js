@@ -2,6 +2,7 @@ import { formatCaptureTime } from '../../models/captureTime';
 import { formatCoordinates, formatLocationDetails } from '../../models/location/location';
 import { formatCount } from '../../utils/formatCount';
 import { listDocumentPhotos } from '../buildReportDocument';
+import { formatUtcOffset } from '../formatUtcOffset';
 
 export const DATE_PATTERN = 'd MMM yyyy';
 
@@ -21,18 +22,28 @@ export function formatContentCounts(document) {
   ].join(', ');
 }
 
-/** Returns "1 Mar 2027, 10:05". */
-export function formatTime({ utc, utcOffsetMinutes }) {
-  return formatCaptureTime(utc, utcOffsetMinutes, `${DATE_PATTERN}, HH:mm`);
+export function formatDate({ utc, utcOffsetMinutes }) {
+  return formatCaptureTime(utc, utcOffsetMinutes, DATE_PATTERN);
 }
 
-/** Returns "1 Mar 2027, 10:05 · 43.073500, -89.383800 · ±5 m". Either argument may be null. */
-export function formatTimeAndLocation(time, location) {
-  return [
-    time && formatTime(time),
-    location && formatCoordinates(location),
-    location && formatLocationDetails(location),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+/** Returns "1 Mar 2027, 10:05" or "1 Mar 2027, 10:05 UTC-06:00", or '' if `time` is null. */
+export function formatTime(time, clockPattern = 'HH:mm') {
+  if (!time) {
+    return '';
+  }
+  const { utc, utcOffsetMinutes, includeOffset } = time;
+  const text = formatCaptureTime(utc, utcOffsetMinutes, `${DATE_PATTERN}, ${clockPattern}`);
+  return includeOffset ? `${text} UTC${formatUtcOffset(utcOffsetMinutes)}` : text;
+}
+
+/** Returns "43.073500, -89.383800 · ±5 m", or '' if `location` is null. */
+export function formatLocation(location) {
+  return location
+    ? joinDetails([formatCoordinates(location), formatLocationDetails(location)])
+    : '';
+}
+
+/** Joins the truthy values of `details`. */
+export function joinDetails(details, separator = ' · ') {
+  return details.filter(Boolean).join(separator);
 }

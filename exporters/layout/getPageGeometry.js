@@ -1,3 +1,5 @@
+import { CELL_GAP_PT } from './styles';
+
 const PAPER_SIZES = {
   a4: { widthPt: 595.3, heightPt: 841.9 },
   letter: { widthPt: 612, heightPt: 792 },
@@ -17,4 +19,9 @@ export function getPageGeometry(paperSize) {
     contentWidthPt: Math.floor(widthPt - MARGINS_PT.left - MARGINS_PT.right),
     contentHeightPt: Math.floor(heightPt - MARGINS_PT.top - MARGINS_PT.bottom),
   };
+}
+
+/** Returns the width of each of `columnCount` equal columns across `page`. */
+export function getColumnWidthPt(page, columnCount, gapPt = CELL_GAP_PT) {
+  return (page.contentWidthPt - gapPt * (columnCount - 1)) / columnCount;
 }

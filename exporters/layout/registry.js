@@ -1,24 +1,13 @@
-/** Every report layout, in the order of Report Settings. */
-export const LAYOUTS = [
-  {
-    key: 'compact',
-    label: 'Compact',
-    description: 'Text beside its photos, on few pages',
-    usesPhotosPerRow: false,
-  },
-  {
-    key: 'detailed',
-    label: 'Detailed',
-    description: 'Large photos under the text',
-    usesPhotosPerRow: true,
-  },
-  {
-    key: 'photo-log',
-    label: 'Photo log',
-    description: 'Six photos to a page, each with its details',
-    usesPhotosPerRow: false,
-  },
-];
+import { compactLayout } from './compactLayout';
+import { detailedLayout } from './detailedLayout';
+import { photoLogLayout } from './photoLogLayout';
+
+/**
+ * Every report layout, in the order of Report Settings. A layout is
+ * `{ key, label, description, usesPhotosPerRow, buildBlocks(document, page, signal) }`, and
+ * `buildBlocks` resolves to everything that follows the opening page.
+ */
+export const LAYOUTS = [compactLayout, detailedLayout, photoLogLayout];
 
 export function getLayout(key) {
   const layout = LAYOUTS.find((candidate) => candidate.key === key);

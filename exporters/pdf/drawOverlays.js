@@ -4,22 +4,29 @@ import { groupByKey } from '../../utils/groupByKey';
 import { PARAGRAPH_STYLES } from '../layout/styles';
 
 const HEADER_NAME = PDFName.of('RunningHeader');
+const FOOTER_NAME = PDFName.of('RunningFooter');
 const FONT_NAME = PDFName.of('PageNumberFont');
 
+// The pages of the running header and footer.
+const LEADING_PAGE_COUNT = 2;
+// From the middle of a line to its baseline, as a fraction of the font size.
+const BASELINE_OFFSET = 0.35;
+
 /**
- * Draws the photos, the running header and the page numbers on the printed pages, and removes the
+ * Draws the photos, the running header and footer and the page numbers on the printed pages, and removes the
  * pages before and after the report. Returns a Map from the reference of each photo's image, which
  * is still unassigned, to its photo block.
  */
 export async function drawOverlays(pdf, { placeholders, page, signal }) {
   const { context } = pdf;
   const printedPages = pdf.getPages();
-  const reportPages = printedPages.slice(1, placeholders.at(-1).pageIndex + 1);
+  const reportPages = printedPages.slice(LEADING_PAGE_COUNT, placeholders.at(-1).pageIndex + 1);
   const photos = placeholders
     .filter((placeholder) => placeholder.photo)
     .map((placeholder) => ({ ...placeholder, ref: context.nextRef() }));
   const photosByPage = groupByKey(photos, ({ pageIndex }) => printedPages[pageIndex]);
   const header = await embedFirstLines(pdf, printedPages[0], page);
+  const footer = await embedFirstLines(pdf, printedPages[1], page);
   const font = await pdf.embedFont(StandardFonts.Helvetica);
 
   const yieldIfDue = createYielder(signal);
@@ -27,21 +34,23 @@ export async function drawOverlays(pdf, { placeholders, page, signal }) {
     const operators = [
       ...(photosByPage.get(pdfPage) ?? []).map((photo) => drawPhoto(pdfPage, photo)),
       index > 0 ? drawHeader(pdfPage, header, page) : '',
+      drawFooter(pdfPage, footer, page),
       drawPageNumber(pdfPage, `Page ${index + 1} of ${reportPages.length}`, font, page),
     ];
     pdfPage.node.addContentStream(context.register(context.stream(operators.join('\n'))));
     await yieldIfDue();
   }
 
-  while (pdf.getPageCount() > reportPages.length + 1) {
-    pdf.removePage(pdf.getPageCount() - 1);
+  for (let index = printedPages.length - 1; index >= 0; index--) {
+    if (index < LEADING_PAGE_COUNT || index >= LEADING_PAGE_COUNT + reportPages.length) {
+      pdf.removePage(index);
+    }
   }
-  pdf.removePage(0);
   return new Map(photos.map(({ ref, photo }) => [ref, photo]));
 }
 
-// The header is printed from HTML because pdf-lib's standard fonts cover Latin text only. The rest
-// of its page is cut off, because WebKit fills it with white.
+// The header and footer are printed from HTML because pdf-lib's standard fonts cover Latin text
+// only. The rest of the page is cut off, because WebKit fills it with white.
 async function embedFirstLines(pdf, pdfPage, { marginsPt, headerOffsetPt }) {
   const top = pdfPage.getHeight() - marginsPt.top;
   const bottom = top - (marginsPt.top - headerOffsetPt);
@@ -63,6 +72,14 @@ function drawPhoto(pdfPage, { ref, box }) {
 function drawHeader(pdfPage, header, { marginsPt }) {
   pdfPage.node.setXObject(HEADER_NAME, header.ref);
   return `q 1 0 0 1 0 ${formatNumbers([pdfPage.getHeight() - marginsPt.top])} cm ${HEADER_NAME} Do Q`;
+}
+
+// Its first line has the baseline of the page number.
+function drawFooter(pdfPage, footer, { headerOffsetPt }) {
+  const { sizePt, lineHeightPt } = PARAGRAPH_STYLES.Footer;
+  const topPt = headerOffsetPt + lineHeightPt / 2 + sizePt * BASELINE_OFFSET;
+  pdfPage.node.setXObject(FOOTER_NAME, footer.ref);
+  return `q 1 0 0 1 0 ${formatNumbers([topPt - footer.height])} cm ${FOOTER_NAME} Do Q`;
 }
 
 // iOS cannot number pages with CSS.

@@ -19,24 +19,25 @@ const BLOCK_RENDERERS = {
   paragraph: renderParagraph,
   row: renderRow,
   photo: renderPhoto,
-  missingPhoto: renderMissingPhoto,
+  frame: renderFrame,
 };
 
 /**
- * Returns `{ html, placeholders }` for the result of buildReportLayout. The first page holds only
- * the running header. `placeholders` describes each image of `html`, in order, by what it stands
+ * Returns `{ html, placeholders }` for the result of buildReportLayout. The first two pages hold
+ * only the running header and footer. `placeholders` describes each image of `html`, in order, by what it stands
  * for: a `photo` block, a link to `target`, an `anchor` or a `bookmark`. The last one marks the end.
  */
-export async function renderHtml({ page, header, sections }, signal) {
+export async function renderHtml({ page, header, footer, blocks }, signal) {
   const placeholders = [];
   const yieldIfDue = createYielder(signal);
   const fragments = [
     `<!DOCTYPE html><html><head><meta charset="utf-8"/><style>${renderStyleSheet(page)}</style></head>`,
-    `<body><aside>${renderParagraph(header, placeholders)}</aside><main>`,
+    `<body><aside>${renderParagraph(header, placeholders)}</aside>`,
+    `<aside>${renderParagraph(footer, placeholders)}</aside><main>`,
   ];
   let byteCount = 0;
-  for (const blocks of splitAtBreakOpportunities(sections.flat())) {
-    const fragment = renderUnbrokenBlocks(blocks, placeholders);
+  for (const group of splitAtBreakOpportunities(blocks)) {
+    const fragment = renderUnbrokenBlocks(group, placeholders);
     byteCount += getUtf8ByteCount(fragment);
     if (byteCount > MAX_HTML_BYTE_COUNT) {
       throw new UserError(TOO_LONG_MESSAGE);
@@ -78,16 +79,20 @@ function renderBlocks(blocks, placeholders) {
   return blocks.map((block) => BLOCK_RENDERERS[block.type](block, placeholders)).join('');
 }
 
-function renderParagraph({ style, runs, isRtl, anchor, spaceBeforePt }, placeholders) {
+function renderParagraph(paragraph, placeholders) {
+  const { style, runs, isRtl, anchor, target, alignment, spaceBeforePt } = paragraph;
   const { headingLevel } = PARAGRAPH_STYLES[style];
   const tagName = headingLevel ? `h${headingLevel}` : 'p';
   const attributes = renderAttributes({
-    class: style,
+    class: alignment ? `${style} ${alignment}` : style,
     dir: isRtl && 'rtl',
     style: spaceBeforePt !== undefined && `margin-top: ${spaceBeforePt}pt`,
   });
   const bookmark = headingLevel && { level: headingLevel, title: joinSegments(runs) };
-  const overlay = bookmark || anchor ? renderPlaceholder({ anchor, bookmark }, placeholders) : '';
+  const overlay =
+    bookmark || anchor || target
+      ? renderPlaceholder({ anchor, target, bookmark }, placeholders)
+      : '';
   // An engine can break a line on either side of an inline block, even before a full stop.
   const content = runs
     .map((run) => renderRun(run, placeholders))
@@ -112,19 +117,18 @@ function renderPhoto(photo, placeholders) {
   });
 }
 
-function renderMissingPhoto(block, placeholders) {
-  const attributes = renderAttributes({
-    class: 'FieldLabel missingPhoto',
-    style: `${formatSize(block)}; line-height: ${formatLength(block.heightPt)}`,
-  });
-  const overlay = renderPlaceholder({ anchor: block.anchor }, placeholders);
-  return `<p${attributes}>${overlay}${escapeXml(block.label)}</p>`;
+function renderFrame(frame, placeholders) {
+  const { content, bookmarkTitle: title } = frame;
+  const bookmark = { level: PARAGRAPH_STYLES.Heading3.headingLevel, title };
+  const overlay = title ? renderPlaceholder({ bookmark }, placeholders) : '';
+  return `${overlay}<div class="frame" style="${formatSize(frame)}">${renderBlocks([content], placeholders)}</div>`;
 }
 
 function renderRow({ style, cells }, placeholders) {
-  const renderedCells = cells.map(({ widthPt, blocks }) => {
+  const renderedCells = cells.map(({ widthPt, gapPt, blocks }) => {
     const content = renderBlocks(blocks, placeholders);
-    return `<div class="cell"><div style="width: ${formatLength(widthPt)}">${content}</div></div>`;
+    const size = `width: ${formatLength(widthPt)}; margin-right: ${gapPt}pt`;
+    return `<div class="cell"><div style="${size}">${content}</div></div>`;
   });
   return `<div class="row ${style}">${renderedCells.join('')}</div>`;
 }

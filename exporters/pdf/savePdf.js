@@ -58,10 +58,10 @@ export async function savePdf(pdf, { photosByRef, fileSystem, outputUri, onProgr
 }
 
 /** Returns an image stream of the unchanged file, with the size and color space of its header. */
-async function readJpegStream(fileSystem, context, ref, { file, reference }) {
+async function readJpegStream(fileSystem, context, ref, { file, name }) {
   const bytes = await fileSystem.readBytes(file.uri);
   const embedder = await JpegEmbedder.for(bytes).catch((error) => {
-    throw new UserError(`Photo ${reference} is damaged. Remove it, then export again.`, {
+    throw new UserError(`Photo ${name} is damaged. Remove it, then export again.`, {
       cause: error,
     });
   });

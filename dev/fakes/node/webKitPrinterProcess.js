@@ -37,6 +37,8 @@ function printWebView(webView) {
 
 function printHtmlFile() {
   Gtk.init(null);
+  // Hinting rounds each glyph's width to whole pixels, which iOS does not do.
+  Gtk.Settings.get_default().gtk_xft_hinting = 0;
   const webView = new WebKit2.WebView({
     is_ephemeral: true,
     // As on a phone, neither files nor the network can be loaded.

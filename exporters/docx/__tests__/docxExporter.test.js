@@ -3,6 +3,7 @@ import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { exportEntities } from '../../../dev/testing/exportEntities';
 import { listAttributeValues, listElements } from '../../../dev/testing/parseXml';
 import { readDocx } from '../../../dev/testing/readDocx';
+import { LAYOUTS } from '../../layout/registry';
 import { docxExporter } from '../index';
 
 async function exportDocx({ text = 'It leaks [P1], badly [P1].', ...options } = {}) {
@@ -13,13 +14,14 @@ async function exportDocx({ text = 'It leaks [P1], badly [P1].', ...options } = 
 }
 
 describe('docxExporter', () => {
-  it('links references to the photo, and its caption back to the first reference', async () => {
+  it('links references to the photo, and its ID back to the first reference or the card', async () => {
     const { body } = await exportDocx();
 
     expect(listAttributeValues(body, 'w:hyperlink', 'w:anchor')).toEqual([
       'Photo_C1_P1',
       'Photo_C1_P1',
       'Text_C1_P1',
+      'Item_1',
     ]);
   });
 
@@ -50,7 +52,7 @@ describe('docxExporter', () => {
       summary: { text: '- A' },
     });
 
-    const usedIds = ['w:pStyle', 'w:rStyle'].flatMap((tagName) =>
+    const usedIds = ['w:pStyle', 'w:rStyle', 'w:tblStyle'].flatMap((tagName) =>
       listAttributeValues(body, tagName, 'w:val'),
     );
     expect(listAttributeValues(parts['word/styles.xml'], 'w:style', 'w:styleId')).toEqual(
@@ -65,6 +67,20 @@ describe('docxExporter', () => {
       expect.arrayContaining(['Title', 'heading 1', 'heading 2', 'heading 3', 'caption']),
     );
   });
+
+  it.each(LAYOUTS)(
+    'ends each cell with a paragraph in the $key layout, as Word requires',
+    async ({ key }) => {
+      const { body } = await exportDocx({
+        entities: [buildCard({ photos: buildPhotos(4) })],
+        report: { layout: key },
+        missingReferences: ['C1-P1'],
+      });
+
+      const lastTagNames = listElements(body, 'w:tc').map((cell) => cell.lastChild.tagName);
+      expect(new Set(lastTagNames)).toEqual(new Set(['w:p']));
+    },
+  );
 
   it('holds the target of every relationship', async () => {
     const { entries, parts } = await exportDocx({ missingReferences: ['C1-P1'] });
@@ -113,6 +129,6 @@ describe('docxExporter', () => {
   it('keeps the words around U+000B, U+000C and a lone surrogate', async () => {
     const { paragraphs } = await exportDocx({ text: 'one\vtwo\fthree\uD83Dfour' });
 
-    expect(paragraphs.join('|')).toContain('|one|two|three four|');
+    expect(paragraphs.join('|')).toContain('|1. one|two|three four|');
   });
 });

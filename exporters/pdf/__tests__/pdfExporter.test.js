@@ -84,9 +84,9 @@ describe('pdfExporter', () => {
 
   it('nests the bookmarks of groups, subgroups and cards', async () => {
     const entities = [
-      buildCard({ groupName: '漏水', subgroupName: 'Roof' }),
-      buildCard({ groupName: '漏水', subgroupName: 'Roof' }),
-      buildCard({ groupName: 'Mill' }),
+      buildCard({ text: 'Leak', groupName: '漏水', subgroupName: 'Roof' }),
+      buildCard({ text: 'Leak', groupName: '漏水', subgroupName: 'Roof' }),
+      buildCard({ text: 'Leak', groupName: 'Mill' }),
     ];
     const listTitles = (bookmarks) =>
       bookmarks.map(({ title, children }) => [title, ...listTitles(children)]);
@@ -94,8 +94,8 @@ describe('pdfExporter', () => {
     const { bookmarks } = await readPdfNavigation((await exportPdf({ entities })).bytes);
 
     expect(listTitles(bookmarks)).toEqual([
-      ['Group: 漏水', ['Subgroup: Roof', ['Card 1'], ['Card 2']]],
-      ['Group: Mill', ['Card 3']],
+      ['漏水', ['Roof', ['1. Leak'], ['2. Leak']]],
+      ['Mill', ['3. Leak']],
     ]);
   });
 
