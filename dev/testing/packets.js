@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 import { serializeData } from '../../exporters/json/serializeData';
 import { DEFAULT_LABELS } from '../../models/names';
 import { exportPacket } from '../../services/packets/exportPacket';
+import { importPacket } from '../../services/packets/importPacket';
 import { openPacket } from '../../services/packets/openPacket';
 import { createSamplePhoto } from '../sampleData/createSamplePhoto';
 
@@ -65,14 +66,24 @@ export async function openEntityPacket(runtime, entities) {
   );
 }
 
-/** Exports the stored `entities` of the runtime `sender`, and opens the file on `receiver`. */
-export async function sendPacket(sender, receiver, entities) {
+/** Exports the stored `entities` of `runtime`, and returns the URI of the packet. */
+export async function exportEntityPacket(runtime, entities) {
   const { cards, activities } = partitionEntities(entities);
-  const { files } = await exportPacket(sender, {
+  const { files } = await exportPacket(runtime, {
     cardIds: cards.map((card) => card.id),
     activityIds: activities.map((activity) => activity.id),
   });
-  return openPacket(receiver, files[0].uri);
+  return files[0].uri;
+}
+
+/** Exports the stored `entities` of the runtime `sender`, and opens the file on `receiver`. */
+export async function sendPacket(sender, receiver, entities) {
+  return openPacket(receiver, await exportEntityPacket(sender, entities));
+}
+
+/** Like sendPacket, but imports the packet and returns the result of importPacket. */
+export async function transferEntities(sender, receiver, entities) {
+  return importPacket(receiver, await sendPacket(sender, receiver, entities));
 }
 
 function partitionEntities(entities) {

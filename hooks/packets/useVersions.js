@@ -1,5 +1,5 @@
 import { describeRemovedPhotos } from '../../models/packets/versionNotices';
-import { findNewestVersion } from '../../models/packets/versions';
+import { findNewestVersion, listSuccessorChoices } from '../../models/packets/versions';
 import { describeItems } from '../../models/reports/reportItems';
 import { confirmDestructiveAction } from '../../services/dialogs';
 import { keepVersions } from '../../services/packets/keepVersions';
@@ -63,10 +63,7 @@ export function useVersionActions() {
   });
 
   const [keepSuccessors, isKeepingSuccessors] = useAction(async (runtime, versionSets) => {
-    const choices = versionSets.map(({ versions, successor }) => ({
-      versions,
-      keptVersion: successor,
-    }));
+    const choices = listSuccessorChoices(versionSets);
     const message = describeRemovedPhotos(choices);
     const dialog = { title: 'Use theirs?', message, confirmLabel: 'Use theirs' };
     if (message === null || (await confirmDestructiveAction(runtime, dialog))) {

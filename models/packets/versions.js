@@ -47,6 +47,13 @@ function isAncestorOf(version, candidate) {
   return records.length === 1 && records[0].source === 'sent';
 }
 
+/** Returns the choice `{ versions, keptVersion }` for each of `versionSets` that has a successor. */
+export function listSuccessorChoices(versionSets) {
+  return versionSets
+    .filter(({ successor }) => successor !== null)
+    .map(({ versions, successor }) => ({ versions, keptVersion: successor }));
+}
+
 /** Returns `{ keptVersion, removedVersion }` for each of `versions` other than `keptVersion`. */
 export function listReplacements({ versions, keptVersion }) {
   return versions
