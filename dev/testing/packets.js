@@ -47,23 +47,25 @@ export async function writePacketFile({ fileSystem }, bytes) {
 }
 
 /** Writes `bytes` where iOS copies an opened packet, and returns its URI. */
-export async function writeInboxFile({ fileSystem }, bytes) {
+export async function writeInboxFile({ fileSystem }, bytes, name = 'site.ctxpkt') {
   const inboxUri = `${fileSystem.documentDirectory}Inbox/`;
   await fileSystem.createDirectory(inboxUri);
-  await fileSystem.writeBytes(`${inboxUri}site.ctxpkt`, bytes);
-  return `${inboxUri}site.ctxpkt`;
+  await fileSystem.writeBytes(`${inboxUri}${name}`, bytes);
+  return `${inboxUri}${name}`;
 }
 
 export async function openPacketBytes(runtime, bytes) {
   return openPacket(runtime, await writePacketFile(runtime, bytes));
 }
 
+/** Returns the bytes of a packet of `entities`. */
+export async function zipEntities(entities) {
+  return zipFiles(await createPacketFiles(buildPacketJson(entities)));
+}
+
 /** Opens a packet of `entities` that no database has stored. */
 export async function openEntityPacket(runtime, entities) {
-  return openPacketBytes(
-    runtime,
-    await zipFiles(await createPacketFiles(buildPacketJson(entities))),
-  );
+  return openPacketBytes(runtime, await zipEntities(entities));
 }
 
 /** Exports the stored `entities` of `runtime`, and returns the URI of the packet. */

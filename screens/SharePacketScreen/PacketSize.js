@@ -3,6 +3,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { getErrorMessage } from '../../hooks/ui/toasts';
 import { describeOmittedPhotos } from '../../models/packets/packetNotices';
+import { MAX_EMAIL_BYTE_COUNT } from '../../models/reports/exportNotices';
 import { formatItemCounts } from '../../models/reports/reportItems';
 import { formatFileSize } from '../../utils/formatFileSize';
 import { sumBy } from '../../utils/sumBy';
@@ -23,6 +24,11 @@ export function PacketSize({ estimateQuery, cardCount, activityCount }) {
       {volumeCount > 1 && (
         <Notice
           message={`This packet is split into ${volumeCount} files. Each one opens on its own.`}
+        />
+      )}
+      {volumeByteCounts.some((byteCount) => byteCount > MAX_EMAIL_BYTE_COUNT) && (
+        <Notice
+          message={`${volumeCount > 1 ? 'These files' : 'This file'} may be too large to e-mail.`}
         />
       )}
       {omissions.length > 0 && <Notice tone="error" message={describeOmittedPhotos(omissions)} />}

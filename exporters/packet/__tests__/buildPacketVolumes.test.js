@@ -35,6 +35,15 @@ describe('buildPacketVolumes', () => {
     }
   });
 
+  it('numbers each volume in its packet.json', async () => {
+    const volumes = await buildVolumes([50_000_000, 50_000_000]);
+
+    expect(volumes.map(([jsonEntry]) => JSON.parse(jsonEntry.text).part)).toEqual([
+      { number: 1, count: 2 },
+      { number: 2, count: 2 },
+    ]);
+  });
+
   it('gives an item over 80 MB its own volume', async () => {
     expect(await buildVolumes([1000, 100_000_000, 1000])).toHaveLength(3);
   });

@@ -11,8 +11,7 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { storeCard } from '../../../dev/testing/storeEntities';
-import { EMPTY_FILTER } from '../../../models/search/cardFilter';
-import { listCardIds, getCards } from '../../../storage/cards';
+import { listCardTexts } from '../../../dev/testing/versions';
 
 let runtime;
 
@@ -55,10 +54,14 @@ async function startSuspendedImport() {
   return resumeImport;
 }
 
-async function listCardTexts() {
-  const { database } = runtime;
-  const cards = await getCards(database, await listCardIds(database, EMPTY_FILTER));
-  return cards.map((card) => card.text).sort();
+/** Opens a packet with the intact card "Roof", and the card "Gate" with a corrupt photo. */
+async function openPacketWithCorruptPhoto() {
+  const json = buildPacketJson([
+    buildCard({ text: 'Gate', photos: buildPhotos(1) }),
+    buildCard({ text: 'Roof' }),
+  ]);
+  const files = await createPacketFiles(json);
+  await openFile(await zipFiles({ ...files, [json.cards[0].photos[0].file]: 'corrupt' }));
 }
 
 describe('reviewing a packet', () => {
@@ -74,6 +77,33 @@ describe('reviewing a packet', () => {
     await openMixedPacket();
 
     expect(await screen.findByText(/adds a copy and keeps yours/)).toBeVisible();
+  });
+
+  it('shows what differs in a conflict', async () => {
+    await openMixedPacket();
+
+    expect(await screen.findByText(/Text: Seal → Seal, edited/)).toBeVisible();
+  });
+
+  it('shows the thumbnail of a card', async () => {
+    await openEntities([buildCard({ photos: buildPhotos(1) })]);
+
+    expect(await screen.findByLabelText('Photo P1')).toBeVisible();
+  });
+
+  it('deletes its thumbnails on leaving', async () => {
+    await openEntities([buildCard({ photos: buildPhotos(1) })]);
+    await screen.findByLabelText('Photo P1');
+
+    await pressBack();
+
+    expect(await listCacheFiles(runtime.fileSystem)).toEqual([]);
+  });
+
+  it('names the part of a split packet', async () => {
+    await openPacketJson({ ...buildPacketJson([buildCard()]), part: { number: 2, count: 2 } });
+
+    expect(await screen.findByText(/This is part 2 of 2/)).toBeVisible();
   });
 
   it('marks a duplicate', async () => {
@@ -113,7 +143,7 @@ describe('importing a packet', () => {
     await pressControl('Import all');
 
     expect(await screen.findByText('Imported 2 cards')).toBeVisible();
-    expect(await listCardTexts()).toEqual(['Gauge', 'Roof', 'Seal', 'Seal, edited']);
+    expect(await listCardTexts(runtime)).toEqual(['Gauge', 'Roof', 'Seal', 'Seal, edited']);
   });
 
   it('adds only the checked cards with Import selected', async () => {
@@ -123,7 +153,7 @@ describe('importing a packet', () => {
     await pressControl('Import selected');
 
     expect(await screen.findByText('Imported 1 card')).toBeVisible();
-    expect(await listCardTexts()).toEqual(['Gauge', 'Roof', 'Seal']);
+    expect(await listCardTexts(runtime)).toEqual(['Gauge', 'Roof', 'Seal']);
   });
 
   it('leads to the Timeline, which lists the imported card', async () => {
@@ -150,6 +180,25 @@ describe('importing a packet', () => {
     ]);
   });
 
+  it('names the part of a split packet in its result', async () => {
+    await openPacketJson({ ...buildPacketJson([buildCard()]), part: { number: 2, count: 2 } });
+
+    await pressControl('Import all');
+    await screen.findByText('Imported 1 card');
+
+    expect(screen.getByText(/This is part 2 of 2/)).toBeVisible();
+  });
+
+  it('omits the card of a corrupt photo with Import the rest', async () => {
+    await openPacketWithCorruptPhoto();
+    await pressControl('Import all');
+
+    await pressControl('Import the rest');
+
+    expect(await screen.findByText(/^Not imported.*“Gate”/)).toBeVisible();
+    expect(await listCardTexts(runtime)).toEqual(['Roof']);
+  });
+
   it('shows progress', async () => {
     await startSuspendedImport();
 
@@ -163,7 +212,7 @@ describe('importing a packet', () => {
     await act(async () => resumeImport());
 
     expect(await screen.findByText('Import all')).toBeVisible();
-    expect(await listCardTexts()).toEqual([]);
+    expect(await listCardTexts(runtime)).toEqual([]);
   });
 });
 

@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openActivity } from '../../../dev/testing/activitySteps';
 import { buildPhotos } from '../../../dev/testing/builders';
@@ -6,7 +8,7 @@ import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { storeActivity, storeCard, storeRunningActivity } from '../../../dev/testing/storeEntities';
 import { storeLargeCard } from '../../../dev/testing/storeLargeCard';
-import { getPhotoDirectoryUri } from '../../../models/photos/photo';
+import { getPhotoDirectoryUri, getPhotoUri } from '../../../models/photos/photo';
 
 let runtime;
 
@@ -108,6 +110,24 @@ describe('a packet of cards', () => {
     await openFromTimeline(card);
 
     expect(await screen.findByText(/^1 photo could not be read/)).toBeVisible();
+  });
+
+  it('names the card of a photo whose file is truncated', async () => {
+    const card = await storeCard(runtime, { text: 'Gate is rusted', photos: buildPhotos(2) });
+    fs.truncateSync(
+      fileURLToPath(getPhotoUri(runtime.fileSystem, card.photos[1].id, 'full')),
+      1000,
+    );
+
+    await openFromTimeline(card);
+
+    expect(await screen.findByText(/will be left out: P2 of “Gate is rusted”/)).toBeVisible();
+  });
+
+  it('warns of a file that may be too large to e-mail', async () => {
+    await openFromTimeline(await storeLargeCard(runtime, 20_000_000));
+
+    expect(await screen.findByText('This file may be too large to e-mail.')).toBeVisible();
   });
 
   it('is refused on a full disk', async () => {

@@ -1,9 +1,11 @@
+import fs from 'node:fs';
 import { buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { listCacheFiles } from '../../../dev/testing/listCacheFiles';
 import { storeCard } from '../../../dev/testing/storeEntities';
-import { getPhotoDirectoryUri } from '../../../models/photos/photo';
+import { getPhotoDirectoryUri, getPhotoUri } from '../../../models/photos/photo';
 import { estimatePacket, exportPacket } from '../exportPacket';
+import { importPacket } from '../importPacket';
 import { openPacket } from '../openPacket';
 
 let runtime;
@@ -13,6 +15,8 @@ beforeEach(async () => {
   runtime = await createTestRuntime();
   card = await storeCard(runtime, { photos: buildPhotos(2) });
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('estimatePacket', () => {
   it('gives the exact size of the exported file', async () => {
@@ -46,6 +50,28 @@ describe('exportPacket', () => {
     const { omissions } = await exportPacket(runtime, { cardIds: [card.id] });
 
     expect(omissions).toMatchObject([{ item: { itemId: card.id }, photos: [{ shortId: 1 }] }]);
+  });
+
+  it('writes an importable packet if a full rendition is truncated', async () => {
+    const receiver = await createTestRuntime();
+    fs.truncateSync(new URL(getPhotoUri(runtime.fileSystem, card.photos[0].id, 'full')), 100);
+
+    const { files } = await exportPacket(runtime, { cardIds: [card.id] });
+
+    const { cardIds } = await importPacket(receiver, await openPacket(receiver, files[0].uri));
+    expect(cardIds).toEqual([card.id]);
+  });
+
+  it('names the file by its date and time', async () => {
+    const now = new Date(2027, 2, 1, 14, 5, 9);
+    jest.useFakeTimers({
+      now,
+      doNotFake: ['setTimeout', 'nextTick', 'queueMicrotask', 'setImmediate'],
+    });
+
+    const { files } = await exportPacket(runtime, { cardIds: [card.id] });
+
+    expect(files[0].name).toBe('Field notes 2027-03-01 at 14-05-09.ctxpkt');
   });
 
   it('refuses an empty selection', async () => {

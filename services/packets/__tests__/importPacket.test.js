@@ -1,4 +1,10 @@
-import { buildActivity, buildCard, buildEvent, buildPhotos } from '../../../dev/testing/builders';
+import {
+  buildActivity,
+  buildCard,
+  buildEvent,
+  buildPhoto,
+  buildPhotos,
+} from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import {
   buildPacketJson,
@@ -131,6 +137,23 @@ describe('importPacket', () => {
     expect(await readFullRendition(photos[0])).not.toBe('');
   });
 
+  it.each([
+    ['full', false],
+    ['report', true],
+    ['thumbnail', true],
+  ])('writes the %s rendition with hasMarkup=%s', async (rendition, hasMarkup) => {
+    const { fileSystem } = runtime;
+    const markup = [{ type: 'arrow', x1: 0.1, y1: 0.1, x2: 0.9, y2: 0.9 }];
+    const photos = [buildPhoto({ shortId: 1 }), buildPhoto({ shortId: 2, markup })];
+
+    await importCard(buildCard({ photos }));
+
+    const [plainFile, markedFile] = await Promise.all(
+      photos.map(({ id }) => fileSystem.readBase64(getPhotoUri(fileSystem, id, rendition))),
+    );
+    expect(markedFile !== plainFile).toBe(hasMarkup);
+  });
+
   it('corrects a declared photo size that has the wrong aspect ratio', async () => {
     const json = buildPacketJson([buildCard({ photos: buildPhotos(1) })]);
     const files = await createPacketFiles(json);
@@ -141,6 +164,43 @@ describe('importPacket', () => {
 
     const [card] = await getCards(runtime.database, cardIds);
     expect(card.photos).toMatchObject([{ width: 320, height: 240 }]);
+  });
+});
+
+describe('importPacket with corrupt photos', () => {
+  const intactCard = buildCard({ photos: buildPhotos(1) });
+  let packet;
+
+  beforeEach(async () => {
+    const json = buildPacketJson([
+      buildCard({ text: 'Gate is rusted', photos: buildPhotos(2) }),
+      intactCard,
+      buildActivity({ title: 'Load test', events: [buildEvent({ photos: buildPhotos(1) })] }),
+    ]);
+    const files = await createPacketFiles(json);
+    files[json.cards[0].photos[1].file] = 'corrupt';
+    files[json.activities[0].events[0].photos[0].file] = 'corrupt';
+    packet = await openPacketBytes(runtime, await zipFiles(files));
+  });
+
+  it('names the card in its error', async () => {
+    await expect(importPacket(runtime, packet)).rejects.toThrow('in “Gate is rusted”, the photo');
+  });
+
+  it('imports the other items with skipsCorruptItems', async () => {
+    expect(await importPacket(runtime, packet, { skipsCorruptItems: true })).toMatchObject({
+      cardIds: [intactCard.id],
+      activityIds: [],
+      corruptTitles: ['“Gate is rusted”', '“Load test”'],
+    });
+  });
+
+  it('leaves no file of a skipped item', async () => {
+    const { fileSystem } = runtime;
+
+    await importPacket(runtime, packet, { skipsCorruptItems: true });
+
+    expect(await fileSystem.listDirectory(getPhotoRootUri(fileSystem))).toHaveLength(1);
   });
 });
 

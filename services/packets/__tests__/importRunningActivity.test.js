@@ -1,10 +1,11 @@
 import { buildEvent } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { sendPacket } from '../../../dev/testing/packets';
-import { storeActivity } from '../../../dev/testing/storeEntities';
+import { exportEntityPacket, sendPacket } from '../../../dev/testing/packets';
+import { storeActivity, storeRunningActivity } from '../../../dev/testing/storeEntities';
 import { getElapsedSeconds } from '../../../models/activities/activity';
 import { getActivities } from '../../../storage/activities';
 import { importPacket } from '../importPacket';
+import { openPacket } from '../openPacket';
 
 let sender;
 let receiver;
@@ -49,5 +50,44 @@ describe('importPacket with a running activity', () => {
       id: activity.id,
       date: new Date(startMs + 3_600_000),
     });
+  });
+});
+
+describe('a timer from a phone whose clock is 10 min ahead', () => {
+  let activity;
+  let packetUri;
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ doNotFake: ['setTimeout', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+    jest.setSystemTime(new Date('2027-03-01T10:10:00Z'));
+    activity = await storeRunningActivity(sender);
+    jest.setSystemTime(new Date('2027-03-01T10:12:00Z'));
+    packetUri = await exportEntityPacket(sender, [activity]);
+    jest.setSystemTime(new Date('2027-03-01T10:02:00Z'));
+    await importPacket(receiver, await openPacket(receiver, packetUri));
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  it('continues from its reading at export', async () => {
+    const [importedActivity] = await getActivities(receiver.database, [activity.id]);
+
+    expect(getElapsedSeconds(importedActivity, new Date('2027-03-01T10:03:00Z'))).toBe(180);
+  });
+
+  it('is a duplicate in the same packet', async () => {
+    expect((await openPacket(receiver, packetUri)).items).toMatchObject([{ status: 'duplicate' }]);
+  });
+
+  it('is a duplicate in a later packet', async () => {
+    expect((await sendPacket(sender, receiver, [activity])).items).toMatchObject([
+      { status: 'duplicate' },
+    ]);
+  });
+
+  it('is a duplicate if it is sent back untouched', async () => {
+    expect((await sendPacket(receiver, sender, [activity])).items).toMatchObject([
+      { status: 'duplicate' },
+    ]);
   });
 });

@@ -107,7 +107,7 @@ function isKeyHashed(entityType, key) {
 
 describe('a packet', () => {
   it.each(ENTITY_TYPES)(
-    'carries a non-default value of every column of a %s that is not excluded',
+    'carries a non-default value of every column of the %s that is not excluded',
     async (entityType) => {
       const [sender, receiver] = [await createTestRuntime(), await createTestRuntime()];
 
@@ -119,7 +119,7 @@ describe('a packet', () => {
   );
 
   it.each(ENTITY_TYPES)(
-    'holds a non-default value of every schema key of a %s that is not excluded',
+    'holds a non-default value of every schema key of the %s that is not excluded',
     async (entityType) => {
       const runtime = await createTestRuntime();
       const entities = await storeCompleteEntities(runtime);
@@ -138,7 +138,7 @@ describe('a packet', () => {
 });
 
 describe('getVersionHash', () => {
-  it.each(ENTITY_TYPES)('hashes every schema key of a %s that is not excluded', (entityType) => {
+  it.each(ENTITY_TYPES)('hashes every schema key of the %s that is not excluded', (entityType) => {
     const keys = Object.keys(getSchemaProperties(entityType));
 
     const unhashedKeys = keys.filter((key) => !isKeyHashed(entityType, key));

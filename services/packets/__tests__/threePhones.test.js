@@ -40,12 +40,21 @@ async function selectVersions({ runtime }, index) {
   return selectByIndex(versionSets, index)?.versions ?? [];
 }
 
-/** Returns the words of `texts` that `phone` does not hold and that no user chose to discard. */
-async function listLostWords(model, phone, texts) {
-  const heldWords = listWords(await listTexts(phone));
+/** Returns the words of `texts` that `heldTexts` lack and that no user chose to discard. */
+function listLostWords(model, texts, heldTexts) {
+  const heldWords = listWords(heldTexts);
   return listWords(texts).filter(
     (word) => !heldWords.includes(word) && !model.discardedWords.has(word),
   );
+}
+
+async function assertInvariants(model) {
+  for (const phone of model.phones) {
+    const texts = await listTexts(phone);
+    expect(texts).toEqual([...new Set(texts)]);
+    expect(listLostWords(model, phone.previousTexts, texts)).toEqual([]);
+    phone.previousTexts = texts;
+  }
 }
 
 async function editItem(model, phone, index) {
@@ -73,16 +82,20 @@ async function receivePacket(model, phone, index) {
 
   await importPacket(phone.runtime, packet);
 
-  expect((await listTexts(phone)).sort()).toEqual([...heldTexts, ...unknownTexts].sort());
-  expect(await listLostWords(model, phone, packetTexts)).toEqual([]);
+  const texts = await listTexts(phone);
+  expect(texts.sort()).toEqual([...heldTexts, ...unknownTexts].sort());
+  expect(listLostWords(model, packetTexts, texts)).toEqual([]);
   phone.exchangedTexts.push(...unknownTexts);
 }
 
+/** Edits an item and sends it to another phone, whose user then presses Use theirs. */
 async function deliverEdit(model, phone, index) {
   await editItem(model, phone, index);
   await sendItems(model, phone, 0);
   const receivers = model.phones.filter((otherPhone) => otherPhone !== phone);
-  await receivePacket(model, selectByIndex(receivers, Math.floor(index / 10)), 0);
+  const receiver = selectByIndex(receivers, Math.floor(index / 10));
+  await receivePacket(model, receiver, 0);
+  await keepSuccessors(model, receiver);
 }
 
 async function keepSuccessors(model, { runtime }) {
@@ -108,12 +121,14 @@ async function keepAllVersions(model, phone, index) {
 }
 
 const command = fc.record({
-  runCommand: fc.oneof(
-    {
-      arbitrary: fc.constantFrom(editItem, sendItems, deliverEdit, receivePacket, keepSuccessors),
-      weight: 12,
-    },
-    { arbitrary: fc.constantFrom(keepOneVersion, keepAllVersions), weight: 1 },
+  runCommand: fc.constantFrom(
+    editItem,
+    sendItems,
+    receivePacket,
+    deliverEdit,
+    keepSuccessors,
+    keepOneVersion,
+    keepAllVersions,
   ),
   phoneIndex: fc.nat(2),
   index: fc.nat(99),
@@ -121,7 +136,7 @@ const command = fc.record({
 
 /** Erases `runtimes`, and gives each one item of its own, which it has sent. Returns the model. */
 async function createModel(runtimes) {
-  const phones = runtimes.map((runtime) => ({ runtime, exchangedTexts: [] }));
+  const phones = runtimes.map((runtime) => ({ runtime, exchangedTexts: [], previousTexts: [] }));
   const model = {
     phones,
     packetUris: [],
@@ -152,14 +167,8 @@ describe('edits and packets among three phones', () => {
     const property = fc.asyncProperty(commands, async (steps) => {
       const model = await createModel(runtimes);
       for (const { runCommand, phoneIndex, index } of steps) {
-        const phone = model.phones[phoneIndex];
-        const previousTexts = await listTexts(phone);
-
-        await runCommand(model, phone, index);
-
-        const texts = await listTexts(phone);
-        expect(texts).toEqual([...new Set(texts)]);
-        expect(await listLostWords(model, phone, previousTexts)).toEqual([]);
+        await runCommand(model, model.phones[phoneIndex], index);
+        await assertInvariants(model);
       }
       successorCount += model.successorCount;
     });
