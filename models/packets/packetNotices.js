@@ -1,10 +1,11 @@
 import { formatCount } from '../../utils/formatCount';
+import { formatList } from '../../utils/formatList';
 import { getCardTitle } from '../cards/card';
 import { normalizeSpaces } from '../names';
 import { formatItemCounts } from '../reports/reportItems';
 
 const MAX_LINE_LENGTH = 60;
-const MAX_LISTED_NAME_COUNT = 5;
+const MAX_LISTED_ITEM_COUNT = 10;
 
 /** Returns `text` as one line, which ends in an ellipsis if it is truncated. */
 export function truncateLine(text) {
@@ -25,23 +26,18 @@ export function formatShortIds(photos) {
   return photos.map((photo) => `P${photo.shortId}`).join(', ');
 }
 
-/** Names the `photos` of `item`: "P1, P3 of “Seal leaks”". */
-export function describeItemPhotos({ item, photos }) {
-  return `${formatShortIds(photos)} of ${quoteItemTitle(item)}`;
-}
-
-/** Joins the first few of `names`, and counts the rest. */
-export function joinNames(names) {
-  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
-  const suffix = unlistedCount > 0 ? `; and ${unlistedCount} more` : '';
-  return names.slice(0, MAX_LISTED_NAME_COUNT).join('; ') + suffix;
+/** Names the photos of each `{ item, photos }` of `itemPhotos`: "P1, P3 of “Seal leaks”". */
+export function formatItemPhotos(itemPhotos) {
+  const names = itemPhotos.map(
+    ({ item, photos }) => `${formatShortIds(photos)} of ${quoteItemTitle(item)}`,
+  );
+  return formatList(names, MAX_LISTED_ITEM_COUNT);
 }
 
 /** Returns the message for `omissions`, the `{ item, photos }` that a packet cannot carry. */
 export function describeOmittedPhotos(omissions) {
   const photoCount = formatCount(omissions.flatMap(({ photos }) => photos).length, 'photo');
-  const names = joinNames(omissions.map(describeItemPhotos));
-  return `${photoCount} could not be read and will be left out: ${names}.`;
+  return `${photoCount} could not be read and will be left out: ${formatItemPhotos(omissions)}.`;
 }
 
 /** Returns the message for a packet's `part`, or null if the packet is not one of several. */
@@ -63,5 +59,6 @@ export function describeImport({ cardIds, activityIds }) {
 
 /** Returns the message for the `corruptTitles` of a result of importPacket. */
 export function describeCorruptItems(corruptTitles) {
-  return `Not imported, because a photo is damaged: ${joinNames(corruptTitles)}.`;
+  const titles = formatList(corruptTitles, MAX_LISTED_ITEM_COUNT);
+  return `Not imported, because a photo is damaged: ${titles}.`;
 }

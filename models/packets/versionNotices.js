@@ -1,5 +1,5 @@
 import { describeItems } from '../reports/reportItems';
-import { describeItemPhotos, joinNames, truncateLine } from './packetNotices';
+import { formatItemPhotos, truncateLine } from './packetNotices';
 import { listDifferences } from './versionDifferences';
 import { listExclusivePhotos, listReplacements } from './versions';
 
@@ -22,8 +22,10 @@ export function listRemovedPhotos(choice) {
 
 /** Returns the sentence that names the photos that `choices` remove, or null if there are none. */
 export function describeRemovedPhotos(choices) {
-  const names = choices.flatMap(listRemovedPhotos).map(describeItemPhotos);
-  return names.length > 0 ? `Photos that will be removed: ${joinNames(names)}.` : null;
+  const itemPhotos = choices.flatMap(listRemovedPhotos);
+  return itemPhotos.length > 0
+    ? `Photos that will be removed: ${formatItemPhotos(itemPhotos)}.`
+    : null;
 }
 
 /** Returns the lines that mark the classified packet `item`, or null if it is new. */

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
 import { VersionList } from '../../components/packets/VersionList';
-import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { OutcomeScreen } from '../../components/ui/OutcomeScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -12,19 +10,17 @@ import {
 } from '../../models/packets/packetNotices';
 import { spacing, typography } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
+import { ContinueButton } from './ContinueButton';
 
 /** Describes the `result` of importPacket above its unresolved `versionSets`, if it has any. */
 export function ImportOutcome({ result, versionSets }) {
-  const navigation = useNavigation();
   const { cardIds, duplicateCount, corruptTitles, part } = result;
   const hasVersions = versionSets.length > 0;
 
-  const tabName = cardIds.length > 0 ? 'Timeline' : 'Activities';
   const footer = (
-    <Button
-      title={`Open ${tabName}`}
+    <ContinueButton
+      tabName={cardIds.length > 0 ? 'Timeline' : 'Activities'}
       variant={hasVersions ? 'secondary' : 'primary'}
-      onPress={() => navigation.popTo('Tabs', { screen: tabName })}
     />
   );
   const sentences = [

@@ -6,6 +6,7 @@ import { RENDITIONS } from '../../models/photos/photo';
 import { runWithSpaceCheck } from '../../utils/diskSpace';
 import { throwIfAborted } from '../../utils/throwIfAborted';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
+import { isRestoreFile } from '../backups/restoreSources';
 
 const INCOMING_DIRECTORY_NAME = 'incoming';
 // expo-document-picker puts its copies here.
@@ -43,7 +44,9 @@ export async function copyIncomingFile({ fileSystem }, sourceUri) {
   const uri = `${directoryUri}${createUuid()}`;
   const byteCount = findSourceSize(fileSystem, sourceUri) ?? 0;
   try {
-    assertPacketSize(byteCount);
+    if (!(await isRestoreFile({ fileSystem }, sourceUri))) {
+      assertPacketSize(byteCount);
+    }
     await runWithSpaceCheck(fileSystem, byteCount, async () => {
       await fileSystem.createDirectory(directoryUri);
       await fileSystem.copyFile(sourceUri, uri);

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { writeInboxFile, zipEntities } from '../../../dev/testing/packets';
-import { flushUpdates, pressBack, renderApp } from '../../../dev/testing/renderApp';
+import { flushUpdates, pressBack, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { listCardTexts } from '../../../dev/testing/versions';
 
 let runtime;
 
@@ -34,6 +35,20 @@ describe('two packets in the iOS Inbox', () => {
     await expectOneReviewOfEachPacket();
   });
 
+  it('are imported one after the other', async () => {
+    await writePacket('Gate');
+    runtime.linking.emitUrl(await writePacket('Roof'));
+    await renderApp(runtime);
+    await screen.findByRole('checkbox', { name: 'Roof' });
+
+    await pressControl('Import all');
+    await pressControl('Open the next packet');
+    await pressControl('Import all');
+    await pressControl('Open Timeline');
+
+    expect(await listCardTexts(runtime)).toEqual(['Gate', 'Roof']);
+  });
+
   it('both open at a launch that reports only the last', async () => {
     await writePacket('Gate');
     runtime.linking.emitUrl(await writePacket('Roof'));
@@ -42,5 +57,19 @@ describe('two packets in the iOS Inbox', () => {
     await flushUpdates();
 
     await expectOneReviewOfEachPacket();
+  });
+});
+
+describe('a packet that opens above the result of another', () => {
+  it('leads to the Timeline', async () => {
+    runtime.linking.emitUrl(await writePacket('Gate'));
+    await renderApp(runtime);
+    await pressControl('Import all');
+    await screen.findByText('Imported 1 card');
+    await act(async () => runtime.linking.emitUrl(await writePacket('Roof')));
+
+    await pressControl('Import all');
+
+    expect(await screen.findByRole('button', { name: 'Open Timeline' })).toBeVisible();
   });
 });

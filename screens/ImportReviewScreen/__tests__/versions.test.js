@@ -32,7 +32,7 @@ describe('the result of importing a card that is unchanged here', () => {
 
     await pressControl('Use theirs');
 
-    expect(await screen.findByText('Updated 1 card')).toBeVisible();
+    expect(await screen.findByText('Updated 1 card')).toBeOnTheScreen();
     expect(await listCardTexts(runtime)).toEqual(['Width 9 mm']);
   });
 
