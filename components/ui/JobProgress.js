@@ -30,6 +30,8 @@ export function JobProgress({ title, percent, onCancel }) {
           color={colors.primary}
           unfilledColor={colors.border}
         />
+        {/* Both platforms suspend JavaScript in the background. */}
+        <Text style={typography.caption}>Keep the app open.</Text>
       </View>
       <Button title="Cancel" isDestructive variant="secondary" onPress={onCancel} />
     </View>
