@@ -2,9 +2,11 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { strFromU8, unzipSync } from 'fflate';
 import { readPacket } from '../../../exporters/packet/readPacket';
 import { buildActivity, buildCard } from '../../testing/builders';
 import { buildPacketJson, createPacketFiles, zipFiles } from '../../testing/packets';
+import { createTransparentPng } from '../../testing/readPixels';
 
 jest.setTimeout(180_000);
 
@@ -52,12 +54,34 @@ describe('export:packet', () => {
 
   it('applies the report options', async () => {
     await writePacket('1.ctxpkt', [buildCard()]);
-    const options = '--title Roof --group-label Client --omit-timestamps --ai-overview';
+    const options =
+      '--title Roof --group-label Client --omit-timestamps --ai-overview --layout photo-log';
 
     expect(JSON.parse(readOutputFile(`1.ctxpkt --format json ${options}`))).toMatchObject({
       labels: { group: 'Client' },
-      reports: [{ title: 'Roof', includeTimestamps: false, aiOverview: true }],
+      reports: [{ title: 'Roof', includeTimestamps: false, aiOverview: true, layout: 'photo-log' }],
     });
+  });
+
+  it('prints the logo and the company', async () => {
+    await writePacket('1.ctxpkt', [buildCard()]);
+    fs.writeFileSync(path.join(directory, 'logo.png'), await createTransparentPng());
+
+    const entries = unzipSync(
+      readOutputFile('1.ctxpkt --format docx --logo logo.png --company Lakeside'),
+    );
+
+    expect(Object.keys(entries)).toContain('word/media/Logo.jpg');
+    expect(strFromU8(entries['word/footer1.xml'])).toContain('Lakeside');
+  });
+
+  it('reads a file of Export all data, with its labels', () => {
+    const sourcePath = path.join(PROJECT_ROOT, 'dev/testing/releases/1.0.0/all-data.zip');
+    fs.copyFileSync(sourcePath, path.join(directory, 'data.zip'));
+
+    const { cards, labels } = JSON.parse(readOutputFile('data.zip --format json'));
+
+    expect([cards.length, labels.group]).toEqual([3, 'Client']);
   });
 
   it('writes a packet with --format packet', async () => {
