@@ -124,7 +124,7 @@ describe.each(OUTPUTS)('a $name', (output) => {
   });
 
   it('wraps a 300-character word in the text and in a caption', async () => {
-    const card = { text: `${'W'.repeat(300)} [P3]`, photos: buildPhotos(3) };
+    const card = { text: `${'W'.repeat(300)} [P3]\nRepair it.`, photos: buildPhotos(3) };
 
     const { text, pages } = await exportCard(card, { photosPerRow: 3 });
 

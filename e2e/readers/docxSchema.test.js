@@ -6,7 +6,9 @@ import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 import { exportEntities } from '../../dev/testing/exportEntities';
 import { readZipEntries } from '../../dev/testing/readZipEntries';
 import { docxExporter } from '../../exporters/docx';
+import { LAYOUTS } from '../../exporters/layout/registry';
 import { itWithTestData, TEST_DATA_DIRECTORY } from './programs';
+import { storeLetterhead } from './storeLetterhead';
 
 const SCHEMAS = [
   { namePattern: /^word\/.*\.xml$/, schemaName: 'wml-entry.xsd', partCount: 7 },
@@ -14,9 +16,9 @@ const SCHEMAS = [
   { namePattern: /Content_Types/, schemaName: 'opc-contentTypes.xsd', partCount: 1 },
 ];
 
-itWithTestData(
-  'a DOCX with every kind of content is valid against the ECMA-376 schemas',
-  async () => {
+itWithTestData.each(LAYOUTS)(
+  'a $key DOCX with every kind of content is valid against the ECMA-376 schemas',
+  async ({ key: layout }) => {
     const runtime = await createTestRuntime();
     const { files } = await exportEntities(runtime, docxExporter, {
       entities: [
@@ -24,7 +26,8 @@ itWithTestData(
         buildCard({ text: 'تسرب pump\tone\vtwo\fthree\uD83D <b>' }),
         ...buildInspectionCards(2),
       ],
-      report: { aiOverview: true, preparedBy: 'Smith & Sons', photosPerRow: 3 },
+      letterhead: await storeLetterhead(runtime),
+      report: { layout, aiOverview: true, preparedBy: 'Smith & Sons', photosPerRow: 3 },
       summary: { text: 'Findings\n- Leak C3-P1' },
       missingReferences: ['C3-P2'],
     });

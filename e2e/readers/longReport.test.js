@@ -68,9 +68,7 @@ describe.each(OUTPUTS)('100 cards and 300 photos as a $name', (output) => {
 
   it('keeps each card heading on the page of its first photo', () => {
     const cardNumbers = result.pages.flatMap(({ text }) =>
-      Array.from(text.matchAll(/^Card (\d+)\s+1 Mar 2027.*?^C\1-P1$/gms), (match) =>
-        Number(match[1]),
-      ),
+      Array.from(text.matchAll(/^(\d+)\. .*?^C\1-P1\b/gms), (match) => Number(match[1])),
     );
 
     expect(cardNumbers).toEqual(CARDS.map((card, index) => index + 1));
@@ -78,7 +76,9 @@ describe.each(OUTPUTS)('100 cards and 300 photos as a $name', (output) => {
 
   if (output.format === 'pdf') {
     it('links each photo ID to that photo, or back to its reference', async () => {
-      const links = (await readLinks(result)).links.filter(({ text }) => /C\d+-P/.test(text));
+      const links = (await readLinks(result)).links.filter(
+        ({ text, target }) => /C\d+-P/.test(text) && !/^\d+\.$/.test(target),
+      );
 
       const getReference = (text) => text.match(/C\d+-P\d+/)[0];
       expect(new Set(links.map(({ text }) => getReference(text)))).toEqual(new Set(REFERENCES));

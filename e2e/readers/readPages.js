@@ -45,15 +45,18 @@ export async function exportAndReadPages(runtime, reportId, { format, rendererNa
   return { pdfPath, byteCount, text, pages };
 }
 
-/** Returns the text directly under each image of `pages`. */
+/** Returns the photo ID under each image of `pages`. */
 export function listPhotoIds(pages) {
   return pages.flatMap((page) => page.images.map((image) => findPhotoId(page, image)));
 }
 
+/** Returns the ID that starts the nearest text under `image`. A frame can be wider than its photo. */
 export function findPhotoId({ textBoxes }, image) {
-  return textBoxes.find(
-    (box) => Math.abs(box.left - image.left) < 3 && Math.abs(box.top - image.bottom) < 10,
-  )?.text;
+  return textBoxes
+    .filter((box) => box.left < image.left + 3 && Math.abs(box.top - image.bottom) < 10)
+    .sort((left, right) => right.left - left.left)
+    .map((box) => box.text.match(/^C\d+-P\d+/)?.[0])
+    .find(Boolean);
 }
 
 function convertToPdf(docxPath) {

@@ -26,7 +26,7 @@ img { display: block; }
 .overlay { width: 0; min-width: 100%; height: 12pt; margin-bottom: -12pt; }
 .end { width: 3pt; height: 3pt; margin-top: -3pt; }
 .nowrap { white-space: nowrap; }
-.keep, .row { page-break-inside: avoid; break-inside: avoid; }
+.keep, .row, h3 { page-break-inside: avoid; break-inside: avoid; }
 .reserve { padding-bottom: ${RESERVED_LINES_HEIGHT_PT}pt; margin-bottom: -${RESERVED_LINES_HEIGHT_PT}pt; }
 .cell { display: table-cell; vertical-align: top; }
 .frame { display: flex; align-items: center; justify-content: center; background: #${COLORS.fill}; }
