@@ -1,5 +1,4 @@
 import { insertWord } from '../../utils/insertWord';
-import { getSpansByShortId } from './photoSpans';
 
 // `[P3]`, a list such as `[P1, P3]`, or a range such as `[P1-P3]`.
 const REFERENCE_PATTERN =
@@ -55,11 +54,6 @@ export function insertPhotoReference(text, offset, shortId) {
     ({ start, end }) => start < offset && offset < end,
   );
   return insertWord(text, reference?.end ?? offset, `[P${shortId}]`);
-}
-
-/** Returns the spans of `text` that reference the photo numbered `shortId`. */
-export function getReferencingSpans(text, shortId) {
-  return getSpansByShortId(text).get(shortId) ?? [];
 }
 
 /** Returns a photo's ID in a report, such as `C4-P3`. */

@@ -3,6 +3,7 @@ import { formatCaptureTime, getUtcOffsetMinutes } from '../../../models/captureT
 import { colors, sharedStyles, sizes, spacing, typography } from '../../../theme';
 import { IconButton } from '../../ui/IconButton';
 import { PhotoGallery } from './PhotoGallery';
+import { PhotoViewport } from './PhotoViewport';
 
 /**
  * The gallery of `photos` at `photo`, above that photo's time and the buttons that page through them.
@@ -16,7 +17,11 @@ export function PhotoPager({ photo, photos, ownerUtcOffsetMinutes, onSelect }) {
 
   return (
     <>
-      <PhotoGallery photos={photos} index={index} onChangeIndex={selectIndex} />
+      <PhotoViewport>
+        {(bounds) => (
+          <PhotoGallery photos={photos} index={index} bounds={bounds} onChangeIndex={selectIndex} />
+        )}
+      </PhotoViewport>
       <View style={styles.bar}>
         <Text style={[styles.text, sharedStyles.fill]}>
           Taken {formatCaptureTime(photo.takenAt, utcOffsetMinutes, 'd MMM yyyy, HH:mm')}
