@@ -55,7 +55,7 @@ async function createSubdirectory(directoryUri, name) {
   return new Directory(directoryUri).createDirectory(name).uri;
 }
 
-// In a picked Android directory, File.create() throws, and File.copy() keeps the source's name.
+// File.create() throws in a picked Android directory.
 async function createFile(directoryUri, { name, mimeType }) {
   const file = new Directory(directoryUri).createFile(name, mimeType);
   const handle = file.open(FileMode.WriteOnly);
@@ -66,11 +66,24 @@ async function createFile(directoryUri, { name, mimeType }) {
   };
 }
 
+async function copyToDirectory(sourceUri, directoryUri, description) {
+  const source = new File(sourceUri);
+  if (directoryUri.startsWith('file:')) {
+    await source.copy(new File(directoryUri + encodeURIComponent(description.name)));
+    return;
+  }
+  // On Android, File.copy() keeps the source's name, and searches the whole directory for it.
+  const bytes = await source.bytes();
+  const file = await createFile(directoryUri, description);
+  await file.appendBytes(bytes).finally(file.closeFile);
+}
+
 export const externalStorage = {
   pickDirectory,
   pickFiles,
   listEntries,
   createSubdirectory,
   createFile,
+  copyToDirectory,
   deleteFile: async (uri) => new File(uri).delete(),
 };

@@ -29,7 +29,7 @@ export function BackupScreen({ navigation, route }) {
       <OutcomeScreen
         icon="save-outline"
         title="Copying your cards and photos"
-        message="Keep the app open and the drive connected. Photos that are already there are skipped."
+        message="Keep the drive connected. Photos that are already there are skipped."
         footer={<JobProgress title="Backing up…" percent={percent} onCancel={navigation.goBack} />}
       />
     );

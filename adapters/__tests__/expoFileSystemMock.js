@@ -58,7 +58,14 @@ export class File extends Entry {
     };
   }
 
+  async bytes() {
+    return Uint8Array.from(bytesByUri.get(this.uri));
+  }
+
   async copy(destination) {
+    if (destination.uri.startsWith('content:')) {
+      throw new Error(`Cannot copy to a document that does not exist: uri=${destination.uri}`);
+    }
     destination.create();
     bytesByUri.set(destination.uri, [...bytesByUri.get(this.uri)]);
   }

@@ -97,6 +97,18 @@ it('writes a file in a new subdirectory', async () => {
   expect(bytesByUri.get(`${DRIVE_URI}photos/a.jpg`)).toEqual([1, 2]);
 });
 
+it.each([DRIVE_URI, VOLUME_URI])('copies a file into %s under a new name', async (directoryUri) => {
+  directoryUris.add(directoryUri);
+  bytesByUri.set('file:///documents/full.jpg', [1, 2]);
+
+  await externalStorage.copyToDirectory('file:///documents/full.jpg', directoryUri, {
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+  });
+
+  expect(bytesByUri.get(`${directoryUri}a.jpg`)).toEqual([1, 2]);
+});
+
 it('deletes a file', async () => {
   bytesByUri.set(`${DRIVE_URI}a.jpg`, [1]);
 

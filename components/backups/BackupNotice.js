@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { useBackupNotices, useStartBackup } from '../../hooks/backups/useBackups';
 import { useAction } from '../../hooks/ui/useAction';
 import { dismissReminder } from '../../services/backups/backupReminder';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -12,16 +14,23 @@ export function BackupNotice() {
   const startBackup = useStartBackup();
   const [dismissNotice] = useAction(dismissReminder);
 
-  if (hasRecovery) {
-    return <RecoveryNotice />;
-  }
-  if (!reminderCardCount) {
+  if (!hasRecovery && !reminderCardCount) {
     return null;
   }
   return (
-    <Notice message={`${formatCount(reminderCardCount, 'card')} have gone a week without a backup.`}>
-      <Button title="Not now" variant="text" isDestructive onPress={dismissNotice} />
-      <Button title="Back up" variant="text" onPress={startBackup} />
-    </Notice>
+    <View style={styles.container}>
+      {hasRecovery ? (
+        <RecoveryNotice />
+      ) : (
+        <Notice
+          message={`${formatCount(reminderCardCount, 'card')} have gone a week without a backup.`}
+        >
+          <Button title="Not now" variant="text" isDestructive onPress={dismissNotice} />
+          <Button title="Back up" variant="text" onPress={startBackup} />
+        </Notice>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { marginTop: spacing.lg } });

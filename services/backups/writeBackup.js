@@ -7,7 +7,7 @@ import { splitProgress } from '../../utils/splitProgress';
 import { convertPendingPhotos } from '../photos/convertPendingPhotos';
 import { runTransactionWithReserve } from '../spaceReserve';
 import { listImageFiles, writeAllDataJson } from './allData';
-import { openBackupDirectory } from './backupDirectory';
+import { copyImageFile, openBackupDirectory, writeDataFile } from './backupDirectory';
 import { runBackupTask } from './runBackupTask';
 import { describePlainFile, readDataFile } from './sourceFiles';
 
@@ -20,7 +20,10 @@ const PHOTO_JSON_AND_VERIFICATION_WEIGHTS = [18, 1, 1];
 export function writeBackup(runtime, pickedDirectory, { onProgress, signal } = {}) {
   return runBackupTask(runtime, async () => {
     const { database, fileSystem } = runtime;
-    const [onPhotoProgress, onJsonProgress] = splitProgress(onProgress, PHOTO_JSON_AND_VERIFICATION_WEIGHTS);
+    const [onPhotoProgress, onJsonProgress] = splitProgress(
+      onProgress,
+      PHOTO_JSON_AND_VERIFICATION_WEIGHTS,
+    );
     const backupName = await findOrCreateBackupName(runtime);
     const directory = await openBackupDirectory(runtime, pickedDirectory, backupName);
     await rejectOnAbort(convertPendingPhotos(runtime), signal);
@@ -28,16 +31,21 @@ export function writeBackup(runtime, pickedDirectory, { onProgress, signal } = {
     // A card that is saved from here on can lack its photos in this backup, so it counts as newer.
     const startedAt = new Date().toISOString();
     const cardChanges = await listCardChanges(database);
-    const { imageFiles, copiedPhotoCount } = await copyImages(runtime, directory, { onProgress: onPhotoProgress, signal });
+    const { imageFiles, copiedPhotoCount } = await copyImages(runtime, directory, {
+      onProgress: onPhotoProgress,
+      signal,
+    });
 
     let missingPhotoCount;
-    const dataFile = await directory.writeDataFile(async (writeBytes) => {
+    const dataFile = await writeDataFile(runtime, directory, async (writeBytes) => {
       const request = { imageFiles, writeBytes, onProgress: onJsonProgress, signal };
       missingPhotoCount = await writeAllDataJson(runtime, request);
     });
     // A backup counts only if Restore can read it.
     const data = await readDataFile(describePlainFile(fileSystem, dataFile), signal);
-    await runTransactionWithReserve(runtime, (transaction) => recordBackup(transaction, startedAt, cardChanges));
+    await runTransactionWithReserve(runtime, (transaction) =>
+      recordBackup(transaction, startedAt, cardChanges),
+    );
     onProgress?.(1);
     return {
       backupName,
@@ -53,7 +61,8 @@ export function writeBackup(runtime, pickedDirectory, { onProgress, signal } = {
 /** Delete all data clears the name, and no restore sets it, so each starts a new directory. */
 function findOrCreateBackupName(runtime) {
   return runTransactionWithReserve(runtime, async (transaction) => {
-    const backupName = (await getBackupState(transaction)).backupName ?? createBackupName(new Date());
+    const backupName =
+      (await getBackupState(transaction)).backupName ?? createBackupName(new Date());
     await updateSettings(transaction, { backupName });
     return backupName;
   });
@@ -65,7 +74,7 @@ async function copyImages(runtime, directory, { onProgress, signal }) {
   const files = await listImageFiles(runtime, signal);
   const outcomes = [];
   for (const file of files) {
-    outcomes.push(await directory.copyPhoto(file));
+    outcomes.push(await copyImageFile(runtime, directory, file));
     onProgress(outcomes.length / files.length);
     await yieldIfDue();
   }

@@ -63,7 +63,7 @@ describe('a launch with a zero-byte database', () => {
   it('offers to add the photos as cards', async () => {
     await pressControl('Add 2 recovered photos as cards');
 
-    expect(await screen.findByText('Added 2 cards')).toBeVisible();
+    expect(await screen.findByText('Added 2 cards')).toBeOnTheScreen();
   });
 
   it('keeps that offer in Settings after the notice is dismissed', async () => {

@@ -29,6 +29,8 @@ export function createBrowserExternalStorage(fileSystem) {
         closeFile: async () => writer.close(),
       };
     },
+    copyToDirectory: (sourceUri, directoryUri, { name }) =>
+      fileSystem.copyFile(sourceUri, `${directoryUri}${encodeURIComponent(name)}`),
     deleteFile: (uri) => fileSystem.deleteEntry(uri),
   };
 }

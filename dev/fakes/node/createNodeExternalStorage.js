@@ -21,6 +21,16 @@ export function createNodeExternalStorage(rootDirectory) {
   const queuedFileLists = [];
   let availableBytes = Infinity;
 
+  /** Accounts for the last `byteCount` bytes of a file. A full drive keeps only those that fit. */
+  function consumeSpace(filePath, byteCount) {
+    const excessByteCount = byteCount - availableBytes;
+    availableBytes = Math.max(0, -excessByteCount);
+    if (excessByteCount > 0) {
+      fs.truncateSync(filePath, fs.statSync(filePath).size - excessByteCount);
+      throw new Error(`Cannot write the file: filePath=${filePath}, availableBytes=0`);
+    }
+  }
+
   async function createFile(directoryUri, { name }) {
     const filePath = path.join(fileURLToPath(directoryUri), name);
     const descriptor = fs.openSync(filePath, 'wx');
@@ -28,12 +38,8 @@ export function createNodeExternalStorage(rootDirectory) {
       uri: pathToFileURL(filePath).href,
       async appendBytes(bytes) {
         assertBytes(bytes);
-        const byteCount = Math.min(bytes.length, availableBytes);
-        fs.writeFileSync(descriptor, bytes.subarray(0, byteCount));
-        availableBytes -= byteCount;
-        if (byteCount < bytes.length) {
-          throw new Error(`Cannot write the file: name=${name}, availableBytes=0`);
-        }
+        fs.writeFileSync(descriptor, bytes);
+        consumeSpace(filePath, bytes.length);
       },
       closeFile: async () => fs.closeSync(descriptor),
     };
@@ -54,6 +60,11 @@ export function createNodeExternalStorage(rootDirectory) {
       return describePath(directoryPath).uri;
     },
     createFile,
+    async copyToDirectory(sourceUri, directoryUri, { name }) {
+      const filePath = path.join(fileURLToPath(directoryUri), name);
+      fs.copyFileSync(fileURLToPath(sourceUri), filePath, fs.constants.COPYFILE_EXCL);
+      consumeSpace(filePath, fs.statSync(filePath).size);
+    },
     deleteFile: async (uri) => fs.unlinkSync(fileURLToPath(uri)),
 
     // Test controls

@@ -13,6 +13,7 @@ const WRITE_FUNCTION_NAMES = [
   'writeBytes',
   'createSubdirectory',
   'createFile',
+  'copyToDirectory',
   'appendBytes',
   'closeFile',
   'deleteFile',
@@ -52,7 +53,7 @@ export function createFaultInjector(fakes) {
 
   async function runCall(name, args, call) {
     if (WRITE_FUNCTION_NAMES.includes(name) && recordWrite(describeWrite(name, args))) {
-      const partialWrite = writePartialFile(fileSystem, name, args);
+      const partialWrite = writePartialFile(fakes, name, args);
       try {
         failWrite();
       } finally {
@@ -173,7 +174,7 @@ function describeWrite(name, [sql]) {
   return isDatabaseWrite ? sql.trim().split(/\s+/, 3).join(' ') : name;
 }
 
-function writePartialFile(fileSystem, name, args) {
+function writePartialFile({ externalStorage, fileSystem }, name, args) {
   const writePartialCacheFile = (directoryName) =>
     writeCacheFile(fileSystem, { directoryName, bytes: PARTIAL_BYTES });
   switch (name) {
@@ -181,6 +182,10 @@ function writePartialFile(fileSystem, name, args) {
       return fileSystem.writeBytes(args[0], PARTIAL_BYTES);
     case 'copyFile':
       return fileSystem.writeBytes(args[1], PARTIAL_BYTES);
+    case 'copyToDirectory':
+      return externalStorage
+        .createFile(args[1], args[2])
+        .then((file) => file.appendBytes(PARTIAL_BYTES).finally(file.closeFile));
     case 'writeJpeg':
       return writePartialCacheFile('ImageManipulator');
     case 'renderPdf':
