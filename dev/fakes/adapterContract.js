@@ -10,6 +10,7 @@ const MEMBER_NAMES = {
     'listEntries',
     'createSubdirectory',
     'createFile',
+    'copyToDirectory',
     'deleteFile',
   ],
   fileSystem: [
