@@ -8,13 +8,13 @@ import { getExportWarnings } from '../../services/reports/getExportWarnings';
 import { loadReportDocument, loadReportSource } from '../../services/reports/loadReportDocument';
 import { recordExport } from '../../services/reports/recordExport';
 import { EXPORT_FAILURE_MESSAGE, shareSingleFile } from '../../services/runExportJob';
-import { usePendingPhotoConversion } from '../photos/usePhotos';
+import { usePendingPhotoConversion, useReportPhotoPreparation } from '../photos/usePhotos';
 import { useDataQuery } from '../ui/useDataQuery';
 import { useJob } from '../ui/useJob';
 
 /** Returns the query for estimateReportExport of `report` with the exporters' `options`. */
 export function useExportEstimateQuery({ id, photoSize }, options) {
-  usePendingPhotoConversion();
+  useReportPhotoPreparation(id);
   return useDataQuery(
     ['exportEstimate', id, photoSize, options],
     (runtime) => estimateReportExport(runtime, { reportId: id, options }),

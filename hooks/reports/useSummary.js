@@ -117,7 +117,7 @@ function useSummaryDraft({ report, summary, items, storedDraft }) {
     photos,
     citablePhotos,
     isDraftRestored,
-    hasChanges: isUnsaved(text),
+    hasChanges: isDraftRestored || isUnsaved(text),
     draftErrorMessage: errorMessage,
     changeText,
     deleteDraft: () => changeFields({ draftText: null }),

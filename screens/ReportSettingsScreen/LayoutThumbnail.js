@@ -13,20 +13,17 @@ const PAGES = {
     photos: [7, 29, 51, 73].map((y) => ({ x: 40, y, width: 25 })),
   },
   detailed: {
-    texts: [
-      { x: 7, y: 8, width: 58, lineCount: 3 },
-      { x: 7, y: 77, width: 58, lineCount: 3 },
-    ],
-    photos: [{ x: 7, y: 27, width: 58 }],
+    texts: [8, 53].map((y) => ({ x: 7, y, width: 58, lineCount: 3 })),
+    photos: listPhotoPairs([26, 71]),
   },
   'photo-log': {
-    texts: listLogFrames().map((frame) => ({ ...frame, y: frame.y + 22, lineCount: 0 })),
-    photos: listLogFrames(),
+    texts: listPhotoPairs([29, 59, 89]).map((frame) => ({ ...frame, lineCount: 0 })),
+    photos: listPhotoPairs([7, 37, 67]),
   },
 };
 
-function listLogFrames() {
-  return [7, 37, 67].flatMap((y) => [7, 38].map((x) => ({ x, y, width: 27 })));
+function listPhotoPairs(rowOffsets) {
+  return rowOffsets.flatMap((y) => [7, 38].map((x) => ({ x, y, width: 27 })));
 }
 
 /** A schematic page in the layout `layoutKey`. */
