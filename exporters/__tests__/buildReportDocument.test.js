@@ -5,9 +5,13 @@ import {
   buildEvent,
   buildPhoto,
   buildPhotos,
+  buildReportContent,
   DEVICE_LOCATION,
 } from '../../dev/testing/builders';
 import { createReportDocument } from '../../dev/testing/createReportDocument';
+import { sumBy } from '../../utils/sumBy';
+import { buildReportDocument } from '../buildReportDocument';
+import * as referenceResolver from '../resolveReferences';
 
 let adapters;
 
@@ -51,6 +55,18 @@ describe('buildReportDocument', () => {
     const item = await createItem(buildActivity({ events }));
 
     expect(item.events[1].text).toBe('As in C1-P1');
+  });
+
+  it('resolves each of 1,000 notes against only the photo that it references', async () => {
+    const resolveReferences = jest.spyOn(referenceResolver, 'resolveReferences');
+    const events = buildPhotos(1000).map((photo) =>
+      buildEvent({ note: `Gauge [P${photo.shortId}]`, photos: [photo] }),
+    );
+    const content = buildReportContent({ entities: [buildActivity({ events })] });
+
+    await buildReportDocument({ content, fileSystem: { getFileSize: () => 1 } });
+
+    expect(sumBy(resolveReferences.mock.calls, ([, photos]) => photos.length)).toBe(1000);
   });
 
   it('merges the events of an activity into its description', async () => {

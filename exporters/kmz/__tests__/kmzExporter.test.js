@@ -135,6 +135,19 @@ describe('kmzExporter', () => {
     expect(balloon.getElementsByTagName('p')[1].textContent).toBe('C1-P1: Gap <2 mm & rust');
   });
 
+  it('shows the UTC offsets if the cards have different ones', async () => {
+    const entities = [-300, -360].map((utcOffsetMinutes) =>
+      buildCard({ ...DEVICE_LOCATION, utcOffsetMinutes }),
+    );
+
+    const { placemarks } = await exportKmz({ entities });
+
+    expect(placemarks).toMatchObject([
+      { description: expect.stringContaining('11:05 UTC-05:00') },
+      { description: expect.stringContaining('10:05 UTC-06:00') },
+    ]);
+  });
+
   it('names a missing photo instead of linking it', async () => {
     const placemark = await exportPlacemark(
       { photos: buildPhotos(1) },

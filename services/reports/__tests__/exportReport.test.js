@@ -109,10 +109,10 @@ describe('after card 3 moves to position 1', () => {
   });
 
   it('acceptance check 6: the order matches and the photo IDs are renumbered', () => {
-    expect(paragraphs.filter((text) => /^\w+ C\d-P1$/.test(text))).toEqual([
-      'Roof C1-P1',
-      'Pump C2-P1',
-      'Valve C3-P1',
+    expect(paragraphs.filter((text) => /^\d\. \w+ C\d-P1$/.test(text))).toEqual([
+      '1. Roof C1-P1',
+      '2. Pump C2-P1',
+      '3. Valve C3-P1',
     ]);
   });
 
