@@ -19,19 +19,32 @@ export function getSpanTexts(item, resolveText) {
     ...getSpansByShortId(typedText),
   ]);
   const entriesByShortId = groupByKey(entries, ([shortId]) => shortId);
+  const getSpans = ([, spans]) => spans;
+  // Several photos can share one long span, which is resolved once.
+  const printedSpans = new Map(
+    [...new Set(entries.flatMap(getSpans))].map((span) => [
+      span,
+      normalizeSpaces(joinSegments(resolveText(span))),
+    ]),
+  );
   return new Map(
     item.photos.map(({ shortId, reference }) => {
-      const spans = (entriesByShortId.get(shortId) ?? []).flatMap(([, textSpans]) => textSpans);
-      return [shortId, joinSpans(spans, reference, resolveText)];
+      const spans = (entriesByShortId.get(shortId) ?? []).flatMap(getSpans);
+      return [
+        shortId,
+        joinSpans(
+          spans.map((span) => printedSpans.get(span)),
+          reference,
+        ),
+      ];
     }),
   );
 }
 
-function joinSpans(spans, reference, resolveText) {
+function joinSpans(spans, reference) {
   let text = '';
   for (const [index, span] of spans.entries()) {
-    const printedSpan = normalizeSpaces(joinSegments(resolveText(span)));
-    const excerpt = excerptAroundReference(printedSpan, reference, MAX_SPAN_LENGTH);
+    const excerpt = excerptAroundReference(span, reference, MAX_SPAN_LENGTH);
     if (text.length + excerpt.length > MAX_SPAN_TEXT_LENGTH) {
       return `${text}(${formatCount(spans.length - index, 'more sentence')} in the text)`;
     }
