@@ -27,6 +27,14 @@ textarea {
   visibility: hidden;
 }
 
+/*
+ * react-native-web renders a list in a modal without a scroll view if another list contains the
+ * modal. A phone scrolls it.
+ */
+[aria-modal='true'] > div {
+  overflow-y: auto;
+}
+
 /* On the web, gesture-handler disables touch scrolling of the draggable list. A phone scrolls it. */
 [aria-label='Report order'] {
   touch-action: pan-y !important;
