@@ -4,6 +4,7 @@ import { createTestRuntime } from '../../dev/testing/createTestRuntime';
 
 // These libraries look up their native module on import.
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-camera', () => ({}));
 jest.mock('expo-file-system', () => require('./expoFileSystemMock'));
 jest.mock('expo-image-manipulator', () => ({}));
