@@ -10,7 +10,7 @@ import { writeIncomingThumbnail } from '../../services/packets/incomingFiles';
 import { openPacket } from '../../services/packets/openPacket';
 import { EXPORT_FAILURE_MESSAGE, shareSingleFile } from '../../services/runExportJob';
 import { getActivities, listActivityIds } from '../../storage/activities';
-import { listRelatedActivityIds } from '../../storage/packetProposal';
+import { proposeActivityIds } from '../../storage/packetProposal';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { usePendingPhotoConversion } from '../photos/usePhotos';
 import { useFormQuery } from '../ui/useDataQuery';
@@ -28,7 +28,7 @@ const SINGLE_LOAD_OPTIONS = { staleTime: 'static', gcTime: 0, structuralSharing:
 export function usePacketActivitiesQuery({ cardIds, activityIds }) {
   return useFormQuery(['packetActivities', cardIds, activityIds], async ({ database }) => {
     const storedIds = await listActivityIds(database);
-    const relatedIds = await listRelatedActivityIds(database, cardIds, getLocalDate(new Date()));
+    const relatedIds = await proposeActivityIds(database, cardIds, getLocalDate(new Date()));
     const proposedIds = new Set([...activityIds, ...relatedIds]);
     return {
       activities: await getActivities(database, storedIds),

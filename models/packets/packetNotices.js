@@ -4,7 +4,7 @@ import { getCardTitle } from '../cards/card';
 import { normalizeSpaces } from '../names';
 import { formatItemCounts } from '../reports/reportItems';
 
-const MAX_LINE_LENGTH = 60;
+const MAX_LINE_LENGTH = 70;
 const MAX_LISTED_ITEM_COUNT = 10;
 
 /** Returns `text` as one line, which ends in an ellipsis if it is truncated. */

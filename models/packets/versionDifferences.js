@@ -7,7 +7,7 @@ import { getNameKey } from '../names';
 import { formatShortIds } from './packetNotices';
 
 const EMPTY_VALUE = 'None';
-const CONTEXT_LENGTH = 20;
+const CONTEXT_LENGTH = 15;
 
 /**
  * Returns `{ label, values }` for each field in which `versions` differ, with one value for the user
@@ -107,26 +107,31 @@ function listPhotoFields(photos) {
 function excerptDifference(texts) {
   // Slicing by code point cannot split a surrogate pair.
   const sequences = texts.map((text) => Array.from(text));
-  const prefixLength = getCommonPrefixLength(sequences);
-  const suffixLength = getCommonPrefixLength(
-    sequences.map((characters) => characters.slice(prefixLength).reverse()),
+  const prefix = getCommonPrefix(sequences);
+  const reversedSuffix = getCommonPrefix(
+    sequences.map((characters) => characters.slice(prefix.length).reverse()),
   );
-  const startCount = getOmittedCount(prefixLength);
-  const endCount = getOmittedCount(suffixLength);
+  const startCount = getOmittedCount(prefix);
+  const endCount = getOmittedCount(reversedSuffix);
   return sequences.map((characters) => {
     const excerpt = characters.slice(startCount, characters.length - endCount).join('');
     return `${startCount > 0 ? '…' : ''}${excerpt}${endCount > 0 ? '…' : ''}`;
   });
 }
 
-/** A short common part is shown whole. */
-function getOmittedCount(commonLength) {
-  return commonLength > 2 * CONTEXT_LENGTH ? commonLength - CONTEXT_LENGTH : 0;
+/** Returns how many of `commonCharacters` to omit: none of a few, and if possible whole words. */
+function getOmittedCount(commonCharacters) {
+  const maxCount = commonCharacters.length - CONTEXT_LENGTH;
+  if (maxCount <= CONTEXT_LENGTH) {
+    return 0;
+  }
+  const wordStartIndex = commonCharacters.lastIndexOf(' ', maxCount) + 1;
+  return maxCount - wordStartIndex < CONTEXT_LENGTH ? wordStartIndex : maxCount;
 }
 
-function getCommonPrefixLength([first, ...others]) {
+function getCommonPrefix([first, ...others]) {
   const mismatchIndex = first.findIndex((value, index) =>
     others.some((other) => other[index] !== value),
   );
-  return mismatchIndex === -1 ? first.length : mismatchIndex;
+  return mismatchIndex === -1 ? first : first.slice(0, mismatchIndex);
 }

@@ -1,6 +1,5 @@
 import { describeItems } from '../reports/reportItems';
-import { formatItemPhotos, truncateLine } from './packetNotices';
-import { listDifferences } from './versionDifferences';
+import { formatItemPhotos } from './packetNotices';
 import { listExclusivePhotos, listReplacements } from './versions';
 
 /** Returns the sentence for `rowSets`, a result of listUnresolvedVersions that is not empty. */
@@ -26,15 +25,4 @@ export function describeRemovedPhotos(choices) {
   return itemPhotos.length > 0
     ? `Photos that will be removed: ${formatItemPhotos(itemPhotos)}.`
     : null;
-}
-
-/** Returns the lines that mark the classified packet `item`, or null if it is new. */
-export function describeStatus(item, labels) {
-  if (item.status !== 'conflict') {
-    return item.status === 'duplicate' ? 'Duplicate · skipped' : null;
-  }
-  const changes = listDifferences([item.storedVersions[0], item], labels).map(
-    ({ label, values }) => `${label}: ${values.map(truncateLine).join(' → ')}`,
-  );
-  return ['Conflict', ...changes].join('\n');
 }

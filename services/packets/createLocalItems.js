@@ -27,7 +27,7 @@ export async function createLocalItems({ database, deviceId }, items, { clockLea
   function convertItem(item) {
     const { card, activity } = mapItemPhotos(item, (photos) => photos.map(assignId));
     const localItem = card
-      ? createCardItem({ ...card, ...assignItemIds(item), deviceId, updatedAt: getUpdatedAt(item) })
+      ? createCardItem({ ...card, ...assignItemIds(item), ...getCardTimes(item), deviceId })
       : createActivityItem({
           ...convertToLocalClock(activity, clockLeadMs),
           ...assignItemIds(item),
@@ -46,6 +46,12 @@ export async function createLocalItems({ database, deviceId }, items, { clockLea
 function listIds(item) {
   const children = [...(item.activity?.events ?? []), ...listItemPhotos(item)];
   return [item.itemId, ...children.map((child) => child.id)];
+}
+
+/** A packet does not carry `enteredAt` and `siteConfirmedAt`, so a copy takes the original's. */
+function getCardTimes(item) {
+  const { enteredAt = null, siteConfirmedAt = null } = item.storedVersions[0]?.card ?? {};
+  return { enteredAt, siteConfirmedAt, updatedAt: getUpdatedAt(item) };
 }
 
 /** A card is never older than a version that it derives from, even if its sender's clock is behind. */

@@ -42,7 +42,19 @@ describe('listDifferences', () => {
 
     const [{ values }] = compareCards({ text: padText('2', 500) }, { text: padText('9', 500) });
 
-    expect(values).toEqual([`…${padText('2', 20)}…`, `…${padText('9', 20)}…`]);
+    expect(values).toEqual([`…${padText('2', 15)}…`, `…${padText('9', 15)}…`]);
+  });
+
+  it('shortens a long text at word boundaries', () => {
+    const buildText = (period) =>
+      `The lower hinge has corroded through. Replace within ${period} and repaint the frame with a zinc-rich primer.`;
+
+    const [{ values }] = compareCards(
+      { text: buildText('a month') },
+      { text: buildText('2 weeks') },
+    );
+
+    expect(values[1]).toBe('…Replace within 2 weeks and repaint the…');
   });
 
   it('describes a timer that was stopped with a note', () => {

@@ -70,13 +70,21 @@ describe('a card that came back edited', () => {
   let copy;
 
   beforeEach(async () => {
-    card = await storeCard(author, { text: 'Width 2 mm', photos: buildPhotos(1) });
+    card = await storeCard(author, {
+      text: 'Width 2 mm',
+      enteredAt: '2027-03-02T09:00:00.000Z',
+      photos: buildPhotos(1),
+    });
     const copyId = await returnEditedCard(author, colleague, card, { text: 'Width 9 mm' });
     [copy] = await getCards(author.database, [copyId]);
   });
 
   it('is linked to the original by originId', () => {
     expect(copy).toMatchObject({ text: 'Width 9 mm', originId: card.id });
+  });
+
+  it('has the time at which the original was entered', () => {
+    expect(copy.enteredAt).toBe('2027-03-02T09:00:00.000Z');
   });
 
   it('is a duplicate for the phone that edited it', async () => {
