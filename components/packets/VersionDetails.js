@@ -35,6 +35,9 @@ export function VersionDetails({ versionSet, index, differences, actions }) {
           {values[index]}
         </Text>
       ))}
+      {differences.length === 0 && index > 0 && (
+        <Text style={typography.caption}>Reads the same as yours.</Text>
+      )}
       {ownPhotos.length > 0 && (
         <View style={sharedStyles.wrappingRow}>
           {ownPhotos.map((photo) => (

@@ -25,7 +25,7 @@ export function getContentHash({ card, activity }) {
 export function getVersionHash({ card, activity }) {
   return getContentHash(
     card
-      ? { card: { ...foldGroupNames(card), tags: card.tags.map(getNameKey) } }
+      ? { card: { ...foldGroupNames(card), tags: [...new Set(card.tags.map(getNameKey))] } }
       : { activity: { ...foldGroupNames(activity), lastStartedAt: getRecordedStart(activity) } },
   );
 }

@@ -5,7 +5,7 @@ import {
   buildPhoto,
   DEVICE_LOCATION,
 } from '../../../dev/testing/builders';
-import { getContentHash } from '../contentHash';
+import { getContentHash, getVersionHash } from '../contentHash';
 
 const photos = [buildPhoto({ lat: 43.07, lon: -89.38, entry: { byteCount: 2048 } })];
 const events = [buildEvent({ note: 'Valve open', lat: 43.07, lon: -89.38, photos })];
@@ -39,5 +39,15 @@ describe('getContentHash', () => {
     ['a running countdown', '9911cb33-f03b-5429-bb9e-a945cfd63032'],
   ])('returns the hash of release 1.0.0 for %s', (name, expected) => {
     expect(getContentHash(ITEMS[name])).toBe(expected);
+  });
+});
+
+describe('getVersionHash', () => {
+  // Databases and packets hold these hashes, so a change of getNameKey must not reach them.
+  it('hashes group names and tags in lowercase, with ASCII quotes and dashes', () => {
+    const card = buildCard({ groupName: 'O’Neill – “Café”', tags: ['It’s', "it's"] });
+    const foldedCard = buildCard({ groupName: `o'neill - "café"`, tags: ["it's"] });
+
+    expect(getVersionHash({ card })).toBe(getContentHash({ card: foldedCard }));
   });
 });
