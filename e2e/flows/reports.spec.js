@@ -1,5 +1,6 @@
 import JSZip from 'jszip';
 import { readPdfText } from '../../dev/testing/readPdfText';
+import { createTransparentPng } from '../../dev/testing/readPixels';
 import { expect, test } from './fixtures';
 import { captureCard, downloadExport, dragItem, openTab, pressButton } from './steps';
 
@@ -12,6 +13,10 @@ async function openNewReport(page, titles) {
   await openTab(page, 'Reports');
   await pressButton(page, 'New report');
   await expect(page.getByTestId('item-title')).toHaveText(titles);
+}
+
+async function pressBack(page) {
+  await page.getByRole('link', { name: 'back' }).click();
 }
 
 test('acceptance check 3: a downloaded PDF uses the renamed Group label', async ({ page }) => {
@@ -45,10 +50,53 @@ test('acceptance check 11: a downloaded JSON file omits timestamps', async ({ pa
   await pressButton(page, 'Report settings');
   await page.getByLabel('Include timestamps').uncheck();
   await expect(page.getByText('Timestamps omitted')).toBeInViewport();
-  await page.getByRole('link', { name: 'back' }).click();
+  await pressBack(page);
   const data = JSON.parse(await downloadExport(page, 'JSON'));
 
   expect(data).toMatchObject({ exportedAt: null, cards: [{ createdAt: null }] });
+});
+
+test('a downloaded DOCX has the letterhead and the job reference', async ({ page }) => {
+  await openNewReport(page, ['Pump']);
+  await pressButton(page, 'Report settings');
+  await page.getByLabel('Job reference').fill('J-2041');
+  await pressButton(page, /^Letterhead/);
+
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose logo'),
+  ]);
+  await chooser.setFiles({
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await createTransparentPng(),
+  });
+  await expect(page.getByRole('button', { name: 'Replace logo' })).toBeEnabled();
+  await page.getByLabel('Company name').fill('Millrace Surveys');
+  await page.getByLabel('Company details').fill('12 Mill Road');
+  await pressBack(page);
+  await pressBack(page);
+  const zip = await JSZip.loadAsync(await downloadExport(page, 'DOCX'));
+
+  const parts = await Promise.all(zip.file(/^word\/\w+\.xml$/).map((file) => file.async('string')));
+  for (const expectedText of ['Millrace Surveys', '12 Mill Road', 'J-2041']) {
+    expect(parts.join('')).toContain(expectedText);
+  }
+  expect(zip.file(/^word\/media\//)).toHaveLength(2);
+});
+
+test('the next report starts with the chosen layout', async ({ page }) => {
+  await openNewReport(page, ['Pump']);
+  await pressButton(page, 'Report settings');
+  await expect(page.getByRole('radio', { name: 'Compact' })).toBeChecked();
+
+  await page.getByRole('radio', { name: 'Photo log' }).click();
+  await pressBack(page);
+  await pressBack(page);
+  await pressButton(page, 'New report');
+  await pressButton(page, 'Report settings');
+
+  await expect(page.getByRole('radio', { name: 'Photo log' })).toBeChecked();
 });
 
 test('a result scrolls into view on a small phone', async ({ page }) => {
