@@ -65,7 +65,6 @@ export async function buildReportDocument({
     includeOverview: report.aiOverview,
     includeTimestamps,
     includeCoordinates,
-    includeUtcOffsets,
     exportedAt: includeTimestamps
       ? buildTime(context, now.toISOString(), getUtcOffsetMinutes(now))
       : null,

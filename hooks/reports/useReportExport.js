@@ -5,7 +5,7 @@ import { estimateReportExport } from '../../services/reports/estimateReportExpor
 import { serializeFormatOptions, serializeReportSource } from '../../services/reports/exportInputs';
 import { exportReport } from '../../services/reports/exportReport';
 import { getExportWarnings } from '../../services/reports/getExportWarnings';
-import { loadReportDocument, loadReportSource } from '../../services/reports/loadReportDocument';
+import { loadExportDocuments, loadReportSource } from '../../services/reports/loadReportDocument';
 import { recordExport } from '../../services/reports/recordExport';
 import { EXPORT_FAILURE_MESSAGE, shareSingleFile } from '../../services/runExportJob';
 import { usePendingPhotoConversion, useReportPhotoPreparation } from '../photos/usePhotos';
@@ -38,7 +38,7 @@ export function useGpsCoverageQuery({ id, includeTimestamps }) {
   return useDataQuery(
     // Timestamps add bytes to each placemark, so they can change the volume count.
     ['gpsCoverage', id, includeTimestamps],
-    async (runtime) => formatGpsCoverage(await loadReportDocument(runtime, id)),
+    async (runtime) => formatGpsCoverage((await loadExportDocuments(runtime, id)).geoDocument),
     { placeholderData: keepPreviousData },
   );
 }

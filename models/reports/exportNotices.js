@@ -28,9 +28,11 @@ export function describeExportOmissions(items, getOmissionReason = () => null) {
   const itemsByReason = groupByKey(items, getOmissionReason);
   const exportedItems = itemsByReason.get(null) ?? [];
   itemsByReason.delete(null);
-  const itemMessages = Array.from(itemsByReason, ([reason, omittedItems]) => {
-    return `Left out (${reason}): ${formatList(omittedItems.map(formatItem), MAX_LISTED_COUNT)}.`;
-  });
+  const itemMessages = Array.from(
+    itemsByReason,
+    ([reason, omittedItems]) =>
+      `Left out (${reason}): ${formatList(omittedItems.map(formatItem), MAX_LISTED_COUNT)}.`,
+  );
   return [...itemMessages, ...describePhotoOmissions(exportedItems)];
 }
 

@@ -5,6 +5,7 @@ import { readPdfText } from '../../../dev/testing/readPdfText';
 import {
   advanceTime,
   enterText,
+  flushUpdates,
   openTab,
   pressBack,
   pressControl,
@@ -106,6 +107,16 @@ describe('Report Settings', () => {
 
   it('shows the GPS coverage and the volume count', async () => {
     expect(await screen.findByText('1 of 2 cards have GPS · 1 volume')).toBeVisible();
+  });
+
+  it('counts the cards with GPS although coordinates are off', async () => {
+    await setSwitch('Include coordinates', false);
+    await pressBack();
+
+    await pressControl('Report settings');
+    await flushUpdates();
+
+    expect(screen.getByText('1 of 2 cards have GPS · 1 volume')).toBeVisible();
   });
 
   describe('on a full disk', () => {
