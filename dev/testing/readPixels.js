@@ -25,43 +25,11 @@ export async function readPixels(image) {
   function getPixelColor(x, y) {
     const offset = (y * width + x) * channels;
     const isMatch = (value, channel) =>
-      Math.abs(data[offset + channel] - value) <= CHANNEL_TOLERANCE;
+      (data[offset + channel] - value) ** 2 <= CHANNEL_TOLERANCE ** 2;
     return COLOR_NAMES.find((name) => COLORS[name].every(isMatch)) ?? 'other';
   }
   const getColor = (x, y) => getPixelColor(Math.floor(x * width), Math.floor(y * height));
   return { width, height, getColor, getPixelColor };
-}
-
-/**
- * Finds the plain photo of `photoColor` in `image`, such as a screenshot or a page. Returns the tip of
- * its arrow, which must point down and right, in fractions of that photo; or null without an arrow.
- */
-export async function findArrowTip(image, photoColor) {
-  const { width, height, getPixelColor } = await readPixels(image);
-  const box = { left: width, top: height, right: 0, bottom: 0 };
-  const redPoints = [];
-  for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      const color = getPixelColor(x, y);
-      if (color === 'red') {
-        redPoints.push({ x, y });
-      } else if (color === photoColor) {
-        box.left = Math.min(box.left, x);
-        box.top = Math.min(box.top, y);
-        box.right = Math.max(box.right, x);
-        box.bottom = Math.max(box.bottom, y);
-      }
-    }
-  }
-  const [tip = null] = redPoints
-    .filter(({ x, y }) => x > box.left && x < box.right && y > box.top && y < box.bottom)
-    .sort((first, second) => second.x + second.y - (first.x + first.y));
-  return (
-    tip && {
-      x: (tip.x - box.left) / (box.right - box.left),
-      y: (tip.y - box.top) / (box.bottom - box.top),
-    }
-  );
 }
 
 /** Returns the JPEG bytes of a photo that has one `color`. */

@@ -1,7 +1,13 @@
 import { PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 import JSZip from 'jszip';
+import {
+  ARROW_PHOTOS,
+  ARROW_TAIL,
+  MAX_TIP_DISTANCE,
+  measureTipDistance,
+} from '../../dev/testing/arrowPhotos';
 import { readPdfText } from '../../dev/testing/readPdfText';
-import { createPlainPhoto, findArrowTip, readPixels } from '../../dev/testing/readPixels';
+import { createPlainPhoto, readPixels } from '../../dev/testing/readPixels';
 import { expect, test } from './fixtures';
 import {
   downloadExport,
@@ -12,13 +18,6 @@ import {
   selectCard,
 } from './steps';
 
-const PHOTOS = [
-  { color: 'cyan', width: 900, height: 1200, target: { x: 0.4, y: 0.35 } },
-  { color: 'lime', width: 1600, height: 1200, target: { x: 0.7, y: 0.85 } },
-];
-const ARROW_TAIL = { x: 0.1, y: 0.1 };
-// In fractions of the photo. The line's round end reaches about 0.007 past the target.
-const MAX_TIP_DISTANCE = 0.015;
 const CARD_TEXT = 'North wall';
 const CAPTION = 'Crack above the lintel';
 
@@ -28,19 +27,19 @@ async function chooseFiles(page, buttonName, files) {
   await (await fileChooser).setFiles(files);
 }
 
-/** Opens a new card with PHOTOS, and the first of them in the viewer. */
+/** Opens a new card with ARROW_PHOTOS, and the first of them in the viewer. */
 async function openViewer(page) {
   await page.goto('/');
   await pressButton(page, 'New card');
   await page.getByLabel('Card text').fill(CARD_TEXT);
-  const buffers = await Promise.all(PHOTOS.map(createPlainPhoto));
+  const buffers = await Promise.all(ARROW_PHOTOS.map(createPlainPhoto));
   const files = buffers.map((buffer, index) => ({
     name: `${index}.jpg`,
     mimeType: 'image/jpeg',
     buffer,
   }));
   await chooseFiles(page, 'Library', files);
-  await expect(page.locator('img[src*="thumbnail.jpg"]')).toHaveCount(PHOTOS.length);
+  await expect(page.locator('img[src*="thumbnail.jpg"]')).toHaveCount(ARROW_PHOTOS.length);
   await pressButton(page, 'Open photo P1');
 }
 
@@ -61,23 +60,16 @@ async function drawArrow(page, photo) {
   await pressButton(page, 'Done marking up');
 }
 
-/** Saves a card with an arrow on each of PHOTOS and a caption, after a reload of its draft. */
+/** Saves a card with an arrow on each of ARROW_PHOTOS and a caption, after a reload of its draft. */
 async function captureMarkedUpCard(page) {
   await openViewer(page);
-  await drawArrow(page, PHOTOS[0]);
+  await drawArrow(page, ARROW_PHOTOS[0]);
   await pressButton(page, 'Next photo');
-  await drawArrow(page, PHOTOS[1]);
+  await drawArrow(page, ARROW_PHOTOS[1]);
   await page.getByLabel('Caption').fill(CAPTION);
   await page.reload();
   await pressButton(page, 'Done');
   await expect(page.getByLabel('Card text')).toBeHidden();
-}
-
-/** Returns the distance from the target of `photo` to its arrow's tip in `images`, or Infinity. */
-async function measureTipDistance(images, { color, target }) {
-  const tips = await Promise.all(images.map((image) => findArrowTip(image, color)));
-  const tip = tips.find(Boolean);
-  return tip ? Math.hypot(tip.x - target.x, tip.y - target.y) : Infinity;
 }
 
 function pollTipDistanceOnScreen(page, photo) {
@@ -94,7 +86,7 @@ async function readThumbnailColor(page) {
     return canvas.toDataURL();
   });
   const { getColor } = await readPixels(Buffer.from(dataUrl.split(',')[1], 'base64'));
-  return getColor(PHOTOS[0].target.x - 0.02, PHOTOS[0].target.y - 0.02);
+  return getColor(ARROW_PHOTOS[0].target.x - 0.02, ARROW_PHOTOS[0].target.y - 0.02);
 }
 
 async function readPdfPhotos(bytes) {
@@ -113,9 +105,9 @@ test('arrows and a caption survive a reload, and print as on screen', async ({ p
   await test.step('on screen', async () => {
     await page.getByRole('button', { name: CARD_TEXT }).click();
     await pressButton(page, 'Open photo P1');
-    await pollTipDistanceOnScreen(page, PHOTOS[0]).toBeLessThan(MAX_TIP_DISTANCE);
+    await pollTipDistanceOnScreen(page, ARROW_PHOTOS[0]).toBeLessThan(MAX_TIP_DISTANCE);
     await pressButton(page, 'Next photo');
-    await pollTipDistanceOnScreen(page, PHOTOS[1]).toBeLessThan(MAX_TIP_DISTANCE);
+    await pollTipDistanceOnScreen(page, ARROW_PHOTOS[1]).toBeLessThan(MAX_TIP_DISTANCE);
     await expect(page.getByLabel('Caption')).toHaveValue(CAPTION);
   });
 
@@ -126,7 +118,7 @@ test('arrows and a caption survive a reload, and print as on screen', async ({ p
   await test.step('in the PDF', async () => {
     const bytes = await downloadExport(page, 'PDF');
     const images = await readPdfPhotos(bytes);
-    for (const photo of PHOTOS) {
+    for (const photo of ARROW_PHOTOS) {
       expect(await measureTipDistance(images, photo)).toBeLessThan(MAX_TIP_DISTANCE);
     }
     expect(await readPdfText(bytes)).toContain(CAPTION);
@@ -138,7 +130,7 @@ test('arrows and a caption survive a reload, and print as on screen', async ({ p
     const zip = await JSZip.loadAsync(await downloadExport(page, 'DOCX'));
     const entries = zip.file(/^word\/media\//);
     const images = await Promise.all(entries.map((entry) => entry.async('nodebuffer')));
-    for (const photo of PHOTOS) {
+    for (const photo of ARROW_PHOTOS) {
       expect(await measureTipDistance(images, photo)).toBeLessThan(MAX_TIP_DISTANCE);
     }
     expect(await zip.file('word/document.xml').async('string')).toContain(CAPTION);
@@ -165,7 +157,7 @@ test('an arrow can be removed on a second phone after a packet', async ({ page, 
   await pressDestructiveButton(secondPage, 'Close');
   await pressButton(secondPage, 'Done');
 
-  await expect.poll(() => readThumbnailColor(secondPage)).toBe(PHOTOS[0].color);
+  await expect.poll(() => readThumbnailColor(secondPage)).toBe(ARROW_PHOTOS[0].color);
 });
 
 test('a swipe opens the next photo', async ({ page }) => {

@@ -4,8 +4,8 @@
 const LINE_COLOR = '#E01010';
 const OUTLINE_COLOR = '#FFFFFF';
 
-// The line width as a fraction of the photo's short edge.
-const LINE_WIDTH_RATIO = 0.014;
+// The line width as a fraction of the geometric mean of the photo's edges.
+const LINE_WIDTH_RATIO = 0.012;
 // These lengths are multiples of the line width.
 const OUTLINE_WIDTH = 2;
 const HEAD_LENGTH = 4;
@@ -17,13 +17,13 @@ const HEAD_WIDTH = 3.4;
  * order, with round caps and joins.
  */
 export function buildOverlay({ markup, width, height }) {
-  const lineWidth = Math.min(width, height) * LINE_WIDTH_RATIO;
+  const lineWidth = Math.sqrt(width * height) * LINE_WIDTH_RATIO;
   const figures = markup.map(({ type, x1, y1, x2, y2 }) => {
     const start = { x: x1 * width, y: y1 * height };
     const end = { x: x2 * width, y: y2 * height };
     return type === 'arrow'
       ? { svgPath: buildArrowPath(start, end, lineWidth), isFilled: true }
-      : { svgPath: buildEllipsePath(start, end), isFilled: false };
+      : { svgPath: buildEllipsePath(start, end, lineWidth), isFilled: false };
   });
   const buildLayer = (color, strokeWidth) =>
     figures.map((figure) => ({ ...figure, color, strokeWidth }));
@@ -57,11 +57,15 @@ function buildArrowPath(tail, tip, lineWidth) {
   return `M${formatPoint(tail)}L${formatPoint(tip)}M${head.map(formatPoint).join('L')}Z`;
 }
 
-function buildEllipsePath(start, end) {
-  const radii = { x: Math.abs(end.x - start.x) / 2, y: Math.abs(end.y - start.y) / 2 };
-  const y = (start.y + end.y) / 2;
-  const buildArc = (x) => `A${formatPoint(radii)} 0 0 1 ${formatPoint({ x, y })}`;
-  return `M${formatPoint({ x: start.x, y })}${buildArc(end.x)}${buildArc(start.x)}Z`;
+function buildEllipsePath(start, end, lineWidth) {
+  const center = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+  // Without a minimum radius, a vertical drag would draw a dot.
+  const getRadius = (axis) => Math.max(lineWidth, Math.abs(end[axis] - center[axis]));
+  const radii = { x: getRadius('x'), y: getRadius('y') };
+  const left = formatPoint({ x: center.x - radii.x, y: center.y });
+  const right = formatPoint({ x: center.x + radii.x, y: center.y });
+  const arc = `A${formatPoint(radii)} 0 0 1`;
+  return `M${left}${arc} ${right}${arc} ${left}Z`;
 }
 
 function formatPoint({ x, y }) {

@@ -105,6 +105,12 @@ describe('saved markup', () => {
     expect(getColor(0.5, 0.7)).not.toBe('red');
   });
 
+  it('draws an ellipse from a vertical drag', async () => {
+    await saveEdit({ markup: [{ ...ELLIPSE, x1: 0.5, x2: 0.5 }] });
+
+    expect(await readColor('report', 0.5, 0.5)).toBe('red');
+  });
+
   it('does not alter the original', async () => {
     const originalBytes = await readBytes('full');
 
