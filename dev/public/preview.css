@@ -44,6 +44,11 @@ textarea {
   touch-action: none !important;
 }
 
+/* The browser would take a touch drag for a page zoom or for back navigation. */
+[data-testid='markup-canvas'] {
+  touch-action: none;
+}
+
 dialog {
   width: 280px;
   padding: 20px 0 0;
