@@ -4,7 +4,8 @@ import { enableCountdownNotifications } from '../../services/activities/countdow
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
-const DENIED_MESSAGE = 'Notifications are off, so there will be no alert when a countdown ends.';
+const DENIED_MESSAGE =
+  'Notifications are off, so a countdown alerts you only while the app is open.';
 const INEXACT_MESSAGE =
   'A countdown’s alert can be up to an hour late. Allow “Alarms & reminders” to get it on time.';
 

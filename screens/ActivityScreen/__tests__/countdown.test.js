@@ -146,13 +146,13 @@ describe('expiry', () => {
 });
 
 describe('the alert notice', () => {
-  it('shows a notice that there will be no alert while the countdown still runs', async () => {
+  it('shows a notice that notifications are off while the countdown still runs', async () => {
     runtime.notifications.setPermission({ isGranted: false });
 
     await submitCountdown('1');
     await closeEventSheet();
 
-    expect(screen.getByText(/there will be no alert/)).toBeVisible();
+    expect(screen.getByText(/Notifications are off/)).toBeVisible();
     expect(screen.getByText('Running')).toBeVisible();
   });
 
@@ -169,13 +169,13 @@ describe('the alert notice', () => {
     beforeEach(async () => {
       runtime.notifications.setPermission({ isGranted: false });
       await openCountdown();
-      await screen.findByText(/there will be no alert/);
+      await screen.findByText(/Notifications are off/);
       runtime.notifications.setPermission({ isGranted: true });
       await changeAppState('active');
     });
 
     it('is hidden', () => {
-      expect(screen.queryByText(/there will be no alert/)).not.toBeOnTheScreen();
+      expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen();
     });
 
     it('is replaced by a scheduled notification', () => {
