@@ -42,7 +42,10 @@ export function BackupScreen({ navigation, route }) {
       footer={<Button title="Done" onPress={navigation.goBack} />}
     >
       {result.missingPhotoCount > 0 && (
-        <Notice tone="error" message={`The backup lacks ${formatCount(result.missingPhotoCount, 'photo')} that could not be read.`} />
+        <Notice
+          tone="error"
+          message={`The backup lacks ${formatCount(result.missingPhotoCount, 'photo')} that could not be read.`}
+        />
       )}
     </OutcomeScreen>
   );

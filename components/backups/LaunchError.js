@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import { UserError } from '../../utils/UserError';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,8 +17,12 @@ export function LaunchError({ error, onRetry, onRecover }) {
       title="Your cards could not be opened"
       message="If trying again does not help, recover your photos, and then restore a backup."
     >
-      <Button title="Try again" onPress={onRetry} />
-      <Button title="Recover photos" variant="secondary" isDestructive onPress={onRecover} />
+      <View style={styles.buttons}>
+        <Button title="Try again" onPress={onRetry} />
+        <Button title="Recover photos" variant="secondary" isDestructive onPress={onRecover} />
+      </View>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignSelf: 'stretch', gap: spacing.sm } });

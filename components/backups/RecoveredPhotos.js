@@ -8,7 +8,9 @@ import { Notice } from '../ui/Notice';
 export function RecoveredPhotos() {
   const { photoCount, addJob } = useRecoveredPhotos();
   if (addJob.isRunning) {
-    return <JobProgress title="Adding photos…" percent={addJob.percent} onCancel={addJob.cancelJob} />;
+    return (
+      <JobProgress title="Adding photos…" percent={addJob.percent} onCancel={addJob.cancelJob} />
+    );
   }
   if (photoCount === 0) {
     return null;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
+import { useBackupStateQuery } from '../../hooks/backups/useBackups';
 import { useAction } from '../../hooks/ui/useAction';
 import { dismissRecoveries } from '../../services/backups/databaseRecovery';
 import { colors, sharedStyles, sizes, spacing, typography } from '../../theme';
@@ -11,18 +12,29 @@ import { RecoveredPhotos } from './RecoveredPhotos';
 export function RecoveryNotice() {
   const navigation = useNavigation();
   const [dismissNotice] = useAction(dismissRecoveries);
+  const { lastBackupAt, backupName } = useBackupStateQuery().data ?? {};
+  // Only a restore sets the time of a backup without its name.
+  const isRestored = Boolean(lastBackupAt) && !backupName;
   return (
     <View style={styles.notice}>
       <View style={styles.header}>
         <Text role="alert" style={[typography.title, sharedStyles.fill]}>
           Your saved cards could not be read
         </Text>
-        <IconButton icon="close" label="Dismiss notice" color={colors.textSecondary} isDestructive onPress={dismissNotice} />
+        <IconButton
+          icon="close"
+          label="Dismiss notice"
+          color={colors.textSecondary}
+          isDestructive
+          onPress={dismissNotice}
+        />
       </View>
       <Text style={typography.body}>
-        Their photos are still on this phone. If you have a backup, restore it first.
+        {isRestored
+          ? 'Some of their photos were not in your backup.'
+          : 'Their photos are still on this phone. If you have a backup, restore it first.'}
       </Text>
-      <Button title="Restore" onPress={() => navigation.navigate('Restore')} />
+      {!isRestored && <Button title="Restore" onPress={() => navigation.navigate('Restore')} />}
       <RecoveredPhotos />
     </View>
   );
@@ -32,7 +44,7 @@ const styles = StyleSheet.create({
   notice: {
     gap: spacing.sm,
     padding: spacing.md,
-    paddingTop: 0,
+    paddingTop: spacing.xs,
     borderRadius: sizes.borderRadius,
     backgroundColor: colors.dangerTint,
   },

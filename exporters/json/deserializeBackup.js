@@ -1,6 +1,7 @@
 import { createActivityItem, createCardItem } from '../../models/item';
 import { NO_LOCATION } from '../../models/location/location';
 import { encodeCitations, listReportPhotos } from '../../models/reports/summaryCitations';
+import { groupByKey } from '../../utils/groupByKey';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { deserializeActivity, deserializeCard } from './deserializeData';
 
@@ -13,12 +14,11 @@ export const EMPTY_BACKUP_CONTENT = {
   groups: [],
   items: [],
   reports: [],
-  versionRecords: [],
-  keptVersionIds: [],
 };
 
 /** Returns `data`, a result of parseBackupJson, in the shapes that the repositories store. */
-export async function deserializeBackup({ cards, activities, reports, ...data }, signal) {
+export async function deserializeBackup(data, signal) {
+  const { cards, activities, reports, versionRecords = [], keptVersionIds, ...header } = data;
   const fixKeys = new Set(cards.filter((card) => card.gpsSource === 'device').map(getFixKey));
   const readCard = (card) =>
     createCardItem({
@@ -33,15 +33,33 @@ export async function deserializeBackup({ cards, activities, reports, ...data },
   const itemsById = new Map(items.map((item) => [item.itemId, item]));
   return {
     ...EMPTY_BACKUP_CONTENT,
-    ...data,
-    items,
+    ...header,
+    items: await attachVersionState(itemsById, versionRecords, new Set(keptVersionIds), signal),
     reports: await mapWithYields(reports, (report) => readReport(report, itemsById), signal),
   };
 }
 
+/** Returns the items, each with `isKept` and the `records` of itself and of its deleted versions. */
+function attachVersionState(itemsById, versionRecords, keptIds, signal) {
+  const recordsByOriginId = groupByKey(versionRecords, (record) => record.originId);
+  const attachState = (item) => {
+    const records =
+      recordsByOriginId.get((item.card ?? item.activity).originId ?? item.itemId) ?? [];
+    return {
+      ...item,
+      isKept: keptIds.has(item.itemId),
+      records: records.filter(({ itemId }) => itemId === item.itemId || !itemsById.has(itemId)),
+    };
+  };
+  return mapWithYields([...itemsById.values()], attachState, signal);
+}
+
 /** Only a photo that was not converted yet has no pixel size. */
 function addStatuses(photos) {
-  return photos.map((photo) => ({ ...photo, status: photo.width && photo.height ? 'ready' : 'pending' }));
+  return photos.map((photo) => ({
+    ...photo,
+    status: photo.width && photo.height ? 'ready' : 'pending',
+  }));
 }
 
 function getFixKey({ group, subgroup, lat, lon }) {

@@ -27,12 +27,12 @@ export async function streamJson({ header, arrays, writeBytes, onProgress, signa
     }
   }
 
-    const headerWithoutClosingBrace = JSON.stringify(header).slice(0, -1);
-    await writeText(headerWithoutClosingBrace);
-    for (const array of arrays) {
-      await writeText(`,\n${JSON.stringify(array.key)}:[`);
-      await writeElements(array);
-      await writeText('\n]');
-    }
-    await writeText('}\n');
+  const headerWithoutClosingBrace = JSON.stringify(header).slice(0, -1);
+  await writeText(headerWithoutClosingBrace);
+  for (const array of arrays) {
+    await writeText(`,\n${JSON.stringify(array.key)}:[`);
+    await writeElements(array);
+    await writeText('\n]');
+  }
+  await writeText('}\n');
 }

@@ -39,7 +39,9 @@ export function useBackupJob(directory) {
   return useJob((runtime, options) => writeBackup(runtime, directory, options), {
     failureMessage: 'Earlier backups are unchanged. Please try again.',
     describeResult: ({ missingPhotoCount }) =>
-      missingPhotoCount > 0 ? `Backed up, without ${formatCount(missingPhotoCount, 'photo')}` : 'Backed up',
+      missingPhotoCount > 0
+        ? `Backed up, without ${formatCount(missingPhotoCount, 'photo')}`
+        : 'Backed up',
   });
 }
 

@@ -12,7 +12,10 @@ export function formatEntityCounts({ cardCount, activityCount, reportCount, phot
     activityCount > 0 && formatCount(activityCount, 'activity', 'activities'),
     reportCount > 0 && formatCount(reportCount, 'report'),
     photoCount > 0 && formatCount(photoCount, 'photo'),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    // A line must not break between a number and its noun.
+    .map((part) => part.replace(' ', '\u00a0'));
   return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 }
 

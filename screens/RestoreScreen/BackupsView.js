@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { LoadingState } from '../../components/ui/LoadingState';
+import { Notice } from '../../components/ui/Notice';
 import { OutcomeScreen } from '../../components/ui/OutcomeScreen';
 import { Section } from '../../components/ui/Section';
-import { Notice } from '../../components/ui/Notice';
 import { useBackupsQuery } from '../../hooks/backups/useRestore';
 import { getErrorMessage } from '../../hooks/ui/toasts';
 import { BackupRow } from './BackupRow';
@@ -33,12 +33,19 @@ export function BackupsView({ entries, onChooseAnother }) {
 
   const { backups, failures } = data;
   const failureNotices = failures.map((failure, index) => (
-    <Notice key={index} tone="error" message={`“${failure.name}” is left out. ${getErrorMessage(failure.error, DEFAULT_ERROR_MESSAGE)}`} />
+    <Notice
+      key={index}
+      tone="error"
+      message={`“${failure.name}” is left out. ${getErrorMessage(failure.error, DEFAULT_ERROR_MESSAGE)}`}
+    />
   ));
   const backup = backups.length === 1 ? backups[0] : chosenBackup;
   if (backup) {
     return (
-      <RestoreReview backup={backup} onChooseAnother={chosenBackup ? () => setChosenBackup(null) : onChooseAnother}>
+      <RestoreReview
+        backup={backup}
+        onChooseAnother={chosenBackup ? () => setChosenBackup(null) : onChooseAnother}
+      >
         {failureNotices}
       </RestoreReview>
     );

@@ -9,7 +9,10 @@ export function CountTable({ counts }) {
   const rows = [
     cardCount > 0 && { icon: 'albums-outline', text: formatCount(cardCount, 'card') },
     photoCount > 0 && { icon: 'images-outline', text: formatCount(photoCount, 'photo') },
-    activityCount > 0 && { icon: 'stopwatch-outline', text: formatCount(activityCount, 'activity', 'activities') },
+    activityCount > 0 && {
+      icon: 'stopwatch-outline',
+      text: formatCount(activityCount, 'activity', 'activities'),
+    },
     reportCount > 0 && { icon: 'document-text-outline', text: formatCount(reportCount, 'report') },
     appliesSettings && { icon: 'settings-outline', text: 'Your settings' },
   ].filter(Boolean);

@@ -10,7 +10,12 @@ export function RestoreResult({ result }) {
     <OutcomeScreen
       icon="checkmark-circle-outline"
       title={describeRestore(result)}
-      footer={<Button title="Open Timeline" onPress={() => navigation.popTo('Tabs', { screen: 'Timeline' })} />}
+      footer={
+        <Button
+          title="Open Timeline"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Timeline' })}
+        />
+      }
     >
       <MissingPhotosNotice photoCount={result.missingPhotoCount} />
     </OutcomeScreen>

@@ -25,9 +25,13 @@ export function RestoreReview({ backup, onChooseAnother, children }) {
     return (
       <>
         {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-        {errorMessage === null && isInterrupted && <Notice message={`Stopped at ${percent}%. What was added is kept.`} />}
+        {errorMessage === null && isInterrupted && (
+          <Notice message={`Stopped at ${percent}%. What was added is kept.`} />
+        )}
         {hasChanges && <Button title={isInterrupted ? 'Continue' : 'Restore'} onPress={startJob} />}
-        {!isInterrupted && <Button title="Choose another" variant="text" onPress={onChooseAnother} />}
+        {!isInterrupted && (
+          <Button title="Choose another" variant="text" onPress={onChooseAnother} />
+        )}
       </>
     );
   }
@@ -38,13 +42,18 @@ export function RestoreReview({ backup, onChooseAnother, children }) {
   return (
     <FormScreen footer={renderFooter()}>
       <BackupRow backup={backup} />
-      {isFallback && <Notice message="A later backup is incomplete or damaged. This is the one before it." />}
+      {isFallback && (
+        <Notice message="A later backup is incomplete or damaged. This is the one before it." />
+      )}
       {children}
       <MissingPhotosNotice photoCount={counts.missingPhotoCount} />
       {hasChanges ? (
         <Section
           title="Restore will add"
-          hint={counts.existingCount > 0 && `${formatCount(counts.existingCount, 'item is', 'items are')} already on this phone, and will not change.`}
+          hint={
+            counts.existingCount > 0 &&
+            `${formatCount(counts.existingCount, 'item is', 'items are')} already on this phone, and will not change.`
+          }
         >
           <CountTable counts={counts} />
         </Section>

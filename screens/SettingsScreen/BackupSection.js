@@ -18,14 +18,28 @@ export function BackupSection() {
       <Notice message="Your data is not in your phone’s own backups. Back it up to a drive or a folder off this phone." />
       {state && (
         <ListRow
-          title={state.lastBackupAt ? `Last backup: ${formatBackupTime(state.lastBackupAt)}` : 'No backup yet'}
+          title={
+            state.lastBackupAt
+              ? `Last backup: ${formatBackupTime(state.lastBackupAt)}`
+              : 'No backup yet'
+          }
           titleLineCount={2}
-          subtitle={state.changedCardCount > 0 ? describeChangedCards(state) : state.lastBackupAt && 'No card is newer'}
+          subtitle={
+            state.changedCardCount > 0
+              ? describeChangedCards(state)
+              : state.lastBackupAt && 'No card is newer'
+          }
         />
       )}
       <View style={sharedStyles.wrappingRow}>
         <Button title="Back up" icon="save-outline" style={styles.button} onPress={startBackup} />
-        <Button title="Restore" icon="refresh-outline" variant="secondary" style={styles.button} onPress={() => navigation.navigate('Restore')} />
+        <Button
+          title="Restore"
+          icon="refresh-outline"
+          variant="secondary"
+          style={styles.button}
+          onPress={() => navigation.navigate('Restore')}
+        />
       </View>
       <RecoveredPhotos />
     </SettingsSection>

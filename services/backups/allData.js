@@ -36,7 +36,8 @@ export async function listImageFiles({ database, fileSystem }, signal) {
     isPending: photo.status === 'pending',
   }));
   if (logoId) {
-    images.push({ id: logoId, uri: getLogoUri(fileSystem, logoId), isPending: false });
+    // In a split export the logo must be in part 1, because settings are restored only once.
+    images.unshift({ id: logoId, uri: getLogoUri(fileSystem, logoId), isPending: false });
   }
   const describeFile = (image) =>
     buildPhotoEntry(image.id, { ...image, byteCount: fileSystem.getFileSize(image.uri) });

@@ -10,7 +10,7 @@ import { getEntryName } from '../../utils/getEntryName';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { convertPendingPhotos } from '../photos/convertPendingPhotos';
 import { writePendingPhoto } from '../photos/pendingPhotos';
-import { listRecoveredPhotoUris } from './databaseRecovery';
+import { dismissRecoveries, listRecoveredPhotoUris } from './databaseRecovery';
 import { runBackupTask } from './runBackupTask';
 
 const RECOVERED_TAG = 'recovered';
@@ -49,6 +49,7 @@ export async function deleteRestoredDuplicates({ database, fileSystem }, signal)
     }
     await yieldIfDue();
   }
+  await dismissFinishedRecoveries(fileSystem);
 }
 
 /**
@@ -67,8 +68,15 @@ export function addRecoveredPhotos(runtime, { onProgress, signal } = {}) {
       await convertPendingPhotos(runtime);
       onProgress?.((index + 1) / photos.length);
     }
+    await dismissFinishedRecoveries(runtime.fileSystem);
     return photos.length;
   });
+}
+
+async function dismissFinishedRecoveries(fileSystem) {
+  if ((await listRecoveredPhotos(fileSystem)).length === 0) {
+    await dismissRecoveries({ fileSystem });
+  }
 }
 
 async function insertPhotoCard({ database, deviceId, fileSystem }, photo) {

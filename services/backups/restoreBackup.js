@@ -6,7 +6,6 @@ import { findUsedIds } from '../../storage/importedItems';
 import { appendReportItems } from '../../storage/reportItems';
 import { insertReport, upsertSummary, setSummaryDraft } from '../../storage/reports';
 import { setGeoExportCount, setLabel, updateSettings } from '../../storage/settings';
-import { insertKeptVersionIds, insertVersionRecords } from '../../storage/versionRecords';
 import { createYielder } from '../../utils/createYielder';
 import { hasSpace } from '../../utils/diskSpace';
 import { formatFileSize } from '../../utils/formatFileSize';
@@ -80,7 +79,7 @@ async function restoreContent(runtime, backup, { onProgress, signal }) {
     })),
   ];
   const results = await runSteps(runtime, steps, { onProgress, signal });
-  await restoreReferringRows(database, content, plan.reports);
+  await restoreReports(database, plan.reports);
   await deleteRestoredDuplicates(runtime).catch(logError);
   onProgress?.(1);
   return {
@@ -162,11 +161,9 @@ async function runSteps({ enqueuePhotoTask }, steps, { onProgress, signal }) {
   return results;
 }
 
-/** Inserts the rows that refer to items. They come last, because an existing report is never changed. */
-function restoreReferringRows(database, { versionRecords, keptVersionIds }, reports) {
+/** Call it after all items are stored, because a later restore never changes an existing report. */
+function restoreReports(database, reports) {
   return database.runTransaction(async (transaction) => {
-    await insertVersionRecords(transaction, versionRecords);
-    await insertKeptVersionIds(transaction, keptVersionIds);
     for (const { report, items, summary, summaryDraft } of reports) {
       const storedIds = await findUsedIds(
         transaction,

@@ -5,6 +5,7 @@ import { listItemPhotos, mapItemPhotos } from '../../models/item';
 import { getPhotoDirectoryUri } from '../../models/photos/photo';
 import { deleteCardChanges } from '../../storage/backupState';
 import { findUsedIds, insertItems } from '../../storage/importedItems';
+import { insertKeptVersionIds, insertVersionRecords } from '../../storage/versionRecords';
 import { classifyWriteError } from '../../utils/diskSpace';
 import { logError } from '../../utils/logError';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
@@ -31,11 +32,10 @@ export async function restoreItems(runtime, items, readImage) {
     }
     // A pending photo without its file has neither pixels nor a size, and would never be converted.
     const isStorable = (photo) => photo.status === 'ready' || !missingIds.has(photo.id);
-    const storableItems = newItems.map((item) => mapItemPhotos(item, (ownPhotos) => ownPhotos.filter(isStorable)));
-    await database.runTransaction(async (transaction) => {
-      await insertItems(transaction, storableItems);
-      await deleteCardChanges(transaction, newItems.map((item) => item.itemId));
-    });
+    const storableItems = newItems.map((item) =>
+      mapItemPhotos(item, (ownPhotos) => ownPhotos.filter(isStorable)),
+    );
+    await insertRestoredItems(database, storableItems);
   } catch (error) {
     const classifiedError = classifyWriteError(fileSystem, error);
     for (const photo of photos) {
@@ -56,10 +56,31 @@ export async function fillInPhoto(runtime, photo, readImage) {
   return { photoCount: 1, missingPhotoCount: 0 };
 }
 
+function insertRestoredItems(database, items) {
+  const listIds = (isListed) => items.filter(isListed).map((item) => item.itemId);
+  const records = items.flatMap((item) => item.records);
+  const keptIds = listIds((item) => item.isKept);
+  // An export without photos is no backup of a card that has some.
+  const backedUpIds = listIds((item) => item.card?.photos.every((photo) => photo.file !== null));
+  return database.runTransaction(async (transaction) => {
+    await insertItems(transaction, items);
+    await insertVersionRecords(transaction, records);
+    await insertKeptVersionIds(transaction, keptIds);
+    await deleteCardChanges(transaction, backedUpIds);
+  });
+}
+
 /** Leaves out each item whose id is in use, and gives such an event or photo a new id. */
 async function excludeUsedIds(database, items) {
-  const listEntities = (item) => [item.card ?? item.activity, ...(item.activity?.events ?? []), ...listItemPhotos(item)];
-  const usedIds = await findUsedIds(database, items.flatMap(listEntities).map((entity) => entity.id));
+  const listEntities = (item) => [
+    item.card ?? item.activity,
+    ...(item.activity?.events ?? []),
+    ...listItemPhotos(item),
+  ];
+  const usedIds = await findUsedIds(
+    database,
+    items.flatMap(listEntities).map((entity) => entity.id),
+  );
   const assignId = (entity) => ({
     ...entity,
     id: usedIds.has(entity.id) ? createUuid() : entity.id,

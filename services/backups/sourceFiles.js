@@ -63,7 +63,10 @@ export async function readImageBytes(fileSystem, files, image, signal) {
     } catch (cause) {
       throwIfAborted(signal);
       if (fileSystem.getFileSize(file.uri) === null) {
-        throw new UserError('The backup can no longer be reached. Connect the drive and continue.', { cause });
+        throw new UserError(
+          'The backup can no longer be reached. Connect the drive and continue.',
+          { cause },
+        );
       }
       logError(cause);
     }
@@ -72,7 +75,8 @@ export async function readImageBytes(fileSystem, files, image, signal) {
 }
 
 function isIntactImage(bytes, { status, byteCount }) {
-  const hasBytesAt = (offset, values) => values.every((value, index) => bytes.at(offset + index) === value);
+  const hasBytesAt = (offset, values) =>
+    values.every((value, index) => bytes.at(offset + index) === value);
   // The picked file of a pending photo can have any format, and a packet's JPEG can have a trailer.
   const hasStart = status === 'pending' || hasBytesAt(0, JPEG_START);
   return hasStart && (bytes.length === byteCount || hasBytesAt(-JPEG_END.length, JPEG_END));

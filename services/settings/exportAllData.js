@@ -23,15 +23,26 @@ export async function exportAllData(runtime, { includePhotos = false, onProgress
 
   async function writeFiles(outputDirectory) {
     const fileBaseName = getExportBaseName(new Date());
-    const jsonFile = describeOutputFile(outputDirectory, `${fileBaseName}.json`, 'application/json');
+    const jsonFile = describeOutputFile(
+      outputDirectory,
+      `${fileBaseName}.json`,
+      'application/json',
+    );
     if (!includePhotos) {
       await writeJsonFile(runtime, jsonFile.uri, { imageFiles: [], onProgress, signal });
       return [jsonFile];
     }
-    const [onJsonProgress, onZipProgress] = splitProgress(onProgress, JSON_AND_ZIP_PROGRESS_WEIGHTS);
+    const [onJsonProgress, onZipProgress] = splitProgress(
+      onProgress,
+      JSON_AND_ZIP_PROGRESS_WEIGHTS,
+    );
     // An export may be sent to others, and the picked file of a pending photo still has its EXIF data.
     const imageFiles = (await listImageFiles(runtime, signal)).filter((file) => !file.isPending);
-    missingPhotoCount = await writeJsonFile(runtime, jsonFile.uri, { imageFiles, onProgress: onJsonProgress, signal });
+    missingPhotoCount = await writeJsonFile(runtime, jsonFile.uri, {
+      imageFiles,
+      onProgress: onJsonProgress,
+      signal,
+    });
     const request = { outputDirectory, fileBaseName, onProgress: onZipProgress, signal };
     return writeArchives(runtime, request, jsonFile.uri, imageFiles);
   }

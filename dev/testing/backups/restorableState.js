@@ -16,7 +16,7 @@ const EXCLUSIONS = {
   'photos.draftCardId': 'Belongs to the draft',
   'photos.hasOutdatedRenditions': 'A restore writes new renditions',
   'activity_events.cameraLaunchedAt': 'Set only while the camera is open',
-  'version_records.id': 'Only its order has a meaning',
+  'version_records.id': 'Only its order within one item has a meaning',
 };
 
 const ORIGINAL_FILE_PATTERN = /\/(full|source)\.jpg$|\/letterhead\//;
@@ -25,8 +25,12 @@ const ORIGINAL_FILE_PATTERN = /\/(full|source)\.jpg$|\/letterhead\//;
 export async function listRestorableColumns(database) {
   const columns = [];
   for (const table of await listTableNames(database)) {
-    const rows = await database.getRows('SELECT name, dflt_value FROM pragma_table_info(?)', [table]);
-    columns.push(...rows.map((row) => ({ table, name: row.name, defaultSql: row.dflt_value ?? 'NULL' })));
+    const rows = await database.getRows('SELECT name, dflt_value FROM pragma_table_info(?)', [
+      table,
+    ]);
+    columns.push(
+      ...rows.map((row) => ({ table, name: row.name, defaultSql: row.dflt_value ?? 'NULL' })),
+    );
   }
   return columns.filter(({ table, name }) => !EXCLUSIONS[table] && !EXCLUSIONS[`${table}.${name}`]);
 }
@@ -37,7 +41,7 @@ export async function readRestorableState({ database, fileSystem, keyValueStore 
   const rows = {};
   for (const [table, tableColumns] of groupByKey(columns, (column) => column.table)) {
     const names = tableColumns.map((column) => column.name).join(', ');
-    const order = table === 'version_records' ? 'id' : names;
+    const order = table === 'version_records' ? 'itemId, id' : names;
     rows[table] = await database.getRows(`SELECT ${names} FROM ${table} ORDER BY ${order}`);
   }
   const hashesByPath = {};

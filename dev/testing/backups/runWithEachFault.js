@@ -35,7 +35,10 @@ export async function runWithEachFault(mode, scenario, assertResult) {
   for (const [writeIndex, writeName] of writeNames.entries()) {
     await runWithFault({ mode, writeIndex });
     if (process.env.FAULT_LOG_PATH) {
-      fs.appendFileSync(process.env.FAULT_LOG_PATH, `${expect.getState().currentTestName}: ${writeName}\n`);
+      fs.appendFileSync(
+        process.env.FAULT_LOG_PATH,
+        `${expect.getState().currentTestName}: ${writeName}\n`,
+      );
     }
   }
 }

@@ -72,6 +72,9 @@ export async function storeEveryField(runtime) {
       source,
     })),
   );
+  await insertVersionRecords(database, [
+    { itemId: originId, originId, contentHash: randomUUID(), source: 'sent' },
+  ]);
   await insertKeptVersionIds(database, [itemId]);
 
   await storeReport(runtime, cards, REPORT_FIELDS);

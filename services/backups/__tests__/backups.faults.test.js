@@ -1,16 +1,20 @@
 import fs from 'node:fs';
-import { backUpToDrive, replaceDatabaseFile, restoreFromPaths } from '../../../dev/testing/backups/backupSteps';
+import {
+  backUpToDrive,
+  replaceDatabaseFile,
+  restoreFromPaths,
+} from '../../../dev/testing/backups/backupSteps';
 import { readRestorableState } from '../../../dev/testing/backups/restorableState';
 import { runWithEachFault } from '../../../dev/testing/backups/runWithEachFault';
 import { storeEveryField } from '../../../dev/testing/backups/storeEveryField';
 import { buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
+import { relaunchApp } from '../../../dev/testing/relaunchApp';
 import { storeCard } from '../../../dev/testing/storeEntities';
 import { getBackupState } from '../../../storage/backupState';
 import { launchAfterRecovery, launchApp } from '../../launchApp';
-import { addRecoveredPhotos, listRecoveredPhotos } from '../recoveredPhotos';
-import { relaunchApp } from '../../../dev/testing/relaunchApp';
 import { openRuntime } from '../../openRuntime';
+import { addRecoveredPhotos, listRecoveredPhotos } from '../recoveredPhotos';
 
 jest.setTimeout(180_000);
 
@@ -28,7 +32,11 @@ afterEach(() => jest.restoreAllMocks());
 /** Gives `fakes` the files and labels of `source`, with `databaseBytes` as the database file. */
 async function copySource(fakes, databaseBytes = source.adapters.database.exportBytes()) {
   await replaceDatabaseFile(fakes, databaseBytes);
-  fs.cpSync(new URL(source.fileSystem.documentDirectory), new URL(fakes.fileSystem.documentDirectory), { recursive: true });
+  fs.cpSync(
+    new URL(source.fileSystem.documentDirectory),
+    new URL(fakes.fileSystem.documentDirectory),
+    { recursive: true },
+  );
   fakes.keyValueStore = source.keyValueStore;
 }
 
@@ -66,7 +74,8 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
     it('leaves the previous or the new backup restorable, and records only a complete one', async () => {
       await runWithEachFault(mode, scenario, async (fakes) => {
         const { changedCardCount } = await getBackupState((await openRuntime(fakes)).database);
-        const expectedStates = changedCardCount === 0 ? [currentState] : [previousState, currentState];
+        const expectedStates =
+          changedCardCount === 0 ? [currentState] : [previousState, currentState];
 
         expect(expectedStates).toContainEqual(await restoreOnNewPhone());
       });
@@ -86,7 +95,10 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
     await storeEveryField(source);
     await backUpToDrive(source, drivePath);
     const expectedState = await readRestorableState(source);
-    const scenario = { startProcess: openRuntime, runOperation: (runtime) => restoreFromPaths(runtime, [drivePath]) };
+    const scenario = {
+      startProcess: openRuntime,
+      runOperation: (runtime) => restoreFromPaths(runtime, [drivePath]),
+    };
 
     await runWithEachFault(mode, scenario, async (fakes, outcome) => {
       const { runtime } = await relaunchApp(fakes);
@@ -111,7 +123,9 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
       };
 
       await runWithEachFault(mode, scenario, async (fakes) => {
-        const { launchTasks } = await relaunchApp(fakes).catch(() => launchAfterRecovery(fakes, jest.fn()));
+        const { launchTasks } = await relaunchApp(fakes).catch(() =>
+          launchAfterRecovery(fakes, jest.fn()),
+        );
         await launchTasks;
 
         expect(await listRecoveredPhotos(fakes.fileSystem)).toHaveLength(2);
@@ -131,7 +145,9 @@ describe.each(['reject', 'kill'])('with mode=%s at each write', (mode) => {
 
         const { rows, hashesByPath } = await readRestorableState(runtime);
         expect(rows.photos).toMatchObject([{ status: 'ready' }, { status: 'ready' }]);
-        expect(Object.keys(hashesByPath).sort()).toEqual(rows.photos.map(({ id }) => `photos/${id}/full.jpg`));
+        expect(Object.keys(hashesByPath).sort()).toEqual(
+          rows.photos.map(({ id }) => `photos/${id}/full.jpg`),
+        );
       });
     });
   });

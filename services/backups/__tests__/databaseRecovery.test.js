@@ -118,6 +118,15 @@ describe('a launch with a photo', () => {
     expect(await listRecoveredPhotos(fileSystem)).toMatchObject([{ id: newerCard.photos[0].id }]);
   });
 
+  it('ends the notice once a restore has stored every photo', async () => {
+    const drivePath = adapters.externalStorage.createDrive();
+    await backUpToDrive(oldRuntime, drivePath);
+
+    await restoreFromPaths(await launchWithDatabase(EMPTY_FILE), [drivePath]);
+
+    expect(await hasUndismissedRecovery(adapters)).toBe(false);
+  });
+
   it('gives a recovered photo to its card in an export without photos', async () => {
     const jsonPath = await exportToDrive(oldRuntime, adapters.externalStorage.createDrive());
     const runtime = await launchWithDatabase(EMPTY_FILE);

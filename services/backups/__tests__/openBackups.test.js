@@ -1,7 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { backUpToDrive, editJsonFile, exportToDrive, openPaths } from '../../../dev/testing/backups/backupSteps';
+import {
+  backUpToDrive,
+  editJsonFile,
+  exportToDrive,
+  openPaths,
+} from '../../../dev/testing/backups/backupSteps';
 import { buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { zipFiles } from '../../../dev/testing/packets';
@@ -34,7 +39,15 @@ describe('openBackups', () => {
 
     const { backups } = await openPaths(target, [drivePath]);
 
-    expect(backups[0].counts).toEqual({ cardCount: 1, activityCount: 1, reportCount: 1, photoCount: 2, missingPhotoCount: 0, existingCount: 1, appliesSettings: false });
+    expect(backups[0].counts).toEqual({
+      cardCount: 1,
+      activityCount: 1,
+      reportCount: 1,
+      photoCount: 2,
+      missingPhotoCount: 0,
+      existingCount: 1,
+      appliesSettings: false,
+    });
   });
 
   it('counts the photos of a JSON export as missing', async () => {
@@ -46,7 +59,9 @@ describe('openBackups', () => {
   it('finds an export in a picked directory', async () => {
     await exportToDrive(source, drivePath, { includePhotos: true });
 
-    expect((await openPaths(target, [drivePath])).backups).toMatchObject([{ counts: { photoCount: 2 } }]);
+    expect((await openPaths(target, [drivePath])).backups).toMatchObject([
+      { counts: { photoCount: 2 } },
+    ]);
   });
 
   it('reports an unreadable file beside a valid backup', async () => {
@@ -88,7 +103,9 @@ describe('openBackups', () => {
     const report = await storeReport(source, [card], { includeCoordinates: false });
     const { files } = await exportReport(source, { reportId: report.id, format: 'json' });
 
-    await expect(openPaths(target, [fileURLToPath(files[0].uri)])).rejects.toThrow('export of one report');
+    await expect(openPaths(target, [fileURLToPath(files[0].uri)])).rejects.toThrow(
+      'export of one report',
+    );
   });
 });
 
@@ -104,14 +121,21 @@ describe('openBackups with data-9.json and data-10.json', () => {
   });
 
   it('reads the newest', async () => {
-    expect((await openPaths(target, [drivePath])).backups).toMatchObject([{ isFallback: false, totals: { cardCount: 2 } }]);
+    expect((await openPaths(target, [drivePath])).backups).toMatchObject([
+      { isFallback: false, totals: { cardCount: 2 } },
+    ]);
   });
 
-  it.each([0, 300])('reads the previous one if the newest ends after %d bytes', async (byteCount) => {
-    fs.truncateSync(newestPath, byteCount);
+  it.each([0, 300])(
+    'reads the previous one if the newest ends after %d bytes',
+    async (byteCount) => {
+      fs.truncateSync(newestPath, byteCount);
 
-    expect((await openPaths(target, [drivePath])).backups).toMatchObject([{ isFallback: true, totals: { cardCount: 1 } }]);
-  });
+      expect((await openPaths(target, [drivePath])).backups).toMatchObject([
+        { isFallback: true, totals: { cardCount: 1 } },
+      ]);
+    },
+  );
 
   it('advises an update if the newest is from a newer version', async () => {
     editJsonFile(newestPath, (json) => Object.assign(json, { schemaVersion: 2 }));

@@ -1,6 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { backUpToDrive, createCancellingOptions, getOriginalPath, openPaths, restoreFromPaths } from '../../../dev/testing/backups/backupSteps';
+import {
+  backUpToDrive,
+  createCancellingOptions,
+  exportToDrive,
+  getOriginalPath,
+  openPaths,
+  restoreFromPaths,
+} from '../../../dev/testing/backups/backupSteps';
 import { readRestorableState } from '../../../dev/testing/backups/restorableState';
 import { buildPhoto, buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime, waitForPhotoTasks } from '../../../dev/testing/createTestRuntime';
@@ -10,6 +17,7 @@ import { getBackupState } from '../../../storage/backupState';
 import { countCards, getCards, updateCardContent } from '../../../storage/cards';
 import { listGroups, renameGroup } from '../../../storage/groups';
 import { getLabels, getSettings, setLabel, updateSettings } from '../../../storage/settings';
+import { insertVersionRecords, listVersionRecords } from '../../../storage/versionRecords';
 import { deleteCards } from '../../cards/deleteCards';
 import { restoreBackup } from '../restoreBackup';
 
@@ -25,7 +33,11 @@ beforeEach(async () => {
   drivePath = source.externalStorage.createDrive();
   await setLabel(source.keyValueStore, 'group', 'Client');
   await updateSettings(source.database, { inheritRadiusM: 120 });
-  card = await storeCard(source, { groupName: 'Acme Fods', subgroupName: 'Dock', photos: buildPhotos(1) });
+  card = await storeCard(source, {
+    groupName: 'Acme Fods',
+    subgroupName: 'Dock',
+    photos: buildPhotos(1),
+  });
   await storeReport(source, [card]);
   const { backupPath } = await backUpToDrive(source, drivePath);
   copyPath = path.join(backupPath, `photos/${card.photos[0].id}.jpg`);
@@ -87,7 +99,27 @@ describe('restoreBackup', () => {
   it('does not count restored cards as newer than the last backup', async () => {
     await restoreFromPaths(target, [drivePath]);
 
-    expect(await getBackupState(target.database)).toMatchObject({ lastBackupAt: expect.any(String), changedCardCount: 0 });
+    expect(await getBackupState(target.database)).toMatchObject({
+      lastBackupAt: expect.any(String),
+      changedCardCount: 0,
+    });
+  });
+
+  it('adds no version record to a card that it skips', async () => {
+    const record = { itemId: card.id, originId: card.id, contentHash: card.id, source: 'sent' };
+    await insertVersionRecords(source.database, [record]);
+    await backUpToDrive(source, drivePath);
+    await storeCard(target, { id: card.id, text: 'Another version' });
+
+    await restoreFromPaths(target, [drivePath]);
+
+    expect(await listVersionRecords(target.database)).toEqual([]);
+  });
+
+  it('does not count an export without photos as a backup of their card', async () => {
+    await restoreFromPaths(target, [await exportToDrive(source, drivePath)]);
+
+    expect((await getBackupState(target.database)).changedCardCount).toBe(1);
   });
 
   it('puts a card into its group after that was renamed', async () => {
@@ -96,7 +128,10 @@ describe('restoreBackup', () => {
 
     await restoreFromPaths(source, [drivePath]);
 
-    expect(await getCard(source)).toMatchObject({ groupName: 'Acme Foods', subgroupId: card.subgroupId });
+    expect(await getCard(source)).toMatchObject({
+      groupName: 'Acme Foods',
+      subgroupId: card.subgroupId,
+    });
   });
 
   it('joins a group of the same name', async () => {
@@ -104,7 +139,9 @@ describe('restoreBackup', () => {
 
     await restoreFromPaths(target, [drivePath]);
 
-    expect(await listGroups(target.database)).toMatchObject([{ name: 'ACME FODS', subgroups: [{ name: 'dock' }] }]);
+    expect(await listGroups(target.database)).toMatchObject([
+      { name: 'ACME FODS', subgroups: [{ name: 'dock' }] },
+    ]);
   });
 
   it('gives a photo a new id if another card uses its own', async () => {
@@ -133,7 +170,9 @@ describe('restoreBackup', () => {
     await storeCard(source, { photos: buildPhotos(8, { width: 16, height: 16 }) });
     await storeReport(source, [await storeCard(source, { photos: buildPhotos(1) })]);
     await backUpToDrive(source, drivePath);
-    await expect(restoreFromPaths(target, [drivePath], createCancellingOptions())).rejects.toMatchObject({ name: 'AbortError' });
+    await expect(
+      restoreFromPaths(target, [drivePath], createCancellingOptions()),
+    ).rejects.toMatchObject({ name: 'AbortError' });
 
     const result = await restoreFromPaths(target, [drivePath]);
 
@@ -152,7 +191,9 @@ describe('restoreBackup', () => {
   it('does not start if the photos do not fit', async () => {
     target.fileSystem.setAvailableBytes(5_000_100);
 
-    await expect(restoreFromPaths(target, [drivePath])).rejects.toThrow('Not enough space. The photos need');
+    await expect(restoreFromPaths(target, [drivePath])).rejects.toThrow(
+      'Not enough space. The photos need',
+    );
     expect(await countCards(target.database)).toBe(0);
   });
 });

@@ -1,8 +1,16 @@
-import { readPdfText } from '../../../dev/testing/readPdfText';
-import { backUpToDrive, exportToDrive, restoreFromPaths } from '../../../dev/testing/backups/backupSteps';
-import { listRestorableColumns, readRestorableState } from '../../../dev/testing/backups/restorableState';
+import fs from 'node:fs';
+import {
+  backUpToDrive,
+  exportToDrive,
+  restoreFromPaths,
+} from '../../../dev/testing/backups/backupSteps';
+import {
+  listRestorableColumns,
+  readRestorableState,
+} from '../../../dev/testing/backups/restorableState';
 import { storeEveryField } from '../../../dev/testing/backups/storeEveryField';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
+import { readPdfText } from '../../../dev/testing/readPdfText';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { waitForPendingCalls } from '../../../dev/testing/trackPendingCalls';
 import { exportSchema } from '../../../models/packets/dataSchema';
@@ -10,7 +18,6 @@ import { EMPTY_FILTER } from '../../../models/search/cardFilter';
 import { listCardIds } from '../../../storage/cards';
 import { exportReport } from '../../reports/exportReport';
 import { deleteAllData } from '../../settings/deleteAllData';
-import fs from 'node:fs';
 
 let runtime;
 let drivePath;
@@ -40,7 +47,11 @@ describe('storeEveryField', () => {
   it('gives every restorable column a value other than its default', async () => {
     const untestedColumns = [];
     for (const { table, name, defaultSql } of await listRestorableColumns(runtime.database)) {
-      if (!(await runtime.database.getRow(`SELECT 1 FROM ${table} WHERE ${name} IS NOT ${defaultSql}`))) {
+      if (
+        !(await runtime.database.getRow(
+          `SELECT 1 FROM ${table} WHERE ${name} IS NOT ${defaultSql}`,
+        ))
+      ) {
         untestedColumns.push(`${table}.${name}`);
       }
     }
@@ -58,7 +69,9 @@ describe('Back up, Delete all data and Restore', () => {
   });
 
   it('keeps the order of cards with the same time', async () => {
-    const { expected, actual } = await readAroundRestore(() => listCardIds(runtime.database, EMPTY_FILTER));
+    const { expected, actual } = await readAroundRestore(() =>
+      listCardIds(runtime.database, EMPTY_FILTER),
+    );
 
     expect(actual).toEqual(expected);
   });
@@ -72,14 +85,18 @@ describe('Back up, Delete all data and Restore', () => {
   });
 
   it('schedules the notification of a running countdown', async () => {
-    const { actual } = await readAroundRestore(() => runtime.notifications.getScheduledNotifications());
+    const { actual } = await readAroundRestore(() =>
+      runtime.notifications.getScheduledNotifications(),
+    );
 
     expect(actual).toHaveLength(1);
   });
 
   describe('at a fixed time', () => {
     beforeEach(() => {
-      jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'setTimeout', 'clearTimeout'] });
+      jest.useFakeTimers({
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'setTimeout', 'clearTimeout'],
+      });
     });
 
     async function exportFile(format) {
@@ -88,13 +105,17 @@ describe('Back up, Delete all data and Restore', () => {
     }
 
     it('exports the same DOCX', async () => {
-      const { expected, actual } = await readAroundRestore(async () => readZipEntries(runtime.fileSystem, await exportFile('docx')));
+      const { expected, actual } = await readAroundRestore(async () =>
+        readZipEntries(runtime.fileSystem, await exportFile('docx')),
+      );
 
       expect(actual).toEqual(expected);
     });
 
     it('exports the same PDF text', async () => {
-      const { expected, actual } = await readAroundRestore(async () => readPdfText(await runtime.fileSystem.readBytes(await exportFile('pdf'))));
+      const { expected, actual } = await readAroundRestore(async () =>
+        readPdfText(await runtime.fileSystem.readBytes(await exportFile('pdf'))),
+      );
 
       expect(expected).toContain('Inherits on read');
       expect(actual).toBe(expected);
@@ -106,7 +127,9 @@ describe('Export all data', () => {
   it('reproduces every stored field and original photo on another phone', async () => {
     const otherRuntime = await createTestRuntime();
 
-    await restoreFromPaths(otherRuntime, [await exportToDrive(runtime, drivePath, { includePhotos: true })]);
+    await restoreFromPaths(otherRuntime, [
+      await exportToDrive(runtime, drivePath, { includePhotos: true }),
+    ]);
 
     expect(await readRestorableState(otherRuntime)).toEqual(await readRestorableState(runtime));
   });

@@ -1,6 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { backUpToDrive, createCancellingOptions, getOriginalPath, openPaths, restoreFromPaths } from '../../../dev/testing/backups/backupSteps';
+import {
+  backUpToDrive,
+  createCancellingOptions,
+  getOriginalPath,
+  openPaths,
+  restoreFromPaths,
+} from '../../../dev/testing/backups/backupSteps';
 import { buildPhotos, DEVICE_LOCATION } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { storeCard } from '../../../dev/testing/storeEntities';
@@ -26,7 +32,8 @@ afterEach(() => jest.restoreAllMocks());
 /** Returns an object that maps the relative path of each file in `directoryPath` to its content. */
 function readTree(directoryPath) {
   return Object.fromEntries(
-    fs.readdirSync(directoryPath, { recursive: true })
+    fs
+      .readdirSync(directoryPath, { recursive: true })
       .filter((name) => fs.statSync(path.join(directoryPath, name)).isFile())
       .sort()
       .map((name) => [name, fs.readFileSync(path.join(directoryPath, name), 'base64')]),
@@ -46,14 +53,20 @@ describe('writeBackup', () => {
   it('needs no space on the phone', async () => {
     runtime.fileSystem.setAvailableBytes(0);
 
-    expect(await backUpToDrive(runtime, drivePath)).toMatchObject({ cardCount: 1, copiedPhotoCount: 1 });
+    expect(await backUpToDrive(runtime, drivePath)).toMatchObject({
+      cardCount: 1,
+      copiedPhotoCount: 1,
+    });
   });
 
   it('copies one photo after one new photo', async () => {
     await backUpToDrive(runtime, drivePath);
     await storeCard(runtime, { photos: buildPhotos(1) });
 
-    expect(await backUpToDrive(runtime, drivePath)).toMatchObject({ cardCount: 2, copiedPhotoCount: 1 });
+    expect(await backUpToDrive(runtime, drivePath)).toMatchObject({
+      cardCount: 2,
+      copiedPhotoCount: 1,
+    });
   });
 
   it('continues in its own directory if the user picks that', async () => {
@@ -75,7 +88,10 @@ describe('writeBackup', () => {
   });
 
   it.each([
-    ['is truncated on the phone', () => fs.truncateSync(getOriginalPath(runtime, card.photos[0]), 100)],
+    [
+      'is truncated on the phone',
+      () => fs.truncateSync(getOriginalPath(runtime, card.photos[0]), 100),
+    ],
     ['is deleted with its card', () => deleteCards(runtime, [card.id])],
   ])('keeps the copy of a photo that %s', async (_, changePhone) => {
     await backUpToDrive(runtime, drivePath);
@@ -128,7 +144,21 @@ describe('writeBackup', () => {
   it('counts a photo whose file is missing', async () => {
     fs.rmSync(getOriginalPath(runtime, card.photos[0]));
 
-    expect(await backUpToDrive(runtime, drivePath)).toMatchObject({ cardCount: 1, missingPhotoCount: 1 });
+    expect(await backUpToDrive(runtime, drivePath)).toMatchObject({
+      cardCount: 1,
+      missingPhotoCount: 1,
+    });
+  });
+
+  it('continues after a photo that cannot be read', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { photos } = await storeCard(runtime, { photos: buildPhotos(2) });
+    const onProgress = () => fs.rmSync(getOriginalPath(runtime, photos[0]), { force: true });
+
+    expect(await backUpToDrive(runtime, drivePath, { onProgress })).toMatchObject({
+      copiedPhotoCount: 2,
+      missingPhotoCount: 1,
+    });
   });
 
   it('leaves no partial file on a full drive', async () => {
@@ -139,7 +169,9 @@ describe('writeBackup', () => {
   });
 
   it('does not copy a photo again after a cancellation', async () => {
-    await expect(backUpToDrive(runtime, drivePath, createCancellingOptions())).rejects.toMatchObject({ name: 'AbortError' });
+    await expect(
+      backUpToDrive(runtime, drivePath, createCancellingOptions()),
+    ).rejects.toMatchObject({ name: 'AbortError' });
 
     expect((await backUpToDrive(runtime, drivePath)).copiedPhotoCount).toBe(0);
   });
@@ -147,13 +179,19 @@ describe('writeBackup', () => {
 
 describe('getBackupState', () => {
   it('counts every card before the first backup', async () => {
-    expect(await getBackupState(runtime.database)).toMatchObject({ lastBackupAt: null, changedCardCount: 1 });
+    expect(await getBackupState(runtime.database)).toMatchObject({
+      lastBackupAt: null,
+      changedCardCount: 1,
+    });
   });
 
   it('counts no card after a backup', async () => {
     await backUpToDrive(runtime, drivePath);
 
-    expect(await getBackupState(runtime.database)).toMatchObject({ lastBackupAt: expect.any(String), changedCardCount: 0 });
+    expect(await getBackupState(runtime.database)).toMatchObject({
+      lastBackupAt: expect.any(String),
+      changedCardCount: 0,
+    });
   });
 
   it('counts an added card that is dated before the backup', async () => {
@@ -165,7 +203,9 @@ describe('getBackupState', () => {
   });
 
   it('counts a card that changes during the backup', async () => {
-    const onProgress = jest.fn().mockImplementationOnce(() => updateCardLocation(runtime.database, card.id, DEVICE_LOCATION));
+    const onProgress = jest
+      .fn()
+      .mockImplementationOnce(() => updateCardLocation(runtime.database, card.id, DEVICE_LOCATION));
 
     await backUpToDrive(runtime, drivePath, { onProgress });
 
@@ -174,9 +214,12 @@ describe('getBackupState', () => {
 
   it('records no backup whose data file cannot be read back', async () => {
     const { readBytes } = runtime.fileSystem;
-    runtime.fileSystem.readBytes = async (uri) => uri.endsWith('.json') ? new Uint8Array(10) : readBytes(uri);
+    runtime.fileSystem.readBytes = async (uri) =>
+      uri.endsWith('.json') ? new Uint8Array(10) : readBytes(uri);
 
-    await expect(backUpToDrive(runtime, drivePath)).rejects.toThrow('data-1.json is not valid JSON');
+    await expect(backUpToDrive(runtime, drivePath)).rejects.toThrow(
+      'data-1.json is not valid JSON',
+    );
     expect((await getBackupState(runtime.database)).lastBackupAt).toBeNull();
   });
 });
