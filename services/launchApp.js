@@ -1,5 +1,6 @@
 import { isDisposable } from '../models/cards/draft';
 import { getDraft } from '../storage/draft';
+import { retryOnFullDisk } from '../utils/diskSpace';
 import { logError } from '../utils/logError';
 import { restoreCountdownNotifications } from './activities/countdownNotifications';
 import { moveDataToRecovery, recoverEarlierFiles } from './backups/databaseRecovery';
@@ -13,7 +14,7 @@ import { recoverEventPhotos } from './photos/eventPhotos';
 import { deleteOrphanFiles, deletePickerFiles } from './photos/photoCleanup';
 import { redrawOutdatedPhotos } from './photos/repairPhotos';
 import { deleteCachedExports } from './runExportJob';
-import { createSpaceReserve } from './spaceReserve';
+import { createSpaceReserve, getReserveUri } from './spaceReserve';
 
 // Every launch repeats these tasks, so a failure is logged and not shown.
 const LAUNCH_TASKS = [
@@ -40,8 +41,12 @@ const runtimesByAdapters = new WeakMap();
  */
 export async function launchApp(adapters, onBackgroundError) {
   if (!runtimesByAdapters.has(adapters)) {
-    const beforeCreation = () => recoverEarlierFiles(adapters);
-    const newRuntime = await openRuntime(adapters, { beforeCreation });
+    const { fileSystem } = adapters;
+    const newRuntime = await retryOnFullDisk(fileSystem, {
+      write: () => openRuntime(adapters, { beforeCreation: () => recoverEarlierFiles(adapters) }),
+      // A pending migration needs space.
+      freeSpace: () => fileSystem.deleteEntry(getReserveUri(fileSystem)),
+    });
     newRuntime.backgroundErrors.addListener(onBackgroundError);
     runtimesByAdapters.set(adapters, newRuntime);
   }

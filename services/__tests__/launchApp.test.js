@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { replaceDatabaseFile } from '../../dev/testing/backups/backupSteps';
 import { buildCard, buildPhotos } from '../../dev/testing/builders';
 import { captureCard } from '../../dev/testing/captureCard';
 import { createTestRuntime } from '../../dev/testing/createTestRuntime';
@@ -5,11 +8,13 @@ import { openEntityPacket, writeInboxFile } from '../../dev/testing/packets';
 import { relaunchApp } from '../../dev/testing/relaunchApp';
 import { waitForPendingCalls } from '../../dev/testing/trackPendingCalls';
 import { getPhotoUri } from '../../models/photos/photo';
+import { countCards } from '../../storage/cards';
 import { getDraft } from '../../storage/draft';
 import { openDraft } from '../cards/drafts';
 import { launchApp } from '../launchApp';
 import { importPacket } from '../packets/importPacket';
 import { addDraftPhotos } from '../photos/draftPhotos';
+import { createSpaceReserve } from '../spaceReserve';
 
 let runtime;
 
@@ -108,4 +113,28 @@ it('keeps the Inbox file that launched the app', async () => {
   await relaunchApp(runtime.adapters);
 
   expect(runtime.fileSystem.getFileSize(uri)).toBe(1);
+});
+
+describe('a launch whose migration needs space', () => {
+  it('releases the reserve file on a full disk', async () => {
+    const { adapters, fileSystem } = await createTestRuntime();
+    await createSpaceReserve(adapters);
+    await replaceDatabaseFile(
+      adapters,
+      fs.readFileSync(path.join(__dirname, '../../dev/testing/releases/1.0.0/field-notes.db')),
+    );
+    const connection = await adapters.database.openConnection();
+    const executeScript = async (sql) => {
+      if (sql === 'COMMIT' && fileSystem.getAvailableBytes() === 0) {
+        throw new Error('database or disk is full');
+      }
+      await connection.executeScript(sql);
+    };
+    adapters.database.openConnection = async () => ({ ...connection, executeScript });
+    fileSystem.setAvailableBytes(0);
+
+    const { runtime: newRuntime } = await relaunchApp(adapters);
+
+    expect(await countCards(newRuntime.database)).toBe(3);
+  });
 });
