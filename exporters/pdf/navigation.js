@@ -10,16 +10,16 @@ const DESTINATION_MARGIN_PT = 12;
 export async function addLinks(pdf, placeholders, signal) {
   const { context } = pdf;
   const placeholdersByAnchor = new Map(placeholders.map((entry) => [entry.anchor, entry]));
+  const noBorder = context.obj([0, 0, 0]);
   const links = placeholders.filter((placeholder) => placeholder.target);
   const yieldIfDue = createYielder(signal);
   for (const [pageIndex, pageLinks] of groupByKey(links, (link) => link.pageIndex)) {
     const annotationRefs = pageLinks.map(({ box, target }) =>
       context.register(
         context.obj({
-          Type: 'Annot',
           Subtype: 'Link',
           Rect: [box.left, box.bottom, box.right, box.top].map(Math.round),
-          Border: [0, 0, 0],
+          Border: noBorder,
           Dest: getDestination(pdf, placeholdersByAnchor.get(target)),
         }),
       ),

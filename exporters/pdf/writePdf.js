@@ -13,11 +13,8 @@ import { savePdf } from './savePdf';
  */
 export async function writePdf({ document, adapters, outputUri, onProgress, signal }) {
   const [onPrintProgress, onSaveProgress] = splitProgress(onProgress, [3, 1]);
-  const layout = await buildReportLayout(document, signal);
-  const { page } = layout;
-  const { pdf, placeholders } = await printVerifiedPdf(adapters, {
-    ...(await renderHtml(layout, signal)),
-    page,
+  const { pdf, placeholders, page } = await printDocument(adapters, {
+    document,
     onProgress: onPrintProgress,
     signal,
   });
@@ -32,6 +29,21 @@ export async function writePdf({ document, adapters, outputUri, onProgress, sign
     onProgress: onSaveProgress,
     signal,
   });
+}
+
+// The layout and the HTML are large, and can be garbage-collected once this returns.
+async function printDocument(adapters, { document, onProgress, signal }) {
+  const layout = await buildReportLayout(document, signal);
+  const { page } = layout;
+  const { html, placeholders } = await renderHtml(layout, signal);
+  const printed = await printVerifiedPdf(adapters, {
+    html,
+    placeholders,
+    page,
+    onProgress,
+    signal,
+  });
+  return { ...printed, page };
 }
 
 // The print engine's metadata holds the current date, also with timestamps off.
