@@ -1,5 +1,4 @@
 import {
-  JpegEmbedder,
   mergeIntoTypedArray,
   PDFArray,
   PDFDict,
@@ -9,6 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { createYielder } from '../../utils/createYielder';
 import { UserError } from '../../utils/UserError';
+import { describeJpeg } from './describeJpeg';
 
 // The comment of non-ASCII characters tells other programs that the file is binary.
 const FILE_HEADER = '%PDF-1.7\n%âã\n';
@@ -40,7 +40,7 @@ export async function savePdf(pdf, { photosByRef, fileSystem, outputUri, onProgr
     const refs = new Set([Root, Info]);
     for (const ref of refs) {
       const object = photosByRef.has(ref)
-        ? await readJpegStream(fileSystem, context, ref, photosByRef.get(ref))
+        ? await readJpegStream(fileSystem, context, photosByRef.get(ref))
         : (context.lookup(ref) ?? PDFNull);
       offsetsByObjectNumber.set(ref.objectNumber, offset);
       encodeIndirectObject(ref, object).forEach(writeChunk);
@@ -58,16 +58,15 @@ export async function savePdf(pdf, { photosByRef, fileSystem, outputUri, onProgr
 }
 
 /** Returns an image stream of the unchanged file, with the size and color space of its header. */
-async function readJpegStream(fileSystem, context, ref, { file, name }) {
+async function readJpegStream(fileSystem, context, { file, name }) {
   const bytes = await fileSystem.readBytes(file.uri);
-  const embedder = await JpegEmbedder.for(bytes).catch((error) => {
-    throw new UserError(`Photo ${name} is damaged. Remove it, then export again.`, {
-      cause: error,
-    });
-  });
-  const stream = context.lookup(await embedder.embedIntoContext(context, ref));
-  context.delete(ref);
-  return stream;
+  const entries = describeJpeg(bytes);
+  if (!entries) {
+    throw new UserError(
+      `The picture "${name}" is damaged. Replace or remove it, then export again.`,
+    );
+  }
+  return context.stream(bytes, entries);
 }
 
 /** Adds the references inside `object` to the Set `refs`. */

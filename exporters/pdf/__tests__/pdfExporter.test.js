@@ -144,6 +144,6 @@ describe('the photos of a PDF', () => {
   it('must be JPEG files, or the message names the photo', async () => {
     const options = { entities: buildEntities(), photoBytes: Buffer.alloc(100) };
 
-    await expect(exportPdf(options)).rejects.toThrow('Photo C1-P1 is damaged');
+    await expect(exportPdf(options)).rejects.toThrow('"C1-P1" is damaged');
   });
 });
