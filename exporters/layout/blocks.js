@@ -58,7 +58,10 @@ export function createPhoto({ name, file, width, height }, bounds, properties) {
   };
 }
 
-/** A shaded box with the photo or paragraph `content` at its center. */
+/**
+ * A shaded box with the photo or paragraph `content` at its center. With a `bookmarkTitle` added, a
+ * PDF lists it like a card's heading.
+ */
 export function createFrame(content, { widthPt, heightPt }) {
   return { type: 'frame', content, widthPt, heightPt };
 }

@@ -43,14 +43,13 @@ async function buildBlocks(document, page, signal) {
   const { items } = document;
   const frameSize = getFrameSize(page);
   const contents = await mapWithYields(items, (item) => buildItemContent(item, frameSize), signal);
-  const gridSections = splitIntoSections(
-    items,
-    contents.map((content) => content.cells),
-  ).map((section) => ({ ...section, content: buildGridRows(section.content) }));
-  const noteSections = splitIntoSections(
-    items,
-    contents.map((content) => content.noteBlocks),
-  );
+  const cellsByItem = contents.map((content) => content.cells);
+  const noteBlocksByItem = contents.map((content) => content.noteBlocks);
+  const gridSections = splitIntoSections(items, cellsByItem).map((section) => ({
+    ...section,
+    content: buildGridRows(section.content),
+  }));
+  const noteSections = splitIntoSections(items, noteBlocksByItem);
   return [
     ...addGroupHeadings(document, gridSections, 'Photos'),
     ...buildAppendix(document, noteSections, 'Notes'),

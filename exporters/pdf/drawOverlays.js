@@ -13,9 +13,9 @@ const LEADING_PAGE_COUNT = 2;
 const BASELINE_OFFSET = 0.35;
 
 /**
- * Draws the photos, the running header and footer and the page numbers on the printed pages, and removes the
- * pages before and after the report. Returns a Map from the reference of each photo's image, which
- * is still unassigned, to its photo block.
+ * Draws the photos, the running header and footer and the page numbers on the printed pages, and
+ * removes the pages before and after the report. Returns a Map from the PDFRef of each photo's image,
+ * which is still unassigned, to its photo block.
  */
 export async function drawOverlays(pdf, { placeholders, page, signal }) {
   const { context } = pdf;
