@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 // Android's provider of internal storage, SD cards and USB drives. Its ids are `volume:path`.
@@ -17,8 +18,11 @@ async function pickDirectory() {
 }
 
 async function pickFiles() {
-  const result = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
-  // Android returns the content:// URI of the original. iOS always makes a temporary copy.
+  // Android returns the content:// URI of the original. iOS soon deletes its own temporary copy.
+  const result = await getDocumentAsync({
+    multiple: true,
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
   return (result.assets ?? []).map(({ name, uri }) => ({
     name,
     uri,

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { externalStorage } from '../externalStorage';
 import { bytesByUri, directoryUris, resetFileSystem } from './expoFileSystemMock';
 
@@ -54,6 +55,15 @@ describe('pickFiles', () => {
     expect(await externalStorage.pickFiles()).toEqual([
       { name: 'data.zip', uri, isDirectory: false, isCopy },
     ]);
+  });
+
+  it('asks for a lasting copy on iOS only', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    await externalStorage.pickFiles();
+
+    const [{ copyToCacheDirectory }] = getDocumentAsync.mock.lastCall;
+    expect(copyToCacheDirectory).toBe(Platform.select({ ios: true, android: false }));
   });
 
   it('returns no file when cancelled', async () => {

@@ -5,6 +5,9 @@ import { buildOverlay } from '../../models/photos/markup';
 import { colors, typography } from '../../theme';
 import { PhotoImage } from './PhotoImage';
 
+// Android crashes when it draws a bitmap of over 100 MB.
+const MAX_UNSCALED_PIXEL_COUNT = 25_000_000;
+
 /**
  * The original of `photo` under its markup, in a view of the photo's proportions. `fit` is 'contain' or
  * 'cover', relative to the size `bounds`. Other props go to that view.
@@ -18,6 +21,7 @@ export function MarkedUpPhoto({ photo, bounds, fit = 'contain', isZoomed = false
   const chooseScale = fit === 'cover' ? Math.max : Math.min;
   const scale = chooseScale(bounds.width / width, bounds.height / height);
   const size = { width: width * scale, height: height * scale };
+  const canSkipDownscaling = photo.status === 'ready' && width * height <= MAX_UNSCALED_PIXEL_COUNT;
 
   return (
     <View style={[styles.frame, size]} {...viewProps}>
@@ -26,7 +30,7 @@ export function MarkedUpPhoto({ photo, bounds, fit = 'contain', isZoomed = false
         rendition="full"
         contentFit="contain"
         // At full resolution, a photo occupies 48 MB.
-        allowDownscaling={!isZoomed}
+        allowDownscaling={!(isZoomed && canSkipDownscaling)}
         cachePolicy="none"
         style={StyleSheet.absoluteFill}
         onLoad={({ source }) => setLoadedSize(source)}

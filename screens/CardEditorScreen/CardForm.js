@@ -63,40 +63,42 @@ export function CardForm({ draft: storedDraft, mode }) {
   const changeSite = (groupIds) => changeFields({ ...groupIds, ...SITE_CONFIRMED });
 
   return (
-    <FormScreen
-      errorMessage={errorMessage}
-      footer={<Button title="Done" disabled={isAddingPhotos} onPress={saveDraft} />}
-    >
-      <Text style={typography.caption}>
-        {formatCaptureTime(draft.createdAt, draft.utcOffsetMinutes, 'EEEE, d MMMM yyyy, HH:mm')}
-      </Text>
-      <GroupFields groupId={draft.groupId} subgroupId={draft.subgroupId} onChange={changeSite} />
-      <SitePrompt
-        site={draft}
-        fix={draft.gpsSource === 'device' ? draft : null}
-        onChange={changeSite}
-      />
-      <CardTextField
-        text={draft.text}
-        photos={draft.photos}
-        inputRef={inputRef}
-        autoFocus={draft.isNew ? mode !== 'camera' : mode === 'note'}
-        onChangeText={(text) => changeFields({ text })}
-        onMoveCursor={setCursorOffset}
-        onOpenPhoto={openPhoto}
-      />
-      <PhotoStrip photos={draft.photos} onAdd={addPhotos} onOpen={openPhoto} />
-      <EarlierPhotoNotice draft={draft} />
-      <TagInput
-        groupId={draft.groupId}
-        tags={draft.tags}
-        tagInput={draft.tagInput}
-        onChange={changeFields}
-      />
-      <LocationRow draft={draft} />
-      {!draft.isNew && (
-        <Button title="Delete card" icon="trash-outline" variant="danger" onPress={deleteCard} />
-      )}
+    <>
+      <FormScreen
+        errorMessage={errorMessage}
+        footer={<Button title="Done" disabled={isAddingPhotos} onPress={saveDraft} />}
+      >
+        <Text style={typography.caption}>
+          {formatCaptureTime(draft.createdAt, draft.utcOffsetMinutes, 'EEEE, d MMMM yyyy, HH:mm')}
+        </Text>
+        <GroupFields groupId={draft.groupId} subgroupId={draft.subgroupId} onChange={changeSite} />
+        <SitePrompt
+          site={draft}
+          fix={draft.gpsSource === 'device' ? draft : null}
+          onChange={changeSite}
+        />
+        <CardTextField
+          text={draft.text}
+          photos={draft.photos}
+          inputRef={inputRef}
+          autoFocus={draft.isNew ? mode !== 'camera' : mode === 'note'}
+          onChangeText={(text) => changeFields({ text })}
+          onMoveCursor={setCursorOffset}
+          onOpenPhoto={openPhoto}
+        />
+        <PhotoStrip photos={draft.photos} onAdd={addPhotos} onOpen={openPhoto} />
+        <EarlierPhotoNotice draft={draft} />
+        <TagInput
+          groupId={draft.groupId}
+          tags={draft.tags}
+          tagInput={draft.tagInput}
+          onChange={changeFields}
+        />
+        <LocationRow draft={draft} />
+        {!draft.isNew && (
+          <Button title="Delete card" icon="trash-outline" variant="danger" onPress={deleteCard} />
+        )}
+      </FormScreen>
       {viewedPhoto && (
         <PhotoViewer
           photo={viewedPhoto}
@@ -111,6 +113,6 @@ export function CardForm({ draft: storedDraft, mode }) {
           onClose={closePhoto}
         />
       )}
-    </FormScreen>
+    </>
   );
 }
