@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 export const wakeLock = {
-  acquireWakeLock: () => activateKeepAwakeAsync(),
-  releaseWakeLock: () => deactivateKeepAwake(),
+  acquireWakeLock: (tag) => activateKeepAwakeAsync(tag),
+  releaseWakeLock: (tag) => deactivateKeepAwake(tag),
 };

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { runWithSpaceCheck } from '../utils/diskSpace';
 import { throwIfAborted } from '../utils/throwIfAborted';
 import { tryDeleteEntry } from '../utils/tryDeleteEntry';
+import { runWithWakeLock } from './runWithWakeLock';
 
 export const EXPORT_FAILURE_MESSAGE =
   'The export didn’t finish. Your cards are unchanged. Please try again.';
@@ -16,14 +17,14 @@ const PRINT_DIRECTORY_NAME = 'Print';
  * `byteCount`. After a failure, or if `signal` is aborted, it deletes the directory and rejects.
  */
 export async function runExportJob(runtime, { estimatedByteCount, signal }, writeFiles) {
-  const { fileSystem, wakeLock } = runtime;
+  const { fileSystem } = runtime;
   const outputDirectory = `${fileSystem.cacheDirectory}${EXPORT_DIRECTORY_NAME}/${createUuid()}/`;
   throwIfAborted(signal);
-  await wakeLock.acquireWakeLock();
+
   try {
     const files = await runWithSpaceCheck(fileSystem, estimatedByteCount, async () => {
       await fileSystem.createDirectory(outputDirectory);
-      return writeFiles(outputDirectory);
+      return runWithWakeLock(runtime, () => writeFiles(outputDirectory));
     });
     throwIfAborted(signal);
     return files.map((file) => ({ ...file, byteCount: fileSystem.getFileSize(file.uri) }));
@@ -31,8 +32,6 @@ export async function runExportJob(runtime, { estimatedByteCount, signal }, writ
     await tryDeleteEntry(fileSystem, outputDirectory);
     await tryDeleteEntry(fileSystem, `${fileSystem.cacheDirectory}${PRINT_DIRECTORY_NAME}/`);
     throw error;
-  } finally {
-    await wakeLock.releaseWakeLock();
   }
 }
 

@@ -6,10 +6,10 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
-it('acquires and releases the same default tag', async () => {
-  await wakeLock.acquireWakeLock();
-  await wakeLock.releaseWakeLock();
+it('acquires and releases the lock of a tag', async () => {
+  await wakeLock.acquireWakeLock('export');
+  await wakeLock.releaseWakeLock('export');
 
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith();
-  expect(deactivateKeepAwake).toHaveBeenCalledWith();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('export');
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('export');
 });

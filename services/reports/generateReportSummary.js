@@ -4,6 +4,7 @@ import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
 import { throwIfAborted } from '../../utils/throwIfAborted';
 import { UserError } from '../../utils/UserError';
+import { runWithWakeLock } from '../runWithWakeLock';
 import { loadReportDocument } from './loadReportDocument';
 
 export const REQUEST_TIMEOUT_MS = 90_000;
@@ -17,17 +18,13 @@ const TIMEOUT_MESSAGE = 'The summary took too long. Try again, or write it yours
  * nothing. `onProgress` receives a fraction from 0 to 1 after each request to the model.
  */
 export async function generateReportSummary(runtime, { reportId, style, onProgress, signal }) {
-  const { summarizer, wakeLock } = runtime;
   const document = await loadReportDocument(runtime, reportId, signal);
   if (document.items.length === 0) {
     throw new UserError('This report has no cards. Add a card, then generate its summary.');
   }
-  await wakeLock.acquireWakeLock();
-  try {
-    return await summarizeDocument(summarizer, document, { style, onProgress, signal });
-  } finally {
-    await wakeLock.releaseWakeLock();
-  }
+  return runWithWakeLock(runtime, () =>
+    summarizeDocument(runtime.summarizer, document, { style, onProgress, signal }),
+  );
 }
 
 function summarizeDocument(summarizer, document, { style, onProgress, signal }) {

@@ -1,15 +1,14 @@
 export function createFakeWakeLock() {
-  let isAcquired = false;
-
+  const acquiredTags = new Set();
   return {
-    async acquireWakeLock() {
-      isAcquired = true;
+    async acquireWakeLock(tag) {
+      acquiredTags.add(tag);
     },
-    async releaseWakeLock() {
-      isAcquired = false;
+    async releaseWakeLock(tag) {
+      acquiredTags.delete(tag);
     },
 
     // Test controls
-    isWakeLockAcquired: () => isAcquired,
+    isWakeLockAcquired: () => acquiredTags.size > 0,
   };
 }
