@@ -5,6 +5,7 @@ export const PRESS_GUARD_MS = 400;
 
 // Emits the state object of each control that accepts a press.
 const presses = createEmitter();
+let lastTouchTimeMs;
 
 /**
  * Returns the `onPress` and `onLayout` props of a control. If `isDestructive`, the control ignores a
@@ -39,12 +40,15 @@ export function usePressGuard(onPress, isDestructive) {
     control.position = position;
   }
 
-  function handlePress() {
+  function handlePress(event) {
     const control = controlRef.current;
-    // The duration is negative after the device clock was set back.
-    const stationaryMs = Date.now() - control.movedAtMs;
-    const isGuarded = isDestructive && stationaryMs >= 0 && stationaryMs < PRESS_GUARD_MS;
-    if (!isGuarded) {
+    // A busy JavaScript thread handles the second tap late, so the touches' own times also count.
+    const touchTimeMs = event?.nativeEvent?.timestamp;
+    const isTooSoon = [Date.now() - control.movedAtMs, touchTimeMs - lastTouchTimeMs].some(
+      isWithinGuard,
+    );
+    if (!(isDestructive && isTooSoon)) {
+      lastTouchTimeMs = touchTimeMs;
       presses.emit(control);
       // The press event is withheld, so that it cannot become an argument of an action.
       onPress();
@@ -52,4 +56,9 @@ export function usePressGuard(onPress, isDestructive) {
   }
 
   return { onPress: handlePress, onLayout: isDestructive ? handleLayout : undefined };
+}
+
+// `durationMs` is negative after the device clock was set back, and NaN for a press without a touch.
+function isWithinGuard(durationMs) {
+  return durationMs >= 0 && durationMs < PRESS_GUARD_MS;
 }

@@ -37,6 +37,16 @@ describe('a destructive control', () => {
     },
   );
 
+  it('ignores a second touch that a busy JavaScript thread handles late', async () => {
+    await advanceTime(1000);
+    fireEvent.press(screen.getByRole('button'), { nativeEvent: { timestamp: 5000 } });
+    await advanceTime(1000);
+
+    fireEvent.press(screen.getByRole('button'), { nativeEvent: { timestamp: 5200 } });
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
   it('ignores a press after it moves', async () => {
     await advanceTime(1000);
     emitLayout(48);
