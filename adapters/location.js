@@ -16,7 +16,9 @@ async function getAccess() {
 
 // With approximate permission, iOS asks for temporary full accuracy and Android for the upgrade.
 async function requestAccess() {
-  if (Location.hasLocationServicesEnabled()) {
+  // Android would pause the activity even for a permission that it no longer asks for.
+  const { granted, canAskAgain } = await Location.getForegroundPermissions();
+  if ((granted || canAskAgain) && Location.hasLocationServicesEnabled()) {
     await Location.requestForegroundPermissions({
       accuracy: RequestPermissionsAccuracyOption.FULL,
     });

@@ -52,6 +52,14 @@ it('has no access when location services are off', async () => {
   expect(await location.requestAccess()).toBe('none');
 });
 
+it('does not request a permission that is blocked', async () => {
+  Location.getForegroundPermissions.mockResolvedValue({ granted: false, canAskAgain: false });
+
+  await location.requestAccess();
+
+  expect(Location.requestForegroundPermissions).not.toHaveBeenCalled();
+});
+
 it('requests full accuracy', async () => {
   await location.requestAccess();
 

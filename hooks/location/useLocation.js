@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { getLocationStatus, pickLocation } from '../../models/location/location';
 import { resolveDraftLocation } from '../../services/location/draftLocation';
-import { canWatchAhead, ensureLocationAccess } from '../../services/location/locationWatch';
+import { ensureLocationAccess, getAutomaticAccess } from '../../services/location/locationWatch';
 import { logError } from '../../utils/logError';
 import { pickFields } from '../../utils/pickFields';
 import { useDataQuery } from '../ui/useDataQuery';
@@ -30,8 +30,9 @@ export function useForegroundWatch() {
 
     async function startWatch() {
       isInForeground = true;
-      if ((await canWatchAhead(runtime)) && isInForeground) {
-        locationWatch.startWatch();
+      const access = await getAutomaticAccess(runtime);
+      if (access !== 'none' && isInForeground) {
+        locationWatch.startWatch(access);
       }
     }
 
@@ -104,8 +105,9 @@ export function useContinuousWatch(isEnabled) {
         return undefined;
       }
       async function startWatch() {
-        if (await canWatchAhead(runtime)) {
-          runtime.locationWatch.startWatch();
+        const access = await getAutomaticAccess(runtime);
+        if (access !== 'none') {
+          runtime.locationWatch.startWatch(access);
         }
       }
       ensureLocationAccess(runtime).then(startWatch).then(runtime.dataChanges.emit, logError);

@@ -94,7 +94,10 @@ export function CardForm({ draft: storedDraft, mode }) {
           tagInput={draft.tagInput}
           onChange={changeFields}
         />
-        <LocationRow draft={draft} />
+        <LocationRow
+          draft={draft}
+          isJustCaptured={draft.isNew || (mode === 'note' && draft.enteredAt === null)}
+        />
         {!draft.isNew && (
           <Button title="Delete card" icon="trash-outline" variant="danger" onPress={deleteCard} />
         )}

@@ -16,7 +16,8 @@ import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { LateFixNotice } from './LateFixNotice';
 import { LocationAccessNotice } from './LocationAccessNotice';
 
-export function LocationRow({ draft }) {
+/** `isJustCaptured` means that the user is still where the card was made. */
+export function LocationRow({ draft, isJustCaptured }) {
   const { cardId } = draft;
   const location = { ...useDraftLocation(draft), isLocationOff: draft.isLocationOff };
   const { status, isRequestPending } = useLocationStatus(cardId, location);
@@ -36,8 +37,14 @@ export function LocationRow({ draft }) {
   });
 
   const { text, icon, color } = LOCATION_STATUSES[status];
-  const details = formatLocationDetails(location);
-  const lacksAutomaticFix = draft.isNew && !draft.isLocationEdited && status !== 'device';
+  const hasOnlyPhotoPosition =
+    location.lat === null &&
+    !draft.isLocationCleared &&
+    draft.photos.some(({ lat }) => lat !== null);
+  const details = hasOnlyPhotoPosition
+    ? 'A photo has its own position'
+    : formatLocationDetails(location);
+  const lacksAutomaticFix = isJustCaptured && !draft.isLocationEdited && status !== 'device';
   return (
     <Section title="Location">
       <View style={[sharedStyles.panel, styles.panel]}>
@@ -61,7 +68,7 @@ export function LocationRow({ draft }) {
             variant="text"
             onPress={refreshLocation}
           />
-          {(location.lat !== null || isRequestPending) && (
+          {(location.lat !== null || hasOnlyPhotoPosition || isRequestPending) && (
             <Button
               title="Clear"
               label="Clear location"
@@ -74,7 +81,7 @@ export function LocationRow({ draft }) {
       </View>
       <LocationAccessNotice
         isLocationOff={draft.isLocationOff}
-        isLocating={draft.isNew || draft.isLocationEdited}
+        isLocating={isJustCaptured || draft.isLocationEdited}
         onEnabled={refreshLocation}
       />
       {!isRequestPending && (lacksAutomaticFix || hasRefreshFailed) && (

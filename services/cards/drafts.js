@@ -8,7 +8,7 @@ import { deleteDraftRows, getDraft, insertDraft, updateDraft } from '../../stora
 import { pickFields } from '../../utils/pickFields';
 import { UserError } from '../../utils/UserError';
 import { showDialog } from '../dialogs';
-import { requestAutomaticFix } from '../location/draftLocation';
+import { refreshDraftLocation, requestAutomaticFix } from '../location/draftLocation';
 import { cancelLocationRequest } from '../location/locationRequests';
 import { deletePhotoFiles } from '../photos/photoCleanup';
 import { runTransactionWithReserve } from '../spaceReserve';
@@ -88,7 +88,7 @@ export async function createNewCardDraft(runtime, site = null) {
 /** Restarts the time and GPS request of the new card `cardId`, if it was left empty for 2 min. */
 export async function restartIdleDraft(runtime, cardId) {
   const now = new Date();
-  const isRestarted = await runtime.database.runTransaction(async (transaction) => {
+  const idleDraft = await runtime.database.runTransaction(async (transaction) => {
     const draft = await getDraft(transaction);
     const isIdle =
       draft?.cardId === cardId &&
@@ -101,10 +101,12 @@ export async function restartIdleDraft(runtime, cardId) {
         isLocationEdited: draft.isLocationCleared,
       });
     }
-    return isIdle;
+    return isIdle ? draft : null;
   });
-  if (isRestarted) {
-    await requestAutomaticFix(runtime);
+  if (idleDraft) {
+    // A position from Refresh is requested again, even with Auto-Attach GPS off.
+    const wasRefreshed = idleDraft.isLocationEdited && idleDraft.gpsSource === 'device';
+    await (wasRefreshed ? refreshDraftLocation(runtime, cardId) : requestAutomaticFix(runtime));
     runtime.dataChanges.emit();
   }
 }

@@ -112,7 +112,9 @@ async function storePhoto(runtime, target, { uri, photo, enteredAt }) {
 
   // A card from an earlier photo has that photo's position, or none.
   if (!savedCard && card.enteredAt === null) {
-    requestNewCardFix(runtime, card.id, card.createdAt).catch(runtime.backgroundErrors.emit);
+    // The screen has already asked for the permission, and a prompt would cover the viewfinder.
+    const options = { capturedAt: card.createdAt, canPrompt: false };
+    requestNewCardFix(runtime, card.id, options).catch(runtime.backgroundErrors.emit);
   }
   return card.id;
 }

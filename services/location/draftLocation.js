@@ -18,15 +18,15 @@ const LOCATION_EDIT = { isEdited: true, isLocationEdited: true, isLocationOff: f
 export async function requestAutomaticFix(runtime) {
   const draft = await getDraft(runtime.database);
   if (draft?.isNew && !draft.isLocationEdited && draft.gpsSource === 'none') {
-    await requestNewCardFix(runtime, draft.cardId, draft.createdAt);
+    await requestNewCardFix(runtime, draft.cardId, { capturedAt: draft.createdAt });
   }
 }
 
 /** Starts the GPS request of the new card or draft `cardId`, if Auto-Attach GPS is on. */
-export async function requestNewCardFix(runtime, cardId, capturedAt) {
+export async function requestNewCardFix(runtime, cardId, options) {
   const { autoAttachGps } = await getSettings(runtime.database);
   if (autoAttachGps) {
-    requestCardFix(runtime, cardId, { capturedAt });
+    requestCardFix(runtime, cardId, options);
   }
 }
 

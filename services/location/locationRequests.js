@@ -10,9 +10,9 @@ export const MAX_FIX_DELAY_MS = 2 * 60_000;
  * `storeFix(fix, previousFix)` receives each fix, the optional `storeAccess(hasAccess)` whether
  * location is on, and the optional `onNoFix()` is called after 10 s without one. A fix that arrives
  * over 2 min after `capturedAt` may be of another position, and is ignored: the timeout does not run
- * while the app is suspended.
+ * while the app is suspended. With `canPrompt: false`, it asks for no permission.
  */
-export function startLocationRequest(runtime, ownerId, { capturedAt, ...handlers }) {
+export function startLocationRequest(runtime, ownerId, { capturedAt, ...options }) {
   const deadlineMs = Date.parse(capturedAt) + MAX_FIX_DELAY_MS;
   if (Date.now() > deadlineMs) {
     return;
@@ -21,7 +21,7 @@ export function startLocationRequest(runtime, ownerId, { capturedAt, ...handlers
   const controller = new AbortController();
   runtime.locationRequests.set(ownerId, controller);
 
-  watchFixes(runtime, controller.signal, { deadlineMs, ...handlers })
+  watchFixes(runtime, controller.signal, { deadlineMs, ...options })
     .catch(runtime.backgroundErrors.emit)
     .finally(() => {
       if (runtime.locationRequests.get(ownerId) === controller) {
@@ -45,9 +45,11 @@ export function cancelAllLocationRequests(runtime) {
   }
 }
 
-async function watchFixes(runtime, signal, { deadlineMs, storeFix, storeAccess, onNoFix }) {
+async function watchFixes(runtime, signal, request) {
+  const { deadlineMs, storeFix, storeAccess, onNoFix, canPrompt = true } = request;
   const { locationWatch } = runtime;
-  const hasAccess = await ensureLocationAccess(runtime);
+  const access = await (canPrompt ? ensureLocationAccess(runtime) : runtime.location.getAccess());
+  const hasAccess = access !== 'none';
   if (!signal.aborted) {
     await storeAccess?.(hasAccess);
   }
@@ -69,7 +71,7 @@ async function watchFixes(runtime, signal, { deadlineMs, storeFix, storeAccess, 
     });
   }
 
-  locationWatch.startWatch();
+  locationWatch.startWatch(access);
   const removeListener = locationWatch.addFixListener(handleFix);
   const currentFix = locationWatch.getCurrentFix();
   if (currentFix) {

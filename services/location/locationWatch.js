@@ -1,9 +1,11 @@
+import { isCoarseFix } from '../../models/location/location';
 import { getSettings } from '../../storage/settings';
 import { createEmitter } from '../../utils/createEmitter';
 import { logError } from '../../utils/logError';
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;
-const MAX_FIX_AGE_MS = 5000;
+// With approximate permission, iOS computes only a few fixes an hour.
+const MAX_FIX_AGES_MS = { precise: 5000, approximate: 20 * 60_000 };
 
 /**
  * Returns the one GPS watch that serves every request: without a network, a receiver needs 30 s or
@@ -15,6 +17,9 @@ export function createLocationWatch(location) {
   let idleTimer;
   let isFirstFix = true;
   let lastArrival = null;
+  let maxFixAgeMs;
+
+  const isCurrent = (timeMs) => Math.abs(Date.now() - timeMs) <= maxFixAgeMs;
 
   function handleFix(fix) {
     // A timestamp can come from another clock, so it only identifies a cached first fix.
@@ -32,8 +37,13 @@ export function createLocationWatch(location) {
     stopWatch();
   }
 
-  /** Starts the watch unless it is running. It stops IDLE_TIMEOUT_MS after the last call. */
-  function startWatch() {
+  /** Starts the watch for `access` unless it is running. It stops IDLE_TIMEOUT_MS after the last call. */
+  function startWatch(access) {
+    maxFixAgeMs = MAX_FIX_AGES_MS[access];
+    // iOS pauses the watch of a stationary phone. A receiver that had a precise fix restarts quickly.
+    if (lastArrival && !isCoarseFix(lastArrival.fix) && !getCurrentFix()) {
+      stopWatch();
+    }
     clearTimeout(idleTimer);
     idleTimer = setTimeout(stopWatch, IDLE_TIMEOUT_MS);
     try {
@@ -51,7 +61,7 @@ export function createLocationWatch(location) {
     lastArrival = null;
   }
 
-  /** Returns the last fix if it arrived within MAX_FIX_AGE_MS, otherwise null. */
+  /** Returns the last fix if it is current, otherwise null. */
   function getCurrentFix() {
     return lastArrival && isCurrent(lastArrival.timeMs) ? lastArrival.fix : null;
   }
@@ -59,16 +69,17 @@ export function createLocationWatch(location) {
   return { startWatch, stopWatch, getCurrentFix, addFixListener: fixes.addListener };
 }
 
-/** Returns whether the watch may run before a request. It never prompts. */
-export async function canWatchAhead({ database, location }) {
+/** Returns the access with which the watch may run before a request, or 'none'. It never prompts. */
+export async function getAutomaticAccess({ database, location }) {
   const { autoAttachGps } = await getSettings(database);
-  return autoAttachGps && (await location.getAccess()) !== 'none';
+  return autoAttachGps ? location.getAccess() : 'none';
 }
 
-/** Asks for location permission unless some is granted, and returns whether location is on. */
+/** Asks for location permission unless some is granted, and returns the access. */
 export async function ensureLocationAccess({ location }) {
   // On Android, a request pauses the activity even if the permission is granted.
-  return (await location.getAccess()) !== 'none' || (await location.requestAccess()) !== 'none';
+  const access = await location.getAccess();
+  return access === 'none' ? location.requestAccess() : access;
 }
 
 /** Shows the system's prompt for precise location, or its settings if that changes nothing. */
@@ -80,8 +91,4 @@ export async function enablePreciseLocation({ location, locationWatch, linking }
   // The running watch has the accuracy that was granted at its start.
   locationWatch.stopWatch();
   return true;
-}
-
-function isCurrent(timeMs) {
-  return Math.abs(Date.now() - timeMs) <= MAX_FIX_AGE_MS;
 }

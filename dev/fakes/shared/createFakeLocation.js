@@ -6,10 +6,10 @@ const SAMPLE_FIX = {
   altitudeDatum: 'msl',
 };
 const APPROXIMATE_FIELDS = { accuracyM: 3000, altitudeM: null, altitudeDatum: null };
-const FIX_INTERVAL_MS = 1000;
+const FIX_INTERVALS_MS = { precise: 1000, approximate: 15 * 60_000 };
 
 /**
- * A watch receives the default fix every second, once it has run for the first-fix delay. Fields
+ * A watch receives the default fix at an interval, once it has run for the first-fix delay. Fields
  * missing from a fix default to SAMPLE_FIX, and `timestampMs` to the current time plus the skew.
  */
 export function createFakeLocation() {
@@ -49,7 +49,7 @@ export function createFakeLocation() {
         throw new Error('watchPosition requires the location permission: access=none');
       }
       const watch = { onFix, onError, startedAtMs: Date.now() };
-      const timer = setInterval(() => deliverDefaultFix(watch), FIX_INTERVAL_MS);
+      const timer = setInterval(() => deliverDefaultFix(watch), FIX_INTERVALS_MS[access]);
       watches.add(watch);
       // A promise callback also runs under fake timers.
       Promise.resolve(watch).then(deliverDefaultFix);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DEVICE_LOCATION } from '../../../dev/testing/builders';
+import { buildPhotos, DEVICE_LOCATION } from '../../../dev/testing/builders';
 import { readCard } from '../../../dev/testing/captureCard';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import {
@@ -10,7 +10,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import { storePreviousCard } from '../../../dev/testing/storeEntities';
+import { storeCard, storePreviousCard } from '../../../dev/testing/storeEntities';
 import { NO_LOCATION } from '../../../models/location/location';
 import { updateSettings } from '../../../storage/settings';
 
@@ -169,6 +169,16 @@ describe('Clear', () => {
     await flushUpdates();
 
     expect(screen.getByText('No GPS')).toBeVisible();
+  });
+
+  it('removes the position of a photo on a card without GPS', async () => {
+    const card = await storeCard(runtime, { photos: buildPhotos(1, { lat: 47.1, lon: 8.2 }) });
+    await openCard(card.text);
+
+    await pressControl('Clear location');
+    await pressControl('Done');
+
+    expect((await readCard(runtime, card.id)).photos).toMatchObject([{ lat: null, lon: null }]);
   });
 
   it('removes an inherited position', async () => {

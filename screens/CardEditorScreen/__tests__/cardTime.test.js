@@ -11,6 +11,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import { storePreviousCard } from '../../../dev/testing/storeEntities';
 import { getLatestCard } from '../../../storage/cards';
+import { updateSettings } from '../../../storage/settings';
 
 const CAMERA_URL = 'app://capture?mode=camera';
 const MS_PER_HOUR = 60 * 60_000;
@@ -52,6 +53,17 @@ describe('the time of a new card', () => {
     await pressControl('Done');
 
     expect(await getSavedCard()).toMatchObject({ localDate: '2027-03-02', lat: 44.74 });
+  });
+
+  it('restarts a Refresh, with Auto-Attach GPS off', async () => {
+    await updateSettings(runtime.database, { autoAttachGps: false });
+    await pressControl('Refresh location');
+    await suspendApp(MS_PER_HOUR, { lat: 44.74 });
+
+    await enterText('Card text', 'Gate is rusty');
+    await pressControl('Done');
+
+    expect(await getSavedCard()).toMatchObject({ lat: 44.74 });
   });
 
   it('stays once the card has content', async () => {

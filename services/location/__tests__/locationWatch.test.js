@@ -74,6 +74,25 @@ it.each([-15_000, 15_000])('stores a position when timestamps are off by %d ms',
   expect(await readCard(runtime, cardId)).toMatchObject(DEVICE_LOCATION);
 });
 
+it('gives a later card the one fix that approximate access yields', async () => {
+  runtime.location.setAccess('approximate');
+  runtime.location.setTimestampSkew(-3 * 60_000);
+  await captureGpsSource();
+
+  await advanceClock(60_000);
+
+  expect(await captureGpsSource()).toBe('device');
+});
+
+it('restarts a watch that has stopped delivering fixes', async () => {
+  await captureGpsSource();
+
+  // The clock advances, and the watch's timer does not.
+  jest.setSystemTime(Date.now() + 60_000);
+
+  expect(await captureGpsSource()).toBe('device');
+});
+
 it('starts a new watch for the next request after a watch error', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   await captureGpsSource();
