@@ -11,7 +11,8 @@ async function requestPermission() {
 /** `viewfinder` is the ref value of a Viewfinder that has called its `onReady`. */
 async function takePhoto(viewfinder) {
   // With skipProcessing, Android writes the sensor's JPEG and its EXIF orientation without a decode.
-  const { uri } = await viewfinder.takePictureAsync({ skipProcessing: true });
+  // iOS always encodes, with `quality`.
+  const { uri } = await viewfinder.takePictureAsync({ skipProcessing: true, quality: 0.9 });
   return uri;
 }
 

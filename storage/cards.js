@@ -187,3 +187,11 @@ export function setGroupOfCards(database, cardIds, { groupId, subgroupId }, devi
     );
   });
 }
+
+/** Like setGroupOfCards for the card `id`, and records the choice even if its site is unchanged. */
+export function confirmCardSite(database, id, groupIds, deviceId) {
+  return database.runTransaction(async (transaction) => {
+    await setGroupOfCards(transaction, [id], groupIds, deviceId);
+    await updateRows(transaction, 'cards', { id }, { siteConfirmedAt: null });
+  });
+}

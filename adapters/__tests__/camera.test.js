@@ -30,7 +30,7 @@ it('returns the URI of an unprocessed photo', async () => {
   const takePictureAsync = jest.fn(async () => ({ uri: 'file:///cache/Camera/1.jpg' }));
 
   expect(await camera.takePhoto({ takePictureAsync })).toBe('file:///cache/Camera/1.jpg');
-  expect(takePictureAsync).toHaveBeenCalledWith({ skipProcessing: true });
+  expect(takePictureAsync).toHaveBeenCalledWith({ skipProcessing: true, quality: 0.9 });
 });
 
 it('orients photos by how the phone is held', () => {

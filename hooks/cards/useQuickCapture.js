@@ -1,9 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { SITE_CONFIRMED } from '../../models/cards/draft';
-import { addQuickLibraryPhotos, takeQuickPhoto } from '../../services/cards/quickCapture';
+import {
+  addQuickLibraryPhotos,
+  isCardCurrent,
+  takeQuickPhoto,
+} from '../../services/cards/quickCapture';
 import { getSiteDefaults } from '../../services/cards/siteDefaults';
-import { getStoredCards, setGroupOfCards } from '../../storage/cards';
+import { confirmCardSite, getStoredCards } from '../../storage/cards';
 import { useSettingsForm } from '../settings/useSettings';
 import { useAction } from '../ui/useAction';
 import { useDataQuery } from '../ui/useDataQuery';
@@ -23,7 +27,6 @@ export function useQuickCapture(storedSettings) {
   // The user's choice for the next card. Once a card has it, getSiteDefaults returns it.
   const [chosenSite, setChosenSite] = useState(null);
   const lastCardId = cardIds.at(-1) ?? null;
-  const openCardId = isCardOpen ? lastCardId : null;
 
   const { data } = useDataQuery(
     ['quickCapture', lastCardId],
@@ -35,9 +38,16 @@ export function useQuickCapture(storedSettings) {
   );
   const site = chosenSite ?? data?.defaultSite;
 
+  async function getOpenCardId(runtime) {
+    return isCardOpen && (await isCardCurrent(runtime, lastCardId)) ? lastCardId : null;
+  }
+
   // The query can be one photo behind, so an action reads the defaults itself.
   async function getTarget(runtime) {
-    return { cardId: openCardId, site: chosenSite ?? (await getSiteDefaults(runtime, new Date())) };
+    return {
+      cardId: await getOpenCardId(runtime),
+      site: chosenSite ?? (await getSiteDefaults(runtime, new Date())),
+    };
   }
 
   function recordCardId(cardId) {
@@ -55,12 +65,15 @@ export function useQuickCapture(storedSettings) {
     await addQuickLibraryPhotos(runtime, await getTarget(runtime), options);
   });
 
-  const [changeSite] = useAction(async ({ database, deviceId }, groupIds) => {
+  const [changeSite] = useAction(async (runtime, groupIds) => {
     const nextSite = { ...site, ...groupIds, ...SITE_CONFIRMED };
-    if (openCardId !== null) {
-      await setGroupOfCards(database, [openCardId], nextSite, deviceId);
+    const cardId = await getOpenCardId(runtime);
+    if (cardId === null) {
+      setIsCardOpen(false);
+      setChosenSite(nextSite);
+    } else {
+      await confirmCardSite(runtime.database, cardId, nextSite, runtime.deviceId);
     }
-    setChosenSite(nextSite);
   });
 
   const closeCard = () => setIsCardOpen(false);
@@ -81,6 +94,7 @@ export function useQuickCapture(storedSettings) {
     cardCount: cardIds.length,
     isCardOpen,
     isOneCardPerPhoto,
+    isTakingPhoto,
     isBusy: isTakingPhoto || isPickingPhotos,
     errorMessage,
     takePhoto,

@@ -1,4 +1,4 @@
-import { getDistanceMeters, isCoarseFix } from '../location/location';
+import { isFixOutsideRadius } from '../location/location';
 
 /** The changes that record that the user chose or confirmed the group and subgroup on this card. */
 export const SITE_CONFIRMED = { siteConfirmedAt: null, previousLat: null, previousLon: null };
@@ -22,8 +22,5 @@ export function hasLeftSite({ groupId, previousLat, previousLon }, fix, inheritR
   if (fix === null || previousLat === null || groupId === null) {
     return false;
   }
-  const toleranceM = isCoarseFix(fix) ? fix.accuracyM : 0;
-  return (
-    getDistanceMeters({ lat: previousLat, lon: previousLon }, fix) > inheritRadiusM + toleranceM
-  );
+  return isFixOutsideRadius(fix, { lat: previousLat, lon: previousLon }, inheritRadiusM);
 }

@@ -46,6 +46,11 @@ export function getDistanceMeters(origin, destination) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Returns whether `fix` is over `radiusM` from `point`. A coarse fix must be so despite its error. */
+export function isFixOutsideRadius(fix, point, radiusM) {
+  return getDistanceMeters(point, fix) > radiusM + (isCoarseFix(fix) ? fix.accuracyM : 0);
+}
+
 export function formatCoordinates({ lat, lon }) {
   return `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 }

@@ -50,7 +50,7 @@ export function CameraControls({ capture, camera }) {
           value={capture.isOneCardPerPhoto}
           onValueChange={capture.changeOneCardPerPhoto}
         />
-        {/* Closing the screen would stop the camera before it has delivered the photo. */}
+
         <Button title="Done" variant="secondary" disabled={isBusy} onPress={navigation.goBack} />
       </View>
     </>

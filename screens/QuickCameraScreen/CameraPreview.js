@@ -7,8 +7,8 @@ import { CameraProblem } from './CameraProblem';
 
 const MAX_ZOOM_FACTOR = 8;
 
-/** The zoomable image of `camera`, a result of useCamera, with `children` at its top and bottom. */
-export function CameraPreview({ camera, isFlashOn, isTorchOn, children }) {
+/** The zoomable image of `camera`, a result of useCamera, under `header` and `footer`. */
+export function CameraPreview({ camera, isFlashOn, isTorchOn, header, footer }) {
   const { Viewfinder } = useRuntime();
   const [zoomFactor, setZoomFactor] = useState(1);
   const pinchGesture = useMemo(
@@ -21,7 +21,12 @@ export function CameraPreview({ camera, isFlashOn, isTorchOn, children }) {
   );
 
   if (camera.status === 'denied' || camera.status === 'failed') {
-    return <CameraProblem camera={camera} />;
+    return (
+      <>
+        <CameraProblem camera={camera} />
+        {footer}
+      </>
+    );
   }
   const isRunning = camera.status === 'starting' || camera.status === 'ready';
   return (
@@ -31,11 +36,13 @@ export function CameraPreview({ camera, isFlashOn, isTorchOn, children }) {
           <Viewfinder
             {...camera.viewfinderProps}
             isFlashOn={isFlashOn}
-            isTorchOn={isTorchOn}
+            // iOS ignores a torch that is turned on before the camera runs.
+            isTorchOn={isTorchOn && camera.status === 'ready'}
             zoomFactor={zoomFactor}
           />
         )}
-        {children}
+        <View>{header}</View>
+        {footer}
       </View>
     </GestureDetector>
   );

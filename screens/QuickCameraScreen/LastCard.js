@@ -24,7 +24,7 @@ export function LastCard({ card, cardCount, isOpen }) {
         contentContainerStyle={styles.thumbnails}
       >
         {[...card.photos].reverse().map((photo) => (
-          <PhotoImage key={photo.id} photo={photo} style={styles.thumbnail} />
+          <PhotoImage key={photo.id} photo={photo} enforceEarlyResizing style={styles.thumbnail} />
         ))}
       </ScrollView>
     </View>

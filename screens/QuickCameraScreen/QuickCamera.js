@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,6 +6,7 @@ import { GroupFields } from '../../components/cards/GroupFields';
 import { Screen } from '../../components/ui/Screen';
 import { useQuickCapture } from '../../hooks/cards/useQuickCapture';
 import { useContinuousWatch } from '../../hooks/location/useLocation';
+import { isBackAction } from '../../hooks/ui/useDiscardGuard';
 import { colors, sharedStyles, spacing } from '../../theme';
 import { CameraControls } from './CameraControls';
 import { CameraPreview } from './CameraPreview';
@@ -15,14 +17,22 @@ import { SiteChips } from './SiteChips';
 import { useCamera } from './useCamera';
 
 export function QuickCamera({ settings }) {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const capture = useQuickCapture(settings);
   const camera = useCamera();
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { site, lastCard, isCardOpen, changeSite } = capture;
-  // Android shows one permission prompt at a time, and denies a second one.
+  // The location prompt follows the camera prompt.
   useContinuousWatch(settings.autoAttachGps && camera.status !== 'prompting');
+
+  // Closing the screen would stop the camera before it has delivered the photo.
+  usePreventRemove(capture.isTakingPhoto, ({ data: { action } }) => {
+    if (!isBackAction(action)) {
+      navigation.dispatch(action);
+    }
+  });
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -44,14 +54,19 @@ export function QuickCamera({ settings }) {
           <LightSwitch title="Flash" icon="flash" isOn={isFlashOn} onChange={setIsFlashOn} />
           <LightSwitch title="Torch" icon="flashlight" isOn={isTorchOn} onChange={setIsTorchOn} />
         </View>
-        <CameraPreview camera={camera} isFlashOn={isFlashOn} isTorchOn={isTorchOn}>
-          <View>
-            {settings.autoAttachGps && site && <GpsStatus site={site} onChangeSite={changeSite} />}
-          </View>
-          {lastCard && (
-            <LastCard card={lastCard} cardCount={capture.cardCount} isOpen={isCardOpen} />
-          )}
-        </CameraPreview>
+        <CameraPreview
+          camera={camera}
+          isFlashOn={isFlashOn}
+          isTorchOn={isTorchOn}
+          header={
+            settings.autoAttachGps && site && <GpsStatus site={site} onChangeSite={changeSite} />
+          }
+          footer={
+            lastCard && (
+              <LastCard card={lastCard} cardCount={capture.cardCount} isOpen={isCardOpen} />
+            )
+          }
+        />
       </Screen>
     </View>
   );

@@ -3,9 +3,10 @@
 import { v4 as createUuid } from 'uuid';
 import { createCaptureTime } from '../../models/captureTime';
 import { getPhotoOriginFields, isEarlierPhoto } from '../../models/cards/photoOrigin';
-import { NO_LOCATION } from '../../models/location/location';
+import { isCoarseFix, isFixOutsideRadius, NO_LOCATION } from '../../models/location/location';
 import { assertPhotoCount, MAX_PHOTO_COUNT } from '../../models/photos/photo';
 import { getStoredCards, insertCard, insertCardPhoto } from '../../storage/cards';
+import { getSettings } from '../../storage/settings';
 import { DiskFullError, runWithSpaceCheck } from '../../utils/diskSpace';
 import { logError } from '../../utils/logError';
 import { pickFields } from '../../utils/pickFields';
@@ -17,7 +18,8 @@ import { convertNewPhotos } from '../photos/convertPendingPhotos';
 import { buildCameraPhoto, buildLibraryPhoto, writePendingPhoto } from '../photos/pendingPhotos';
 import { pickLibraryImages } from '../photos/pickedPhotos';
 
-export const MAX_LIBRARY_CARD_COUNT = 100;
+const MAX_LIBRARY_CARD_COUNT = 100;
+const MAX_CARD_IDLE_MS = 10 * 60_000;
 
 const CAPTURE_TIMEOUT_MS = 15_000;
 // An upper estimate for one file from the camera.
@@ -69,6 +71,19 @@ export async function addQuickLibraryPhotos(runtime, target, { isOneCardPerPhoto
   } finally {
     convertNewPhotos(runtime);
   }
+}
+
+/** Returns whether the user is still at the saved card `cardId`, in time and in position. */
+export async function isCardCurrent(runtime, cardId) {
+  const card = await findTargetCard(runtime, { cardId });
+  // There is no fix for some time after the phone is unlocked, so the position alone cannot tell.
+  if (!card || Date.now() - Date.parse(card.updatedAt) > MAX_CARD_IDLE_MS) {
+    return false;
+  }
+  const fix = runtime.locationWatch.getCurrentFix();
+  const hasOwnFix = card.lat !== null && card.enteredAt === null && !isCoarseFix(card);
+  const { inheritRadiusM } = await getSettings(runtime.database);
+  return !(fix && hasOwnFix && isFixOutsideRadius(fix, card, inheritRadiusM));
 }
 
 async function findTargetCard({ database }, { cardId }) {
