@@ -2,6 +2,7 @@ import { openDraft } from '../../services/cards/drafts';
 import { saveCard } from '../../services/cards/saveCard';
 import { addDraftPhotos } from '../../services/photos/draftPhotos';
 import { getCards } from '../../storage/cards';
+import { listEntityIds } from '../../storage/database';
 import { waitForPendingCalls } from './trackPendingCalls';
 
 /** Captures a card through the editor's services, with `photoCount` camera photos. Returns its id. */
@@ -19,4 +20,9 @@ export async function readCard(runtime, cardId) {
   await waitForPendingCalls();
   const [card] = await getCards(runtime.database, [cardId]);
   return card;
+}
+
+/** Returns every card, oldest first. */
+export async function listStoredCards({ database }) {
+  return getCards(database, (await listEntityIds(database)).cardIds);
 }

@@ -1,5 +1,4 @@
-import { EMPTY_FILTER } from '../../models/search/cardFilter';
-import { getCards, listCardIds } from '../../storage/cards';
+import { listStoredCards } from './captureCard';
 import { pressControl, renderApp } from './renderApp';
 
 export async function openCamera(runtime) {
@@ -11,10 +10,6 @@ export async function pressShutter(photoCount) {
   for (let index = 0; index < photoCount; index += 1) {
     await pressControl('Take photo');
   }
-}
-
-export async function listStoredCards(runtime) {
-  return getCards(runtime.database, await listCardIds(runtime.database, EMPTY_FILTER));
 }
 
 export async function listPhotoCounts(runtime) {

@@ -1,9 +1,9 @@
 import { keepVersions } from '../../services/packets/keepVersions';
 import { loadVersionSets } from '../../services/packets/loadVersionSets';
 import { getCards, updateCardContent } from '../../storage/cards';
-import { listEntityIds } from '../../storage/database';
 import { insertPhoto } from '../../storage/photos';
 import { buildPhoto } from './builders';
+import { listStoredCards } from './captureCard';
 import { transferEntities } from './packets';
 import { writePhotoFiles } from './writePhotoFiles';
 
@@ -36,10 +36,6 @@ export async function keepOnlyVersion(runtime, itemId) {
   const [{ versions }] = await loadVersionSets(runtime, [itemId]);
   const keptVersion = versions.find((version) => version.itemId === itemId);
   await keepVersions(runtime, [{ versions, keptVersion }]);
-}
-
-export async function listStoredCards({ database }) {
-  return getCards(database, (await listEntityIds(database)).cardIds);
 }
 
 export async function listCardTexts(runtime) {

@@ -1,13 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { SITE_CONFIRMED } from '../../models/cards/draft';
+import { isSiteCorrection, SITE_CONFIRMED } from '../../models/cards/draft';
 import {
   addQuickLibraryPhotos,
-  isCardCurrent,
+  findCurrentCard,
   takeQuickPhoto,
 } from '../../services/cards/quickCapture';
 import { getSiteDefaults } from '../../services/cards/siteDefaults';
-import { confirmCardSite, getStoredCards } from '../../storage/cards';
+import { confirmCardSite, getStoredCards, sortCardIds } from '../../storage/cards';
 import { useSettingsForm } from '../settings/useSettings';
 import { useAction } from '../ui/useAction';
 import { useDataQuery } from '../ui/useDataQuery';
@@ -32,20 +32,22 @@ export function useQuickCapture(storedSettings) {
     ['quickCapture', lastCardId],
     async (runtime) => {
       const [lastCard = null] = await getStoredCards(runtime.database, cardIds.slice(-1));
-      return { lastCard, defaultSite: await getSiteDefaults(runtime, new Date()) };
+      // Add note can delete a card.
+      const cardCount = (await sortCardIds(runtime.database, cardIds)).length;
+      return { lastCard, cardCount, defaultSite: await getSiteDefaults(runtime, new Date()) };
     },
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
   const site = chosenSite ?? data?.defaultSite;
 
-  async function getOpenCardId(runtime) {
-    return isCardOpen && (await isCardCurrent(runtime, lastCardId)) ? lastCardId : null;
+  async function findOpenCard(runtime) {
+    return isCardOpen ? findCurrentCard(runtime, lastCardId) : null;
   }
 
   // The query can be one photo behind, so an action reads the defaults itself.
-  async function getTarget(runtime) {
+  async function getTarget(runtime, card) {
     return {
-      cardId: await getOpenCardId(runtime),
+      cardId: card?.id ?? null,
       site: chosenSite ?? (await getSiteDefaults(runtime, new Date())),
     };
   }
@@ -57,22 +59,26 @@ export function useQuickCapture(storedSettings) {
   }
 
   const [takePhoto, isTakingPhoto] = useAction(async (runtime, viewfinder) => {
-    recordCardId(await takeQuickPhoto(runtime, viewfinder, await getTarget(runtime)));
+    const card = await findOpenCard(runtime);
+    // A new photo must not join a card that has the time and position of an earlier one.
+    const target = await getTarget(runtime, card?.enteredAt ? null : card);
+    recordCardId(await takeQuickPhoto(runtime, viewfinder, target));
   });
 
   const [pickPhotos, isPickingPhotos] = useAction(async (runtime) => {
     const options = { isOneCardPerPhoto, onStored: recordCardId };
-    await addQuickLibraryPhotos(runtime, await getTarget(runtime), options);
+    const target = await getTarget(runtime, await findOpenCard(runtime));
+    await addQuickLibraryPhotos(runtime, target, options);
   });
 
   const [changeSite] = useAction(async (runtime, groupIds) => {
     const nextSite = { ...site, ...groupIds, ...SITE_CONFIRMED };
-    const cardId = await getOpenCardId(runtime);
-    if (cardId === null) {
+    const card = await findOpenCard(runtime);
+    if (card && isSiteCorrection(card, { site, nextSite }, settings.inheritRadiusM)) {
+      await confirmCardSite(runtime.database, card.id, nextSite, runtime.deviceId);
+    } else {
       setIsCardOpen(false);
       setChosenSite(nextSite);
-    } else {
-      await confirmCardSite(runtime.database, cardId, nextSite, runtime.deviceId);
     }
   });
 
@@ -91,7 +97,7 @@ export function useQuickCapture(storedSettings) {
   return {
     site,
     lastCard: data?.lastCard ?? null,
-    cardCount: cardIds.length,
+    cardCount: data?.cardCount,
     isCardOpen,
     isOneCardPerPhoto,
     isTakingPhoto,

@@ -24,3 +24,14 @@ export function hasLeftSite({ groupId, previousLat, previousLon }, fix, inheritR
   }
   return isFixOutsideRadius(fix, { lat: previousLat, lon: previousLon }, inheritRadiusM);
 }
+
+/**
+ * Returns whether choosing `nextSite` after `site` corrects the quick camera's open `card`. Otherwise
+ * the user has moved on, and the choice is for the next card.
+ */
+export function isSiteCorrection(card, { site, nextSite }, inheritRadiusM) {
+  const replacesName = ['groupId', 'subgroupId'].some(
+    (key) => card[key] !== null && card[key] !== nextSite[key],
+  );
+  return !replacesName || (card.lat !== null && hasLeftSite(site, card, inheritRadiusM));
+}

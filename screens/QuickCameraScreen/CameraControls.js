@@ -47,6 +47,7 @@ export function CameraControls({ capture, camera }) {
           onPress={capture.pickPhotos}
         />
         <CardModeSwitch
+          disabled={isBusy}
           value={capture.isOneCardPerPhoto}
           onValueChange={capture.changeOneCardPerPhoto}
         />

@@ -5,18 +5,24 @@ import { colors, sharedStyles, sizes, typography } from '../../theme';
 
 const TITLE = 'One card per photo';
 
-export function CardModeSwitch({ value, onValueChange }) {
+export function CardModeSwitch({ value, disabled, onValueChange }) {
   // The title is where the editor's Done button was.
   const guardProps = usePressGuard(() => onValueChange(!value), true);
   return (
     <View style={styles.row}>
       {/* The title enlarges the touch target. Screen readers and keyboards use the switch. */}
-      <Pressable accessible={false} tabIndex={-1} style={styles.title} {...guardProps}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        style={styles.title}
+        {...guardProps}
+      >
         <Text style={[typography.label, styles.text]} maxFontSizeMultiplier={1.3}>
           {TITLE}
         </Text>
       </Pressable>
-      <ThemedSwitch label={TITLE} value={value} onValueChange={onValueChange} />
+      <ThemedSwitch label={TITLE} disabled={disabled} value={value} onValueChange={onValueChange} />
     </View>
   );
 }

@@ -41,7 +41,7 @@ export function QuickCamera({ settings }) {
         footer={<CameraControls capture={capture} camera={camera} />}
       >
         <View style={styles.topBar}>
-          <View style={sharedStyles.fill}>
+          <View style={[sharedStyles.fill, capture.isBusy && styles.inert]}>
             {site && (
               <GroupFields
                 groupId={site.groupId}
@@ -74,6 +74,7 @@ export function QuickCamera({ settings }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
+  inert: { pointerEvents: 'none' },
   topBar: {
     flexDirection: 'row',
     alignItems: 'center',

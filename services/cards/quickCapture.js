@@ -73,17 +73,17 @@ export async function addQuickLibraryPhotos(runtime, target, { isOneCardPerPhoto
   }
 }
 
-/** Returns whether the user is still at the saved card `cardId`, in time and in position. */
-export async function isCardCurrent(runtime, cardId) {
+/** Returns the saved card `cardId` if the user is still at it, in time and position, or else null. */
+export async function findCurrentCard(runtime, cardId) {
   const card = await findTargetCard(runtime, { cardId });
   // There is no fix for some time after the phone is unlocked, so the position alone cannot tell.
   if (!card || Date.now() - Date.parse(card.updatedAt) > MAX_CARD_IDLE_MS) {
-    return false;
+    return null;
   }
   const fix = runtime.locationWatch.getCurrentFix();
   const hasOwnFix = card.lat !== null && card.enteredAt === null && !isCoarseFix(card);
   const { inheritRadiusM } = await getSettings(runtime.database);
-  return !(fix && hasOwnFix && isFixOutsideRadius(fix, card, inheritRadiusM));
+  return fix && hasOwnFix && isFixOutsideRadius(fix, card, inheritRadiusM) ? null : card;
 }
 
 async function findTargetCard({ database }, { cardId }) {

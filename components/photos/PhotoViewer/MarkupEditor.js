@@ -77,7 +77,13 @@ export function MarkupEditor({ photo, onChange, onDone }) {
             style={sharedStyles.fill}
             onPress={undoChange}
           />
-          <Button title="Done" label="Done marking up" style={sharedStyles.fill} onPress={onDone} />
+          <Button
+            title="Done"
+            isDestructive
+            label="Done marking up"
+            style={sharedStyles.fill}
+            onPress={onDone}
+          />
         </View>
       </View>
     </>

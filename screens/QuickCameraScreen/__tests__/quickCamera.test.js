@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DEVICE_LOCATION } from '../../../dev/testing/builders';
+import { listStoredCards } from '../../../dev/testing/captureCard';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { listPhotoCounts, openCamera, pressShutter } from '../../../dev/testing/quickCameraSteps';
 import {
@@ -28,6 +29,25 @@ describe('cards', () => {
     await pressShutter(1);
 
     expect(await listPhotoCounts(runtime)).toEqual([3, 1]);
+  });
+
+  it('gives a first group to the open card', async () => {
+    await pressShutter(1);
+
+    await pressControl('Group: None');
+    await enterText('Group name', 'Harbor');
+    await pressControl('Create “Harbor”');
+
+    expect(await listStoredCards(runtime)).toMatchObject([{ groupName: 'Harbor' }]);
+  });
+
+  it('starts a new card after one from an earlier library photo', async () => {
+    runtime.imagePicker.queuePhotos([{ exif: { DateTimeOriginal: '2017:02:09 10:30:00' } }]);
+    await pressControl('Library');
+
+    await pressShutter(1);
+
+    expect(await listPhotoCounts(runtime)).toEqual([1, 1]);
   });
 
   it('starts a new card after 10 min without a photo', async () => {
@@ -141,19 +161,18 @@ describe('the site', () => {
     });
   });
 
-  it('changes for the open card and the next one', async () => {
+  it('starts the next card when the user chooses another subgroup', async () => {
     await openCamera(runtime);
     await pressShutter(1);
 
     await pressControl('Subgroup: Pump house');
     await enterText('Subgroup name', 'Roof');
     await pressControl('Create “Roof”');
-    await pressControl('Next card');
     await pressShutter(1);
 
     expect((await listStoredCards(runtime)).map((card) => card.subgroupName)).toEqual([
       'Pump house',
-      'Roof',
+      'Pump house',
       'Roof',
     ]);
   });

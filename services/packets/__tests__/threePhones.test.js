@@ -2,10 +2,11 @@
 // version, and its words are the edits that the version holds. Its first word names the item.
 import fc from 'fast-check';
 import { buildEvent } from '../../../dev/testing/builders';
+import { listStoredCards } from '../../../dev/testing/captureCard';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { exportEntityPacket } from '../../../dev/testing/packets';
 import { storeActivity, storeCard } from '../../../dev/testing/storeEntities';
-import { editCard, listStoredCards } from '../../../dev/testing/versions';
+import { editCard } from '../../../dev/testing/versions';
 import { listSuccessorChoices } from '../../../models/packets/versions';
 import { getActivities, listActivityIds } from '../../../storage/activities';
 import { updateEventNote } from '../../../storage/activityEvents';
