@@ -1,4 +1,4 @@
-import { getUtcOffsetMinutes } from '../captureTime';
+import { createCaptureTime, getUtcOffsetMinutes } from '../captureTime';
 import { createDeviceLocation, NO_LOCATION } from '../location/location';
 import { getEntryTime } from './card';
 
@@ -18,5 +18,18 @@ export function getPhotoOriginFields(card, { takenAt, utcOffsetMinutes, lat, lon
     utcOffsetMinutes: utcOffsetMinutes ?? getUtcOffsetMinutes(new Date(takenAt)),
     enteredAt: getEntryTime(card),
     ...(lat === null ? NO_LOCATION : createDeviceLocation({ lat, lon })),
+  };
+}
+
+/** Returns the changes that take the origin of `removedPhoto` back from `draft`, if it has that. */
+export function getOriginRemovalFields(draft, removedPhoto) {
+  if (draft.enteredAt === null || draft.createdAt !== removedPhoto.takenAt) {
+    return {};
+  }
+  const hasPhotoPosition = draft.lat === removedPhoto.lat && draft.lon === removedPhoto.lon;
+  return {
+    ...createCaptureTime(new Date(draft.enteredAt)),
+    enteredAt: null,
+    ...(hasPhotoPosition && { ...NO_LOCATION, isLocationEdited: true }),
   };
 }

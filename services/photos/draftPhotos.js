@@ -1,3 +1,4 @@
+import { getOriginRemovalFields } from '../../models/cards/photoOrigin';
 import { getDraft, insertDraftPhoto, updateDraft } from '../../storage/draft';
 import { UserError } from '../../utils/UserError';
 import { requestAutomaticFix } from '../location/draftLocation';
@@ -32,11 +33,16 @@ export async function retryDraftPhotoRecovery(runtime) {
 export function removeDraftPhoto(runtime, cardId, photoId) {
   return runtime.database.runTransaction(async (transaction) => {
     const draft = await getDraft(transaction);
-    if (draft?.cardId !== cardId || !draft.photos.some((photo) => photo.id === photoId)) {
+    const photo = draft?.photos.find(({ id }) => id === photoId);
+    if (draft?.cardId !== cardId || !photo) {
       throw new UserError('This photo is not on the open card, so it was not removed');
     }
     const removedPhotoIds = [...draft.removedPhotoIds, photoId];
-    await updateDraft(transaction, draft.cardId, { removedPhotoIds, isEdited: true });
+    await updateDraft(transaction, draft.cardId, {
+      ...getOriginRemovalFields(draft, photo),
+      removedPhotoIds,
+      isEdited: true,
+    });
   });
 }
 

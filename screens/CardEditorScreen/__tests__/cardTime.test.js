@@ -98,6 +98,24 @@ describe('the time of a new card', () => {
   });
 });
 
+describe('the time and position of a photo', () => {
+  it('leave the card when that photo is removed', async () => {
+    runtime.imagePicker.queuePhotos([
+      { exif: { DateTimeOriginal: '2014:10:31 10:30:00', GPSLatitude: 51.5, GPSLongitude: 3.2 } },
+    ]);
+    await enterText('Card text', 'Gate is rusty');
+    await pressControl('Library');
+    await pressControl('Use photo’s time and place');
+    await pressControl('Open photo P1');
+    runtime.dialogs.queueButtonPress('Remove');
+
+    await pressControl(/^Remove/);
+    await pressControl('Done');
+
+    expect(await getSavedCard()).toMatchObject({ localDate: '2027-03-01', gpsSource: 'inherited' });
+  });
+});
+
 describe('the Camera link', () => {
   it('keeps the group that was chosen on the empty card', async () => {
     await pressControl('Group: Northside');
