@@ -1,4 +1,4 @@
-import { StackActions, TabActions } from '@react-navigation/native';
+import { CommonActions, StackActions, TabActions } from '@react-navigation/native';
 import { getFileRoute } from '../hooks/backups/useRestore';
 import { parseLink } from '../models/parseLink';
 import { openDraft } from '../services/cards/drafts';
@@ -13,14 +13,18 @@ export async function openLink(runtime, navigation, url) {
     return;
   }
   await showTimelineTab(runtime, navigation);
-  const { routes } = navigation.getRootState();
+  const editorRoute = navigation.getRootState().routes.find(({ name }) => name === 'CardEditor');
 
   if (link.type === 'capture') {
     const cardId = await openDraft(runtime, null);
+    // A screen above the editor can prevent the navigation, and the editor's draft is replaced.
+    if (editorRoute) {
+      navigation.dispatch({ ...CommonActions.setParams({ cardId }), source: editorRoute.key });
+    }
     navigation.navigate('CardEditor', { cardId, mode: link.mode }, { pop: true });
   } else if (link.type === 'newActivity') {
     navigation.navigate('NewActivity');
-  } else if (!routes.some((route) => route.name === 'CardEditor')) {
+  } else if (!editorRoute) {
     navigation.dispatch(StackActions.popTo('Tabs'));
   }
 }

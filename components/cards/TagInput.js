@@ -20,6 +20,8 @@ import { TextField } from '../ui/TextField';
  */
 export function TagInput({ groupId, tags, tagInput, onChange }) {
   const options = listTagOptions(useKnownTags(groupId), tags, tagInput);
+  // A double tap must not add the tag again that its first tap removed.
+  const [lastRemovedTag, setLastRemovedTag] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
 
   /** Adds the tags of `completedInput`. If they are refused, the field holds `typedText`. */
@@ -34,6 +36,7 @@ export function TagInput({ groupId, tags, tagInput, onChange }) {
   }
 
   function deselectTag(tag) {
+    setLastRemovedTag(tag);
     onChange({ tags: removeTag(tags, tag), tagInput });
     setErrorMessage(null);
   }
@@ -45,12 +48,12 @@ export function TagInput({ groupId, tags, tagInput, onChange }) {
         <View style={sharedStyles.wrappingRow}>
           {options.map(({ tag, isSelected }) => (
             <ChipButton
-              key={tag}
+              key={`${isSelected}:${tag}`}
               title={tag}
               label={`${isSelected ? 'Remove' : 'Add'} tag ${tag}`}
               trailingIcon={isSelected ? 'close' : 'add'}
               isActive={isSelected}
-              isDestructive={isSelected}
+              isDestructive={isSelected || tag === lastRemovedTag}
               onPress={() => (isSelected ? deselectTag(tag) : addTags({ completedInput: tag }))}
             />
           ))}

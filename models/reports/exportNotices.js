@@ -12,7 +12,7 @@ const MAX_LISTED_PAIR_COUNT = 3;
 export function describeMissingPhotos(references) {
   const subject = formatCount(references.length, 'photo is', 'photos are');
   const list = formatList(references, MAX_LISTED_COUNT);
-  return `${subject} missing from this phone and can’t be exported: ${list}.`;
+  return `${subject} missing or not ready, and can’t be exported: ${list}.`;
 }
 
 export function describeDamagedOriginals(references) {

@@ -28,7 +28,7 @@ const QUOTATION = /\B(["'])(.*?)\1\B/g;
 const TERM_SEPARATOR = /[\s;、。،]|(?<!\d),|,(?!\d)/;
 // The signs in -5, .5, 3", 6', 50% and M8* are part of the term.
 const LEADING_PUNCTUATION = /^(?:(?![-.]\d)\p{P})+/u;
-const TRAILING_PUNCTUATION = /(?:(?![%*]|(?<=\d)["'])\p{P})+$/u;
+const TRAILING_PUNCTUATION = /(?:(?!%|(?<=\d)["'*])\p{P})+$/u;
 
 /** Folds case, accents and typographic punctuation. The index and every query use the same folding. */
 export function foldSearchText(text) {

@@ -6,6 +6,7 @@ import {
   emitUrl,
   enterText,
   flushUpdates,
+  pressBack,
   pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
@@ -70,6 +71,22 @@ describe('a link while the library is open', () => {
     await flushUpdates();
 
     expect(await screen.findByLabelText('Open photo P2')).toBeVisible();
+  });
+});
+
+describe('a capture link that an unsaved form prevents', () => {
+  it('leaves a working editor underneath', async () => {
+    await renderApp(runtime);
+    await pressControl('New card');
+    await emitUrl(runtime, 'app://activities/new');
+    await enterText('Activity title', 'Pump test');
+    runtime.dialogs.queueButtonPress('Keep editing');
+    await emitUrl(runtime, CAMERA_URL);
+    await pressControl('Start later');
+
+    await pressBack();
+
+    expect(await screen.findByLabelText('Card text')).toBeVisible();
   });
 });
 

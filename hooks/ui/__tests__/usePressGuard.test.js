@@ -10,6 +10,7 @@ import {
   pressImmediately,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import { storeCard } from '../../../dev/testing/storeEntities';
 import { getDraft } from '../../../storage/draft';
 
 describe('a destructive control', () => {
@@ -93,6 +94,17 @@ describe('the second tap of a double tap', () => {
     await pressImmediately('Remove tag pump');
 
     expect(await getDraft(runtime.database)).toMatchObject({ tags: ['pump'] });
+  });
+
+  it('on a suggested tag does not add it again', async () => {
+    await storeCard(runtime, { text: 'Seal leaks', tags: ['leak'] });
+    await renderApp(runtime);
+    await pressControl('Seal leaks');
+    await pressControl('Remove tag leak');
+
+    await pressImmediately('Add tag leak');
+
+    expect(await getDraft(runtime.database)).toMatchObject({ tags: [] });
   });
 
   it('on Start later opens no delete dialog', async () => {

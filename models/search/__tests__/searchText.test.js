@@ -34,6 +34,7 @@ describe('parseSearchTerms', () => {
   it.each([
     ['leak,pump; seal.', ['LEAK', 'PUMP', 'SEAL']],
     ['(#urgent!)', ['URGENT']],
+    ['leak*', ['LEAK']],
     ['“pump 2”', ['PUMP', '2']],
     ["'pump 2'", ['PUMP', '2']],
     ['«pump 2»?', ['PUMP', '2']],
