@@ -40,8 +40,10 @@ export const itemVersions = `
     origins AS (
       SELECT itemId, sourceId, contentHash FROM imports
       UNION
-      SELECT origins.itemId, copies.sourceId, contentHash
-      FROM origins JOIN copies ON copies.itemId = origins.sourceId
+      SELECT origins.itemId, copy.sourceId, origins.contentHash
+      FROM origins JOIN imported_items AS copy
+        ON (cardId = origins.sourceId OR activityId = origins.sourceId)
+        AND copy.sourceId <> origins.sourceId
     )
   INSERT INTO version_records (itemId, originId, contentHash, source)
   SELECT itemId, sourceId, contentHash, 'imported' FROM origins
