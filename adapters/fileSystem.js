@@ -79,7 +79,7 @@ export const fileSystem = {
     new Directory(sourceUri).move(new Directory(destinationUri)),
   readBytes: async (uri) => new File(uri).bytes(),
   readByteRange,
-  readBase64: async (uri) => new File(uri).base64(),
+
   writeBytes,
   openWriter,
 };

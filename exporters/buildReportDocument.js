@@ -82,10 +82,6 @@ export function listDocumentPhotos(document) {
   return document.items.flatMap((item) => item.photos);
 }
 
-export function listMissingPhotoReferences(document) {
-  return listDocumentPhotos(document).flatMap((photo) => (photo.files ? [] : photo.reference));
-}
-
 function hasMultipleUtcOffsets(items) {
   const offsets = items
     .flatMap((item) => item.card ?? item.activity.events)

@@ -1,6 +1,6 @@
 import { CommonActions, StackActions, TabActions } from '@react-navigation/native';
-import { getFileRoute } from '../hooks/backups/useRestore';
 import { parseLink } from '../models/parseLink';
+import { getFileRoute } from '../services/backups/restoreSources';
 import { openDraft } from '../services/cards/drafts';
 import { waitForPrompts } from '../services/dialogs';
 import { copyIncomingFile, listIncomingFiles } from '../services/packets/incomingFiles';

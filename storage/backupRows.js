@@ -1,15 +1,7 @@
 // The queries that only a backup and a restore need.
 import { getNameKey } from '../models/names';
 import { groupByKey } from '../utils/groupByKey';
-import { decodeBooleans, insertRow } from './rows';
-
-/** Returns the settings that the user chose, without those that describe this installation. */
-export async function getUserSettings(database) {
-  const row = await database.getRow(
-    'SELECT autoAttachGps, inheritRadiusM, isOneCardPerPhoto, defaultLayout FROM settings',
-  );
-  return decodeBooleans(row, ['autoAttachGps', 'isOneCardPerPhoto']);
-}
+import { insertRow } from './rows';
 
 /** Returns whether there is no card, activity or report. */
 export async function isAppEmpty(database) {
@@ -19,7 +11,7 @@ export async function isAppEmpty(database) {
   return row === null;
 }
 
-/** Returns what their files depend on for the photos of all cards and events. */
+/** Returns the photos of all cards and events, with the columns that determine their files. */
 export async function listSavedPhotos(database) {
   const rows = await database.getRows(
     `SELECT id, status, isCameraCapture, width, height, markup FROM photos

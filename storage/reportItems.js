@@ -48,7 +48,7 @@ export function clearPristineFlag(database, reportId) {
 }
 
 /** Returns `items` as a `json_each` parameter, each as `{ card: id }` or `{ activity: id }`. */
-export function encodeItems(items) {
+function encodeItems(items) {
   return items.map(({ itemType, itemId }) => ({ [itemType]: itemId }));
 }
 

@@ -12,9 +12,15 @@ export async function initializeSettings(database) {
 
 export async function getSettings(database) {
   const row = await database.getRow(
-    'SELECT deviceId, autoAttachGps, inheritRadiusM, isOneCardPerPhoto FROM settings',
+    'SELECT deviceId, autoAttachGps, inheritRadiusM, isOneCardPerPhoto, defaultLayout FROM settings',
   );
   return decodeBooleans(row, ['autoAttachGps', 'isOneCardPerPhoto']);
+}
+
+/** Returns the settings that the user chose, without the one that describes this installation. */
+export async function getUserSettings(database) {
+  const { deviceId, ...userSettings } = await getSettings(database);
+  return userSettings;
 }
 
 /** Returns the fields of EMPTY_LETTERHEAD. updateSettings writes them. */

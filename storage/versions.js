@@ -1,4 +1,5 @@
 import { findNewestVersion } from '../models/packets/versions';
+import { replaceCitedIds } from '../models/reports/summaryCitations';
 import { groupByKey } from '../utils/groupByKey';
 import { updateRows } from './rows';
 
@@ -101,13 +102,11 @@ export async function copyReportPositions(database, idPairs) {
   }
 }
 
-const CITED_PHOTO_ID_PATTERN = /(?<=\{photo:)[\da-f-]{36}/g;
-
 /** Makes every summary cite the photo `newIdsById.get(id)` instead of the photo `id`. */
 export async function replaceCitedPhotoIds(database, newIdsById) {
   for (const table of ['summaries', 'summary_drafts']) {
     for (const row of await database.getRows(`SELECT reportId, text FROM ${table}`)) {
-      const text = row.text.replace(CITED_PHOTO_ID_PATTERN, (id) => newIdsById.get(id) ?? id);
+      const text = replaceCitedIds(row.text, newIdsById);
       if (text !== row.text) {
         await updateRows(database, table, { reportId: row.reportId }, { text });
       }

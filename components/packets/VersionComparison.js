@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useLabels } from '../../hooks/settings/useSettings';
-import { getEntityTitle, quoteItemTitle } from '../../models/packets/packetNotices';
+import { getEntityTitle, quoteItemTitle } from '../../models/packets/itemNames';
 import { listDifferences } from '../../models/packets/versionDifferences';
 import { sharedStyles, spacing, typography } from '../../theme';
 import { Button } from '../ui/Button';

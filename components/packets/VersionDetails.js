@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { formatShortIds, quoteItemTitle } from '../../models/packets/packetNotices';
+import { formatShortIds, quoteItemTitle } from '../../models/packets/itemNames';
 import { listRemovedPhotos } from '../../models/packets/versionNotices';
 import { listExclusivePhotos } from '../../models/packets/versions';
 import { colors, sharedStyles, spacing, typography } from '../../theme';

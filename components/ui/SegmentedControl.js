@@ -4,9 +4,9 @@ import { Section } from './Section';
 import { Touchable } from './Touchable';
 
 /** Chooses one of `options`, each `{ value, label }`. */
-export function SegmentedControl({ title, hint, options, value, onChange }) {
+export function SegmentedControl({ title, options, value, onChange }) {
   return (
-    <Section title={title} hint={hint}>
+    <Section title={title}>
       <View role="radiogroup" aria-label={title} style={[sharedStyles.panel, styles.control]}>
         {options.map((option) => {
           const isSelected = option.value === value;

@@ -4,17 +4,17 @@ import { Icon } from './Icon';
 import { Section } from './Section';
 import { Touchable } from './Touchable';
 
-/** A field that shows `value`, or `placeholder` without one, and opens a picker when pressed. */
-export function SelectField({ title, value, placeholder = 'None', style, ...touchableProps }) {
+/** A field that shows `value`, or "None" without one, and opens a picker when pressed. */
+export function SelectField({ title, value, style, ...touchableProps }) {
   return (
     <Section title={title} style={style}>
       <Touchable
-        label={`${title}: ${value ?? placeholder}`}
+        label={`${title}: ${value ?? 'None'}`}
         style={[sharedStyles.panel, sharedStyles.field, sharedStyles.row]}
         {...touchableProps}
       >
         <Text style={[typography.body, styles.value, !value && { color: colors.textSecondary }]}>
-          {value ?? placeholder}
+          {value ?? 'None'}
         </Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>

@@ -26,7 +26,7 @@ const MEMBER_NAMES = {
     'moveFile',
     'moveDirectory',
     'readBytes',
-    'readBase64',
+
     'readByteRange',
     'writeBytes',
     'openWriter',

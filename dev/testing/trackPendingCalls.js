@@ -3,7 +3,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 // The functions of the Node fakes that take real time, which fake timers cannot advance.
 const SLOW_FUNCTIONS = {
   camera: ['takePhoto'],
-  fileSystem: ['copyFile', 'readBase64', 'readBytes'],
+  fileSystem: ['copyFile', 'readBytes'],
   imagePicker: ['pickPhotos', 'recoverCameraPhoto'],
   imageProcessor: ['writeJpeg'],
   pdfRenderer: ['renderPdf'],

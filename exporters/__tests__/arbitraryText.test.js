@@ -10,7 +10,7 @@ import {
 import { exportEntities } from '../../dev/testing/exportEntities';
 import { listElements, parseXml } from '../../dev/testing/parseXml';
 import { readDocx } from '../../dev/testing/readDocx';
-import { readJsonFile } from '../../dev/testing/readJsonFile';
+import { readJsonFile } from '../../dev/testing/readFiles';
 import { readKmz } from '../../dev/testing/readKmz';
 import { readZipEntries } from '../../dev/testing/readZipEntries';
 import { EXPORTERS } from '../registry';

@@ -105,10 +105,12 @@ describe.each(EXPORTERS)('the contract of the $format exporter', (exporter) => {
       getPhotoDirectoryUri(runtime.fileSystem, card.photos[1].id),
     );
 
-    const { files, missingPhotoReferences } = await exportReport(runtime, request);
+    const { files } = await exportReport(runtime, request);
 
     expect(files).toHaveLength(1);
-    expect(missingPhotoReferences).toEqual(['C1-P2']);
+    expect(files[0].omissions).toContain(
+      '1 photo is missing or not ready, and can’t be exported: C1-P2.',
+    );
   });
 
   it('refuses a report with no cards, and writes no file', async () => {

@@ -1,5 +1,6 @@
 import { createActivityItem, createCardItem } from '../../models/item';
 import { NO_LOCATION } from '../../models/location/location';
+import { getOriginId } from '../../models/packets/versions';
 import { encodeCitations, listReportPhotos } from '../../models/reports/summaryCitations';
 import { groupByKey } from '../../utils/groupByKey';
 import { mapWithYields } from '../../utils/mapWithYields';
@@ -43,8 +44,7 @@ export async function deserializeBackup(data, signal) {
 function attachVersionState(itemsById, versionRecords, keptIds, signal) {
   const recordsByOriginId = groupByKey(versionRecords, (record) => record.originId);
   const attachState = (item) => {
-    const records =
-      recordsByOriginId.get((item.card ?? item.activity).originId ?? item.itemId) ?? [];
+    const records = recordsByOriginId.get(getOriginId(item)) ?? [];
     return {
       ...item,
       isKept: keptIds.has(item.itemId),

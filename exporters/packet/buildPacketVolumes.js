@@ -1,5 +1,5 @@
 import { listItemPhotos, mapItemPhotos } from '../../models/item';
-import { quoteItemTitle } from '../../models/packets/packetNotices';
+import { quoteItemTitle } from '../../models/packets/itemNames';
 import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { MAX_VOLUME_BYTE_COUNT, splitIntoVolumes } from '../../utils/splitIntoVolumes';

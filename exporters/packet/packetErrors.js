@@ -1,4 +1,4 @@
-import { quoteItemTitle, truncateLine } from '../../models/packets/packetNotices';
+import { quoteItemTitle, truncateLine } from '../../models/packets/itemNames';
 import { UserError } from '../../utils/UserError';
 import { MAX_PACKET_BYTE_COUNT } from './packetFormat';
 

@@ -4,20 +4,11 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { describeRestore } from '../../models/backups/backupMessages';
 import { openBackups } from '../../services/backups/openBackups';
 import { restoreBackup } from '../../services/backups/restoreBackup';
-import { isRestoreFile } from '../../services/backups/restoreSources';
 import { trackPrompt } from '../../services/dialogs';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { useAction } from '../ui/useAction';
+import { SINGLE_LOAD_OPTIONS } from '../ui/useDataQuery';
 import { useJob } from '../ui/useJob';
-
-/** Returns the `{ name, params }` of the screen that opens `uri`, a copy in the cache directory. */
-export async function getFileRoute(runtime, uri) {
-  if (await isRestoreFile(runtime, uri)) {
-    const entry = { name: 'Export', uri, isDirectory: false, isCopy: true };
-    return { name: 'Restore', params: { entries: [entry] } };
-  }
-  return { name: 'ImportReview', params: { uri } };
-}
 
 /** Returns the actions that ask for a directory or for files, and pass the entries to `onPicked`. */
 export function useRestorePickers(onPicked) {
@@ -53,10 +44,7 @@ export function useBackupsQuery(entries) {
   return useQuery({
     queryKey: ['backups', entries],
     queryFn: ({ signal }) => openBackups(runtime, entries, { signal }),
-    // It is too slow to repeat after each data change, and too large to keep cached.
-    staleTime: 'static',
-    gcTime: 0,
-    structuralSharing: false,
+    ...SINGLE_LOAD_OPTIONS,
   });
 }
 

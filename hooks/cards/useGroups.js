@@ -7,7 +7,7 @@ import {
 } from '../../storage/groups';
 import { useDataQuery } from '../ui/useDataQuery';
 
-export function useGroupsQuery() {
+function useGroupsQuery() {
   return useDataQuery(['groups'], ({ database }) => listGroups(database));
 }
 

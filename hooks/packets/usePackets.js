@@ -6,20 +6,17 @@ import { getLocalDate } from '../../models/captureTime';
 import { describeCorruptItems, describeImport } from '../../models/packets/packetNotices';
 import { estimatePacket, exportPacket } from '../../services/packets/exportPacket';
 import { importPacket } from '../../services/packets/importPacket';
-import { writeIncomingThumbnail } from '../../services/packets/incomingFiles';
+import { writeIncomingThumbnail } from '../../services/packets/incomingThumbnails';
 import { openPacket } from '../../services/packets/openPacket';
 import { EXPORT_FAILURE_MESSAGE, shareSingleFile } from '../../services/runExportJob';
 import { getActivities, listActivityIds } from '../../storage/activities';
 import { proposeActivityIds } from '../../storage/packetProposal';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { usePendingPhotoConversion } from '../photos/usePhotos';
-import { useFormQuery } from '../ui/useDataQuery';
+import { SINGLE_LOAD_OPTIONS, useFormQuery } from '../ui/useDataQuery';
 import { useJob } from '../ui/useJob';
 
 const IMPORT_FAILURE_MESSAGE = 'The import didn’t finish, and nothing was added. Please try again.';
-
-// For a query that is too slow to repeat after each data change, and too large to keep cached.
-const SINGLE_LOAD_OPTIONS = { staleTime: 'static', gcTime: 0, structuralSharing: false };
 
 /**
  * Returns the query for `{ activities, proposedIds }`: all activities, newest first, and the ids of

@@ -3,6 +3,9 @@ import { notifyManager, useInfiniteQuery, useQuery, useQueryClient } from '@tans
 import { useCallback, useSyncExternalStore } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 
+/** For a query that is too slow to repeat after each data change, and too large to keep cached. */
+export const SINGLE_LOAD_OPTIONS = { staleTime: 'static', gcTime: 0, structuralSharing: false };
+
 /**
  * Reads stored data with `loadData(runtime)`, and again after every change. A screen that is not
  * focused reloads when it regains focus. `options` are passed to useQuery.

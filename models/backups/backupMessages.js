@@ -1,21 +1,15 @@
 import { format } from 'date-fns/format';
 import { formatCount } from '../../utils/formatCount';
+import { listCountTexts } from '../reports/reportItems';
 
 export function formatBackupTime(timestamp) {
   return format(new Date(timestamp), 'd MMM yyyy, HH:mm');
 }
 
 /** Lists the counts that are not zero: "3 cards, 1 report and 5 photos". Without any, it returns ''. */
-export function formatEntityCounts({ cardCount, activityCount, reportCount, photoCount }) {
-  const parts = [
-    cardCount > 0 && formatCount(cardCount, 'card'),
-    activityCount > 0 && formatCount(activityCount, 'activity', 'activities'),
-    reportCount > 0 && formatCount(reportCount, 'report'),
-    photoCount > 0 && formatCount(photoCount, 'photo'),
-  ]
-    .filter(Boolean)
-    // A line must not break between a number and its noun.
-    .map((part) => part.replace(' ', '\u00a0'));
+export function formatEntityCounts(counts) {
+  // A line must not break between a number and its noun.
+  const parts = listCountTexts(counts).map((part) => part.replace(' ', '\u00a0'));
   return parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 }
 

@@ -1,6 +1,8 @@
 import { formatCount } from '../../utils/formatCount';
 import { sanitizeText } from '../../utils/sanitizeText';
 import { UserError } from '../../utils/UserError';
+import { createCaptureTime } from '../captureTime';
+import { NO_LOCATION } from '../location/location';
 
 export const MAX_TEXT_LENGTH = 50_000;
 
@@ -42,4 +44,23 @@ export function getEntryTime({ enteredAt, createdAt }) {
 /** Returns whether a card or draft was made under 2 h before `now`. */
 export function isRecentlyEntered(card, now) {
   return now.getTime() - Date.parse(getEntryTime(card)) < MAX_RECENT_AGE_MS;
+}
+
+/** Returns an empty card with the id `id`, which the device `deviceId` makes at `date`. */
+export function createEmptyCard(id, deviceId, date) {
+  return {
+    id,
+    text: '',
+    tags: [],
+    photos: [],
+    nextShortId: 1,
+    groupId: null,
+    subgroupId: null,
+    ...NO_LOCATION,
+    ...createCaptureTime(date),
+    enteredAt: null,
+    updatedAt: date.toISOString(),
+    deviceId,
+    originDeviceId: deviceId,
+  };
 }

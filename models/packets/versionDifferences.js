@@ -4,7 +4,7 @@ import { formatCaptureTime } from '../captureTime';
 import { listItemPhotos } from '../item';
 import { formatCoordinates, formatLocationDetails } from '../location/location';
 import { getNameKey } from '../names';
-import { formatShortIds } from './packetNotices';
+import { formatShortIds } from './itemNames';
 
 const EMPTY_VALUE = 'None';
 const CONTEXT_LENGTH = 15;

@@ -1,5 +1,5 @@
 import { describeItems } from '../reports/reportItems';
-import { formatItemPhotos } from './packetNotices';
+import { formatItemPhotos } from './itemNames';
 import { listExclusivePhotos, listReplacements } from './versions';
 
 /** Returns the sentence for `rowSets`, a result of listUnresolvedVersions that is not empty. */

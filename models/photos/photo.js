@@ -62,3 +62,8 @@ export function getPhotoDirectoryUri(fileSystem, photoId) {
 export function getPhotoUri(fileSystem, photoId, rendition) {
   return `${getPhotoDirectoryUri(fileSystem, photoId)}${rendition}.jpg`;
 }
+
+/** Returns the URI of the only original of `photo`, which is the picked file until it is converted. */
+export function getOriginalUri(fileSystem, { id, status }) {
+  return getPhotoUri(fileSystem, id, status === 'ready' ? 'full' : 'source');
+}

@@ -56,13 +56,17 @@ export function countItemsAndPhotos(items) {
 }
 
 /** Formats the counts that are not 0: "12 cards · 1 activity · 30 photos". */
-export function formatItemCounts({ cardCount, activityCount, photoCount }, separator = ' · ') {
-  const parts = [
+export function formatItemCounts(counts, separator = ' · ') {
+  return listCountTexts(counts).join(separator) || 'No cards';
+}
+
+export function listCountTexts({ cardCount, activityCount, reportCount, photoCount }) {
+  return [
     cardCount > 0 && formatCount(cardCount, 'card'),
     activityCount > 0 && formatCount(activityCount, 'activity', 'activities'),
+    reportCount > 0 && formatCount(reportCount, 'report'),
     photoCount > 0 && formatCount(photoCount, 'photo'),
-  ];
-  return parts.filter(Boolean).join(separator) || 'No cards';
+  ].filter(Boolean);
 }
 
 /** Names `items` inside a sentence: "2 cards and 1 activity". */

@@ -103,3 +103,8 @@ function listStoredCitations(storedText) {
     reference: reference ?? null,
   }));
 }
+
+/** Makes `storedText` cite the photo `newIdsById.get(id)` instead of the photo `id`. */
+export function replaceCitedIds(storedText, newIdsById) {
+  return storedText.replace(/(?<=\{photo:)[\da-f-]{36}/g, (id) => newIdsById.get(id) ?? id);
+}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useLabels } from '../../hooks/settings/useSettings';
-import { truncateLine } from '../../models/packets/packetNotices';
+import { truncateLine } from '../../models/packets/itemNames';
 import { listDifferences } from '../../models/packets/versionDifferences';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 

@@ -1,12 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { BackupNotice } from '../../components/backups/BackupNotice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useOpenEntry } from '../../hooks/cards/useCards';
 import { useScrollReset } from '../../hooks/ui/useScrollReset';
 import { getLocalDate } from '../../models/captureTime';
 import { spacing } from '../../theme';
 import { groupByKey } from '../../utils/groupByKey';
+import { BackupNotice } from './BackupNotice';
 import { CAPTURE_BUTTON_SIZE } from './CaptureButtons';
 import { DayHeader } from './DayHeader';
 import { TimelineEntryRow } from './TimelineEntryRow';

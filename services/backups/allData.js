@@ -7,25 +7,25 @@ import {
 } from '../../exporters/json/serializeBackup';
 import { serializeActivity, serializeHeader } from '../../exporters/json/serializeData';
 import { streamJson } from '../../exporters/json/streamJson';
-import { getPhotoUri } from '../../models/photos/photo';
+import { getOriginalUri } from '../../models/photos/photo';
 import { getLogoUri } from '../../models/reports/letterhead';
 import { getActivities } from '../../storage/activities';
-import { getUserSettings, listSavedPhotos, listStoredGroups } from '../../storage/backupRows';
+import { listSavedPhotos, listStoredGroups } from '../../storage/backupRows';
 import { getStoredCards } from '../../storage/cards';
 import { listEntityIds } from '../../storage/database';
 import { applyInheritedLocations } from '../../storage/inheritedLocations';
 import { getReportContent, getSummaryDraft } from '../../storage/reports';
-import { getGeoExportCount, getLabels, getLetterhead } from '../../storage/settings';
+import {
+  getGeoExportCount,
+  getLabels,
+  getLetterhead,
+  getUserSettings,
+} from '../../storage/settings';
 import { listKeptVersionIds, listVersionRecords } from '../../storage/versionRecords';
 import { indexById } from '../../utils/indexById';
 import { mapWithYields } from '../../utils/mapWithYields';
 
 const BATCH_SIZE = 200;
-
-/** Returns the URI of the only original of `photo`, which is the picked file until it is converted. */
-export function getOriginalUri(fileSystem, { id, status }) {
-  return getPhotoUri(fileSystem, id, status === 'ready' ? 'full' : 'source');
-}
 
 /** Returns `{ id, name, uri, byteCount, isPending }` for the logo and each original photo that exists. */
 export async function listImageFiles({ database, fileSystem }, signal) {

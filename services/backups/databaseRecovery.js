@@ -1,7 +1,6 @@
 // A recovery is a directory in recovered/ with an unusable database file and the photos of its rows.
 // Beside a new database, those photos would be deleted as orphans.
 import { v4 as createUuid } from 'uuid';
-import { PHOTO_DIRECTORY_NAME } from '../../models/backups/backupFiles';
 import { getPhotoRootUri } from '../../models/photos/photo';
 import { getLogoDirectoryUri } from '../../models/reports/letterhead';
 import { getEntryName } from '../../utils/getEntryName';
@@ -38,7 +37,8 @@ export async function moveDataToRecovery({ database, fileSystem }) {
 /** Returns the URI of the directory of each photo in all recoveries. */
 export async function listRecoveredPhotoUris(fileSystem) {
   const recoveryUris = await fileSystem.listDirectory(getRecoveredRootUri(fileSystem));
-  const listPhotoUris = (uri) => fileSystem.listDirectory(`${uri}${PHOTO_DIRECTORY_NAME}/`);
+  const photoDirectoryName = getEntryName(getPhotoRootUri(fileSystem));
+  const listPhotoUris = (uri) => fileSystem.listDirectory(`${uri}${photoDirectoryName}/`);
   return (await Promise.all(recoveryUris.map(listPhotoUris))).flat();
 }
 

@@ -1,10 +1,10 @@
 import { listItemPhotos } from '../../models/item';
+import { getOriginalUri } from '../../models/photos/photo';
 import { isAppEmpty, listSavedPhotos } from '../../storage/backupRows';
 import { listEntityIds } from '../../storage/database';
 import { createYielder } from '../../utils/createYielder';
 import { isCompleteJpeg } from '../../utils/imageFiles';
 import { indexById } from '../../utils/indexById';
-import { getOriginalUri } from './allData';
 
 /**
  * Returns what a restore of `content` would add now: the `items` and `reports` whose ids are not

@@ -1,6 +1,5 @@
 import { v5 as deriveUuid } from 'uuid';
-import { getUtcOffsetMinutes } from '../../models/captureTime';
-import { NO_LOCATION } from '../../models/location/location';
+import { createEmptyCard } from '../../models/cards/card';
 import { getPhotoDirectoryUri } from '../../models/photos/photo';
 import { insertCard } from '../../storage/cards';
 import { findUsedIds } from '../../storage/importedItems';
@@ -21,8 +20,6 @@ const PENDING_PHOTO = {
   height: null,
   lat: null,
   lon: null,
-  // Like a camera's file it has no other copy, so a failed conversion must keep it.
-  isCameraCapture: true,
 };
 
 /** Returns the `{ id, directoryUri, uri }` of each recovered photo that has an original. */
@@ -87,33 +84,23 @@ async function insertPhotoCard({ database, deviceId, fileSystem }, photo) {
     return;
   }
   const date = new Date(fileSystem.getModifiedMs(photo.uri) ?? Date.now());
-  const createdAt = date.toISOString();
-  const utcOffsetMinutes = getUtcOffsetMinutes(date);
+  const card = {
+    ...createEmptyCard(cardId, deviceId, date),
+    tags: [RECOVERED_TAG],
+    nextShortId: 2,
+  };
 
   await fileSystem.deleteEntry(getPhotoDirectoryUri(fileSystem, photoId));
   await writePendingPhoto(fileSystem, photoId, async (sourceUri) => {
     await fileSystem.copyFile(photo.uri, sourceUri);
     await database.runTransaction(async (transaction) => {
-      await insertCard(transaction, {
-        ...NO_LOCATION,
-        id: cardId,
-        text: '',
-        tags: [RECOVERED_TAG],
-        groupId: null,
-        subgroupId: null,
-        createdAt,
-        updatedAt: createdAt,
-        utcOffsetMinutes,
-        deviceId,
-        originDeviceId: deviceId,
-        nextShortId: 2,
-      });
+      await insertCard(transaction, card);
       await insertPhoto(transaction, {
         ...PENDING_PHOTO,
         id: photoId,
         cardId,
-        takenAt: createdAt,
-        utcOffsetMinutes,
+        takenAt: card.createdAt,
+        utcOffsetMinutes: card.utcOffsetMinutes,
       });
     });
   });

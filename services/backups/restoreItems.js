@@ -2,7 +2,7 @@
 // Call these functions in the photo queue, so that the cleanup of orphan files cannot interleave.
 import { v4 as createUuid } from 'uuid';
 import { listItemPhotos, mapItemPhotos } from '../../models/item';
-import { getPhotoDirectoryUri } from '../../models/photos/photo';
+import { getOriginalUri, getPhotoDirectoryUri } from '../../models/photos/photo';
 import { deleteCardChanges } from '../../storage/backupState';
 import { findUsedIds, insertItems } from '../../storage/importedItems';
 import { insertKeptVersionIds, insertVersionRecords } from '../../storage/versionRecords';
@@ -10,7 +10,6 @@ import { classifyWriteError } from '../../utils/diskSpace';
 import { logError } from '../../utils/logError';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { writeDerivedRenditions } from '../photos/photoRenditions';
-import { getOriginalUri } from './allData';
 
 /**
  * Stores all of the `items` whose ids are unused, or none. Returns `{ photoCount, missingPhotoCount }`.

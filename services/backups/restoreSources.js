@@ -100,3 +100,12 @@ async function openFile(fileSystem, { name, uri }, signal) {
   const filesByDirectory = groupByKey(files, (file) => file.path.slice(0, -file.name.length));
   return [...filesByDirectory.values()].map((directoryFiles) => ({ name, files: directoryFiles }));
 }
+
+/** Returns the `{ name, params }` of the screen that opens `uri`, a copy in the cache directory. */
+export async function getFileRoute(runtime, uri) {
+  if (await isRestoreFile(runtime, uri)) {
+    const entry = { name: 'Export', uri, isDirectory: false, isCopy: true };
+    return { name: 'Restore', params: { entries: [entry] } };
+  }
+  return { name: 'ImportReview', params: { uri } };
+}

@@ -112,7 +112,7 @@ export async function restartIdleDraft(runtime, cardId) {
 }
 
 /** Creates a draft that holds a copy of the saved card `cardId`, and returns `cardId`. */
-export function createExistingCardDraft(runtime, cardId) {
+function createExistingCardDraft(runtime, cardId) {
   return runTransactionWithReserve(runtime, async (transaction) => {
     const [card] = await getStoredCards(transaction, [cardId]);
     if (!card) {

@@ -1,9 +1,9 @@
 // The quick camera holds no draft. A `target` is `{ cardId, site }`: a photo is appended to the saved
 // card `cardId`, or, if that is null or was deleted, starts a new card with the group fields of `site`.
 import { v4 as createUuid } from 'uuid';
-import { createCaptureTime } from '../../models/captureTime';
+import { createEmptyCard } from '../../models/cards/card';
 import { getPhotoOriginFields, isEarlierPhoto } from '../../models/cards/photoOrigin';
-import { isCoarseFix, isFixOutsideRadius, NO_LOCATION } from '../../models/location/location';
+import { isCoarseFix, isFixOutsideRadius } from '../../models/location/location';
 import { assertPhotoCount, MAX_PHOTO_COUNT } from '../../models/photos/photo';
 import { getStoredCards, insertCard, insertCardPhoto } from '../../storage/cards';
 import { getSettings } from '../../storage/settings';
@@ -136,18 +136,8 @@ async function storePhoto(runtime, target, { uri, photo, enteredAt }) {
 
 function buildQuickCard({ deviceId }, { site, photo, enteredAt }) {
   const card = {
-    id: createUuid(),
-    text: '',
-    tags: [],
-    photos: [],
-    nextShortId: 1,
+    ...createEmptyCard(createUuid(), deviceId, enteredAt),
     ...pickFields(site, ['groupId', 'subgroupId', 'siteConfirmedAt']),
-    ...NO_LOCATION,
-    ...createCaptureTime(enteredAt),
-    enteredAt: null,
-    updatedAt: enteredAt.toISOString(),
-    deviceId,
-    originDeviceId: deviceId,
   };
   return isEarlierPhoto(card, photo) ? { ...card, ...getPhotoOriginFields(card, photo) } : card;
 }

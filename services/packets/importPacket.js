@@ -1,7 +1,7 @@
 import { CorruptPacketError } from '../../exporters/packet/packetErrors';
 import { isRunningCountdown } from '../../models/activities/activity';
 import { listItemPhotos, mapItemPhotos } from '../../models/item';
-import { quoteItemTitle } from '../../models/packets/packetNotices';
+import { quoteItemTitle } from '../../models/packets/itemNames';
 import { getPhotoDirectoryUri } from '../../models/photos/photo';
 import { insertImportedItems } from '../../storage/importedItems';
 import { createYielder } from '../../utils/createYielder';
@@ -22,7 +22,7 @@ const PHOTO_PROGRESS_WEIGHT = 50;
  * skips duplicates, and stores either everything or nothing. A corrupt photo rejects with a
  * CorruptPacketError; with `skipsCorruptItems`, only its item is omitted.
  *
- * Returns `{ cardIds, activityIds, conflictCount, duplicateCount, corruptTitles, part }`, with the
+ * Returns `{ cardIds, activityIds, duplicateCount, corruptTitles, part }`, with the
  * local ids of the new items.
  */
 export async function importPacket(runtime, packet, { itemIds, ...options } = {}) {
@@ -49,7 +49,7 @@ async function importItems(runtime, selectedItems, options) {
   return {
     cardIds: storedItems.flatMap((item) => item.card?.id ?? []),
     activityIds: activities.map((activity) => activity.id),
-    conflictCount: storedItems.filter((item) => item.status === 'conflict').length,
+
     duplicateCount: selectedItems.length - unknownItems.length,
     corruptTitles: corruptItems.map(quoteItemTitle),
   };

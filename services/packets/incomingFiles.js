@@ -1,10 +1,6 @@
 import { v4 as createUuid } from 'uuid';
-import { readPhotoBytes } from '../../exporters/packet/openPacketArchive';
 import { assertPacketSize } from '../../exporters/packet/packetErrors';
-import { buildOverlay } from '../../models/photos/markup';
-import { RENDITIONS } from '../../models/photos/photo';
 import { runWithSpaceCheck } from '../../utils/diskSpace';
-import { throwIfAborted } from '../../utils/throwIfAborted';
 import { tryDeleteEntry } from '../../utils/tryDeleteEntry';
 import { isRestoreFile } from '../backups/restoreSources';
 
@@ -12,7 +8,7 @@ const INCOMING_DIRECTORY_NAME = 'incoming';
 // expo-document-picker puts its copies here.
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
-function getIncomingDirectoryUri(fileSystem) {
+export function getIncomingDirectoryUri(fileSystem) {
   return `${fileSystem.cacheDirectory}${INCOMING_DIRECTORY_NAME}/`;
 }
 
@@ -69,24 +65,6 @@ function findSourceSize(fileSystem, sourceUri) {
     return fileSystem.getFileSize(sourceUri);
   } catch {
     return null;
-  }
-}
-
-/** Writes a thumbnail of `photo`, a photo of an open packet, into the cache, and returns its URI. */
-export async function writeIncomingThumbnail({ fileSystem, imageProcessor }, photo, signal) {
-  throwIfAborted(signal);
-  const directoryUri = getIncomingDirectoryUri(fileSystem);
-  const sourceUri = `${directoryUri}${createUuid()}.jpg`;
-  const outputUri = `${directoryUri}${createUuid()}.jpg`;
-  const overlay = photo.markup.length > 0 ? buildOverlay(photo) : null;
-  const bytes = await readPhotoBytes(photo, signal);
-  try {
-    await fileSystem.createDirectory(directoryUri);
-    await fileSystem.writeBytes(sourceUri, bytes);
-    await imageProcessor.writeJpeg({ sourceUri, outputUri, overlay, ...RENDITIONS.thumbnail });
-    return outputUri;
-  } finally {
-    await tryDeleteEntry(fileSystem, sourceUri);
   }
 }
 

@@ -1,5 +1,5 @@
 import { listItemPhotos } from '../../models/item';
-import { quoteItemTitle } from '../../models/packets/packetNotices';
+import { quoteItemTitle } from '../../models/packets/itemNames';
 import {
   createVersionRecord,
   findSamePhoto,

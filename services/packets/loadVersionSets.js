@@ -5,7 +5,7 @@ import { listUnresolvedVersions } from '../../storage/versions';
 import { loadHashedItems } from './loadPacketItems';
 
 /**
- * Returns a version set `{ versions, newestVersion, replacement }` for each item whose versions await
+ * Returns a version set `{ versions, newestVersion, successor }` for each item whose versions await
  * the user's choice, or only for those with a version among `itemIds`. The user's own version comes
  * first, and `successor` is the result of findSuccessor.
  */

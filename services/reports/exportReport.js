@@ -1,4 +1,3 @@
-import { listMissingPhotoReferences } from '../../exporters/buildReportDocument';
 import { getExporter, isGeoFormat, listMappingExporters } from '../../exporters/registry';
 import { splitProgress } from '../../utils/splitProgress';
 import { sumBy } from '../../utils/sumBy';
@@ -13,7 +12,7 @@ import { estimateSmallPhotos, writeSmallPhotos } from './smallPhotos';
  * Writes the report `reportId` in `format`, then in the formats of its mapping toggles.
  * `onProgress` receives a fraction from 0 to 1. After a rejection no file remains.
  *
- * Returns `{ files, source, missingPhotoReferences, skippedFormats }`. A file is
+ * Returns `{ files, source, skippedFormats }`. A file is
  * `{ uri, name, mimeType, byteCount, format, omissions }`, where the first file of a format has the
  * messages about what that format lacks. `source` is the exported result of loadReportSource. A skipped
  * format is `{ format, reason }`: a mapping format that refused this report, with its message.
@@ -71,7 +70,7 @@ export async function exportReport(
   return {
     files,
     source,
-    missingPhotoReferences: listMissingPhotoReferences(document),
+
     skippedFormats,
   };
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import JSZip from 'jszip';
 import { createNodeAdapters } from '../../dev/fakes/createNodeAdapters';
+import { readBase64File } from '../../dev/testing/readFiles';
 import { getZipByteCount, writeZip } from '../writeZip';
 
 let adapters;
@@ -45,7 +46,7 @@ describe('writeZip', () => {
     await writeZip({ fileSystem, outputUri, entries });
 
     const base64 = await (await readOutput()).file('photos/0.jpg').async('base64');
-    expect(base64).toBe(await fileSystem.readBase64(entries[0].uri));
+    expect(base64).toBe(await readBase64File(fileSystem, entries[0].uri));
   });
 
   it('keeps the order of entries and adds no directory entry', async () => {

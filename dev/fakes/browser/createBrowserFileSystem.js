@@ -102,7 +102,7 @@ export async function createBrowserFileSystem() {
       const range = getBlob(uri).slice(offset, offset + byteCount);
       return new Uint8Array(await range.arrayBuffer());
     },
-    readBase64: async (uri) => encodeBase64(getBlob(uri)),
+
     async writeBytes(uri, bytes) {
       assertBytes(bytes);
       await createEntry(uri, new File([bytes], ''));
@@ -144,13 +144,4 @@ async function startServiceWorker() {
 
 function getParentUri(uri) {
   return uri.slice(0, uri.lastIndexOf('/', uri.length - 2) + 1);
-}
-
-function encodeBase64(blob) {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result.split(',')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
 }

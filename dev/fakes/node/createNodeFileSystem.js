@@ -104,7 +104,7 @@ export function createNodeFileSystem(rootDirectory) {
     moveDirectory: moveEntry,
     readBytes,
     readByteRange,
-    readBase64: async (uri) => fs.promises.readFile(getPath(uri), 'base64'),
+
     writeBytes,
     openWriter,
 

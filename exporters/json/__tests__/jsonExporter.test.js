@@ -2,7 +2,7 @@ import { createNodeAdapters } from '../../../dev/fakes/createNodeAdapters';
 import { buildActivity, buildCard, buildEvent, buildPhotos } from '../../../dev/testing/builders';
 import { EXPORT_DATE } from '../../../dev/testing/createReportDocument';
 import { exportEntities } from '../../../dev/testing/exportEntities';
-import { readJsonFile } from '../../../dev/testing/readJsonFile';
+import { readBase64File, readJsonFile } from '../../../dev/testing/readFiles';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { exportSchema } from '../../../models/packets/dataSchema';
 import { jsonExporter } from '../index';
@@ -99,7 +99,8 @@ describe('jsonExporter', () => {
   it('stores the full rendition at the path in `file` with includePhotos', async () => {
     const { document, entries, photo } = await exportZip();
 
-    const expected = await adapters.fileSystem.readBase64(
+    const expected = await readBase64File(
+      adapters.fileSystem,
       document.items[0].photos[0].files.full.uri,
     );
     expect(entries[photo.file].toString('base64')).toBe(expected);

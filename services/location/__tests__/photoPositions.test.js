@@ -1,7 +1,7 @@
 import { buildPhotos, DEVICE_LOCATION } from '../../../dev/testing/builders';
 import { readCard } from '../../../dev/testing/captureCard';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { readJsonFile } from '../../../dev/testing/readJsonFile';
+import { readJsonFile } from '../../../dev/testing/readFiles';
 import { storeCard, storeReport } from '../../../dev/testing/storeEntities';
 import { discardDraft, openDraft } from '../../cards/drafts';
 import { saveCard } from '../../cards/saveCard';

@@ -13,6 +13,7 @@ import {
   openPacketBytes,
   zipFiles,
 } from '../../../dev/testing/packets';
+import { readBase64File } from '../../../dev/testing/readFiles';
 import { storeActivity, storeCard } from '../../../dev/testing/storeEntities';
 import { writePhotoFiles } from '../../../dev/testing/writePhotoFiles';
 import { getPhotoRootUri, getPhotoUri } from '../../../models/photos/photo';
@@ -38,7 +39,7 @@ async function importCard(card) {
 }
 
 function readFullRendition(photo) {
-  return runtime.fileSystem.readBase64(getPhotoUri(runtime.fileSystem, photo.id, 'full'));
+  return readBase64File(runtime.fileSystem, getPhotoUri(runtime.fileSystem, photo.id, 'full'));
 }
 
 describe('importPacket', () => {
@@ -149,7 +150,7 @@ describe('importPacket', () => {
     await importCard(buildCard({ photos }));
 
     const [plainFile, markedFile] = await Promise.all(
-      photos.map(({ id }) => fileSystem.readBase64(getPhotoUri(fileSystem, id, rendition))),
+      photos.map(({ id }) => readBase64File(fileSystem, getPhotoUri(fileSystem, id, rendition))),
     );
     expect(markedFile !== plainFile).toBe(hasMarkup);
   });

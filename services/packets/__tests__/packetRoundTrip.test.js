@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { buildEvent, buildPhoto } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { sendPacket } from '../../../dev/testing/packets';
+import { readBase64File } from '../../../dev/testing/readFiles';
 import { storeActivity, storeCard } from '../../../dev/testing/storeEntities';
 import { getNameKey, normalizeSpaces } from '../../../models/names';
 import { getPhotoUri } from '../../../models/photos/photo';
@@ -119,7 +120,10 @@ async function readEntitiesAndPhotos({ database, fileSystem }) {
   ];
   const filesByPhotoId = {};
   for (const photoId of await listPhotoIds(database)) {
-    filesByPhotoId[photoId] = await fileSystem.readBase64(getPhotoUri(fileSystem, photoId, 'full'));
+    filesByPhotoId[photoId] = await readBase64File(
+      fileSystem,
+      getPhotoUri(fileSystem, photoId, 'full'),
+    );
   }
   return {
     entities: entities.map(({ deviceId, groupId, subgroupId, ...entity }) => entity),

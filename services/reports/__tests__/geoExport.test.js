@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { buildPhotos, DEVICE_LOCATION } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { readJsonFile } from '../../../dev/testing/readJsonFile';
+import { readJsonFile } from '../../../dev/testing/readFiles';
 import { readKmz } from '../../../dev/testing/readKmz';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { storeCard, storeReport } from '../../../dev/testing/storeEntities';

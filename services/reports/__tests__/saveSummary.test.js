@@ -1,6 +1,6 @@
 import { buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
-import { readJsonFile } from '../../../dev/testing/readJsonFile';
+import { readJsonFile } from '../../../dev/testing/readFiles';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { storeCard, storeReport } from '../../../dev/testing/storeEntities';
 import { createCardItem } from '../../../models/item';

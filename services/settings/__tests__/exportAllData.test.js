@@ -1,7 +1,7 @@
 import { buildEvent, buildPhotos } from '../../../dev/testing/builders';
 import { createTestRuntime } from '../../../dev/testing/createTestRuntime';
 import { listCacheFiles } from '../../../dev/testing/listCacheFiles';
-import { readJsonFile } from '../../../dev/testing/readJsonFile';
+import { readJsonFile } from '../../../dev/testing/readFiles';
 import { readZipEntries } from '../../../dev/testing/readZipEntries';
 import { storeCardSeries } from '../../../dev/testing/storeCardSeries';
 import { storeActivity, storeCard, storeReport } from '../../../dev/testing/storeEntities';

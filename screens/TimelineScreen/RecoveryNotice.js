@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
+import { RecoveredPhotos } from '../../components/backups/RecoveredPhotos';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { useBackupStateQuery } from '../../hooks/backups/useBackups';
 import { useAction } from '../../hooks/ui/useAction';
 import { dismissRecoveries } from '../../services/backups/databaseRecovery';
 import { colors, sharedStyles, sizes, spacing, typography } from '../../theme';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
-import { RecoveredPhotos } from './RecoveredPhotos';
 
 /** Tells the user that the database was replaced, and offers the two ways to get data back. */
 export function RecoveryNotice() {

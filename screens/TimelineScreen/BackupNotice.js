@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { useBackupNotices, useStartBackup } from '../../hooks/backups/useBackups';
 import { useAction } from '../../hooks/ui/useAction';
 import { dismissReminder } from '../../services/backups/backupReminder';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { RecoveryNotice } from './RecoveryNotice';
 
 /** The Timeline's notice of a database recovery, or else its reminder to back up. Usually neither. */

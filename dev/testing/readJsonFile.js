@@ -1,3 +1,0 @@
-export async function readJsonFile(fileSystem, uri) {
-  return JSON.parse(Buffer.from(await fileSystem.readBytes(uri)));
-}
