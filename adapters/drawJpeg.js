@@ -6,14 +6,16 @@
 export function drawJpeg(skia, { pngBytes, overlay, quality }) {
   const { Skia, ImageFormat } = skia;
   const resources = [];
-  function retain(resource) {
+  function retainResource(resource) {
     resources.push(resource);
     return resource;
   }
 
   try {
-    const image = retain(Skia.Image.MakeImageFromEncoded(retain(Skia.Data.fromBytes(pngBytes))));
-    const surface = retain(Skia.Surface.Make(image.width(), image.height()));
+    const image = retainResource(
+      Skia.Image.MakeImageFromEncoded(retainResource(Skia.Data.fromBytes(pngBytes))),
+    );
+    const surface = retainResource(Skia.Surface.Make(image.width(), image.height()));
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color('#FFFFFF'));
     canvas.drawImage(image, 0, 0);
@@ -21,7 +23,7 @@ export function drawJpeg(skia, { pngBytes, overlay, quality }) {
       canvas.scale(image.width() / overlay.width, image.height() / overlay.height);
       overlay.paths.forEach((path) => drawPath(skia, canvas, path));
     }
-    const snapshot = retain(surface.makeImageSnapshot());
+    const snapshot = retainResource(surface.makeImageSnapshot());
     return snapshot.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100));
   } finally {
     // Skia returns null for an object that it cannot allocate.

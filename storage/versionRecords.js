@@ -1,7 +1,7 @@
 import { groupByKey } from '../utils/groupByKey';
 import { selectIds } from './rows';
 
-// A record `{ itemId, originId, contentHash, source }` says that the local card or activity `itemId`
+// A record `{ itemId, originId, contentHash, source }` states that the local card or activity `itemId`
 // had that content when it was 'sent' or 'imported', or derives from that content ('ancestor').
 // Records outlive `itemId`: a trigger deletes them with the last version of `originId`.
 

@@ -24,7 +24,7 @@ export function TagInput({ groupId, tags, tagInput, onChange }) {
   const [lastRemovedTag, setLastRemovedTag] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
 
-  /** Adds the tags of `completedInput`. If they are refused, the field holds `typedText`. */
+  /** Adds the tags of `completedInput`. If they are rejected, the field holds `typedText`. */
   function addTags({ completedInput, partialTag = '' }, typedText = tagInput) {
     try {
       onChange({ tags: appendTags(tags, completedInput), tagInput: partialTag });

@@ -6,7 +6,7 @@ import { drawSampleScene } from '../sampleData/drawSampleScene';
 const START_DELAY_MS = 300;
 const SCENE_URI = `data:image/svg+xml,${encodeURIComponent(drawSampleScene({ seed: 0, width: 900, height: 1200 }))}`;
 
-/** Shows a sample scene. It starts as the fake camera's setStartBehavior says. */
+/** Shows a sample scene. It starts as the fake camera's setStartBehavior specifies. */
 export function FakeViewfinder({ ref, zoomFactor, onReady, onError }) {
   const { camera } = useRuntime();
   const [isReady, setIsReady] = useState(false);

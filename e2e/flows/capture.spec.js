@@ -21,7 +21,7 @@ test('acceptance check 1: a card shows "Location off" without permission', async
   await expect(page.getByRole('button', { name: 'Basement wall' })).toContainText('Location off');
 });
 
-test('acceptance check 2: a 13th photo is refused', async ({ page }) => {
+test('acceptance check 2: a 13th photo is rejected', async ({ page }) => {
   const buffer = Buffer.from(await createSamplePhoto({ seed: 1 }));
   await page.goto('/');
   await pressButton(page, 'New card');

@@ -38,7 +38,7 @@ describe.each(OUTPUTS)('a $name', (output) => {
     return exportEntities([await storeCard(runtime, cardOverrides)], reportOverrides);
   }
 
-  it('acceptance check 3: says "Client" in its headings after Group is renamed', async () => {
+  it('acceptance check 3: states "Client" in its headings after Group is renamed', async () => {
     await setLabel(runtime.keyValueStore, 'group', 'Client');
 
     const { text } = await exportCard({ groupName: 'Northside' }, { aiOverview: true });

@@ -54,7 +54,7 @@ itWithTestData('the content stream reader finds the image of a PDF written by Qu
 
   const placements = pdf.getPages().flatMap(listImagePlacements);
 
-  // The stream says `81.12643 0 0 81.36 84.48 651.6 cm /Im1 Do`.
+  // The stream holds `81.12643 0 0 81.36 84.48 651.6 cm /Im1 Do`.
   const box = { left: 84.48, bottom: 651.6, right: expect.closeTo(165.606), top: 732.96 };
   expect(placements).toMatchObject([{ widthPx: 81, heightPx: 82, box }]);
 });

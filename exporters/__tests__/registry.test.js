@@ -113,7 +113,7 @@ describe.each(EXPORTERS)('the contract of the $format exporter', (exporter) => {
     );
   });
 
-  it('refuses a report with no cards, and writes no file', async () => {
+  it('rejects a report with no cards, and writes no file', async () => {
     const { id: reportId } = await storeReport(runtime, []);
 
     await expect(exportReport(runtime, { ...request, reportId })).rejects.toThrow('has no cards');

@@ -138,7 +138,7 @@ function buildTimeAndPosition(photo) {
 
 function getLocation({ location, hasDistinctTime, owner }) {
   if (!location) {
-    // The card's position says nothing about a photo from another time.
+    // The card's position implies nothing about a photo from another time.
     return hasDistinctTime ? null : owner.location;
   }
   // Only the card stores the accuracy of a fix that both share.

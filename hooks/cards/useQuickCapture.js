@@ -15,7 +15,7 @@ import { useOpenCardEditor } from './useCards';
 
 /**
  * Returns the state and actions of the quick camera. `lastCard` is the card of the latest photo, or
- * null, and `isCardOpen` says whether the next photo is appended to it. `site` is undefined while it
+ * null, and `isCardOpen` is whether the next photo is appended to it. `site` is undefined while it
  * loads.
  */
 export function useQuickCapture(storedSettings) {

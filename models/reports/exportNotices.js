@@ -15,14 +15,14 @@ export function describeMissingPhotos(references) {
   return `${subject} missing or not ready, and can’t be exported: ${list}.`;
 }
 
-export function describeDamagedOriginals(references) {
+export function describeTruncatedOriginals(references) {
   const subject = formatCount(references.length, 'full-size photo is', 'full-size photos are');
   return `${subject} damaged and may not open: ${formatList(references, MAX_LISTED_COUNT)}.`;
 }
 
 /**
  * Returns one message for each kind of content that an export of the document items `items` lacks.
- * `getOmissionReason(item)` says why the format omits a whole item, or returns null.
+ * `getOmissionReason(item)` states why the format omits a whole item, or returns null.
  */
 export function describeExportOmissions(items, getOmissionReason = () => null) {
   const itemsByReason = groupByKey(items, getOmissionReason);

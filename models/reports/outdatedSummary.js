@@ -19,7 +19,7 @@ export async function hashReportItems(items) {
   return hashValue(itemHashes);
 }
 
-/** Returns the message that says why the summary of a ReportContent is outdated, or null. */
+/** Returns the message that states why the summary of a ReportContent is outdated, or null. */
 export async function describeOutdatedSummary({ summary, items }) {
   if (!summary) {
     return null;

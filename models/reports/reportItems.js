@@ -110,7 +110,7 @@ export function proposeItems(todayItems, deviceId) {
   };
 }
 
-/** Returns the sentence that says what a new report left out. */
+/** Returns the sentence that states what a new report left out. */
 export function describeOmissions({ todayItems, otherDayCardCount }) {
   const parts = [
     todayItems.length > 0 && `${describeItems(todayItems)} from today`,

@@ -4,7 +4,7 @@ import { Notice } from '../../components/ui/Notice';
 import { describeOmissions } from '../../models/reports/reportItems';
 import { sharedStyles } from '../../theme';
 
-/** Says what a new report left out. `onAdd` receives the item rows of today's omitted items. */
+/** States what a new report left out. `onAdd` receives the item rows of today's omitted items. */
 export function OmissionsNotice({ omissions, onAdd, onChoose, onClose }) {
   function addTodayItems() {
     onAdd(omissions.todayItems);

@@ -31,7 +31,7 @@ describe('runExportJob', () => {
     expect(await listCacheFiles(adapters.fileSystem)).toHaveLength(2);
   });
 
-  it('refuses before writing when estimatedByteCount is not available', async () => {
+  it('rejects before writing when estimatedByteCount is not available', async () => {
     const onWritten = jest.fn();
     adapters.fileSystem.setAvailableBytes(20_000_000);
 

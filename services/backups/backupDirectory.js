@@ -91,7 +91,7 @@ async function deletePartialFile(externalStorage, directoryUri, name) {
   }
 }
 
-/** An original that was cut short on the phone must not replace its longer copy. */
+/** An original that was truncated on the phone must not replace its longer copy. */
 async function isUsableCopy(fileSystem, copyUri, { uri, byteCount }) {
   const copyByteCount = fileSystem.getFileSize(copyUri);
   return (

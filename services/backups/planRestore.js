@@ -44,7 +44,7 @@ async function listIncompletePhotos({ database, fileSystem }, imageFilesById, si
   return incompletePhotos;
 }
 
-/** Returns whether the file at `uri` is missing, or is cut short and one of `sourceFiles` is longer. */
+/** Returns whether the file at `uri` is missing, or is truncated and one of `sourceFiles` is longer. */
 async function isIncomplete(fileSystem, uri, sourceFiles) {
   const byteCount = fileSystem.getFileSize(uri) ?? 0;
   return (

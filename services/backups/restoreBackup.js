@@ -18,7 +18,7 @@ import { convertPendingPhotos } from '../photos/convertPendingPhotos';
 import { loadBackupContent } from './openBackups';
 import { countEntities, planRestore } from './planRestore';
 import { deleteRestoredDuplicates } from './recoveredPhotos';
-import { fillInPhoto, restoreItems } from './restoreItems';
+import { restorePhotoFiles, restoreItems } from './restoreItems';
 import { runBackupTask } from './runBackupTask';
 import { readImageBytes } from './sourceFiles';
 
@@ -75,7 +75,7 @@ async function restoreContent(runtime, backup, { onProgress, signal }) {
     })),
     ...plan.incompletePhotos.map((photo) => ({
       weight: PHOTO_WEIGHT,
-      runStep: () => fillInPhoto(runtime, photo, readImage),
+      runStep: () => restorePhotoFiles(runtime, photo, readImage),
     })),
   ];
   const results = await runSteps(runtime, steps, { onProgress, signal });

@@ -46,7 +46,7 @@ export async function restoreItems(runtime, items, readImage) {
 }
 
 /** Writes the files of the stored `photo`. Returns the same counts as restoreItems. */
-export async function fillInPhoto(runtime, photo, readImage) {
+export async function restorePhotoFiles(runtime, photo, readImage) {
   const bytes = await readImage(photo);
   if (!bytes) {
     return { photoCount: 0, missingPhotoCount: 1 };

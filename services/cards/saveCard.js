@@ -13,7 +13,7 @@ import { redrawOutdatedPhotos } from '../photos/repairPhotos';
  * repeated call, it does nothing.
  *
  * `fields` are the editor's current values. They override the stored draft, which is outdated if
- * persisting it failed. If they name another `cardId`, their draft is gone, and nothing is saved.
+ * persisting it failed. If they name another `cardId`, their draft was deleted, and nothing is saved.
  */
 export async function saveCard(runtime, fields = {}) {
   await retryDraftPhotoRecovery(runtime);

@@ -1,6 +1,6 @@
 import { listDocumentPhotos } from '../../exporters/buildReportDocument';
 import {
-  describeDamagedOriginals,
+  describeTruncatedOriginals,
   describeExportOmissions,
 } from '../../models/reports/exportNotices';
 import { createYielder } from '../../utils/createYielder';
@@ -13,7 +13,7 @@ export async function describeFormatOmissions(exporter, request) {
   const references = exporter.usesOriginals?.(options)
     ? await listTruncatedReferences(request)
     : [];
-  return references.length > 0 ? [...messages, describeDamagedOriginals(references)] : messages;
+  return references.length > 0 ? [...messages, describeTruncatedOriginals(references)] : messages;
 }
 
 async function listTruncatedReferences({ document, adapters, signal }) {

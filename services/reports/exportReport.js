@@ -15,7 +15,7 @@ import { estimateSmallPhotos, writeSmallPhotos } from './smallPhotos';
  * Returns `{ files, source, skippedFormats }`. A file is
  * `{ uri, name, mimeType, byteCount, format, omissions }`, where the first file of a format has the
  * messages about what that format lacks. `source` is the exported result of loadReportSource. A skipped
- * format is `{ format, reason }`: a mapping format that refused this report, with its message.
+ * format is `{ format, reason }`: a mapping format that rejected this report, with its message.
  */
 export async function exportReport(
   runtime,

@@ -4,7 +4,7 @@ import { formatCount } from '../../utils/formatCount';
 import { listRecoveredPhotos } from '../backups/recoveredPhotos';
 import { showDialog } from '../dialogs';
 
-/** Says what no backup holds, and resolves to the choice: 'delete', 'backUp' or null. */
+/** States what no backup holds, and resolves to the choice: 'delete', 'backUp' or null. */
 export async function askToDeleteAllData(runtime) {
   const state = await getBackupState(runtime.database);
   const recoveredCount = (await listRecoveredPhotos(runtime.fileSystem)).length;

@@ -54,7 +54,7 @@ async function deleteCacheFiles(runtime) {
   // The pickers and the share sheet leave copies under names that differ by platform.
   const entryUris = await fileSystem.listDirectory(fileSystem.cacheDirectory);
   const copyUris = entryUris.filter((uri) => !uri.includes(APP_ASSET_PREFIX));
-  // The operating system can refuse the deletion of entries that it owns.
+  // The operating system can reject the deletion of entries that it owns.
   await Promise.allSettled(copyUris.map((uri) => fileSystem.deleteEntry(uri)));
 }
 

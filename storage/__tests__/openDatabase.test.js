@@ -22,7 +22,7 @@ describe('openDatabase', () => {
     await expect(findOrCreateSubgroup(database, 'missing', 'Roof')).rejects.toThrow('FOREIGN KEY');
   });
 
-  it('refuses a database from a newer release without changing it', async () => {
+  it('rejects a database from a newer release without changing it', async () => {
     await database.executeScript(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
     const expectedBytes = adapter.exportBytes();
 

@@ -30,13 +30,13 @@ describe('renameGroup', () => {
   it.each([
     ['HARBOR', 'already exists'],
     [' ', 'Enter a name'],
-  ])('refuses "%s"', async (name, expectedMessage) => {
+  ])('rejects "%s"', async (name, expectedMessage) => {
     await expect(renameGroup(database, card.groupId, name)).rejects.toThrow(expectedMessage);
   });
 });
 
 describe('renameSubgroup', () => {
-  it('refuses the name of another subgroup of the same group', async () => {
+  it('rejects the name of another subgroup of the same group', async () => {
     await expect(renameSubgroup(database, card.subgroupId, 'roof')).rejects.toThrow(
       'already exists',
     );

@@ -117,14 +117,14 @@ describe('writeZip', () => {
     expect(fileSystem.getFileSize(outputUri)).toBeLessThan(2000);
   });
 
-  it('refuses more than 2 GB before it creates the file', async () => {
+  it('rejects more than 2 GB before it creates the file', async () => {
     const entries = [{ name: 'a.jpg', uri: 'file:///a.jpg', byteCount: 2_000_000_000 }];
 
     await expect(writeZip({ fileSystem, outputUri, entries })).rejects.toThrow('larger than 2 GB');
     expect(fileSystem.getFileSize(outputUri)).toBeNull();
   });
 
-  it('refuses more than 65,000 entries', async () => {
+  it('rejects more than 65,000 entries', async () => {
     const entries = Array.from({ length: 65_001 }, (_, index) => ({ name: `a${index}`, text: '' }));
 
     await expect(writeZip({ fileSystem, outputUri, entries })).rejects.toThrow('65,000 files');

@@ -18,7 +18,7 @@ import { PhotoPager } from './PhotoPager';
  * lists the spans that reference the photo.
  *
  * With `onChange` and `onRemove` it edits the photo: `onChange` receives `{ caption }` or `{ markup }`,
- * and `errorMessage` says why that is not saved. `onInsertReference` adds its button.
+ * and `errorMessage` states why that is not saved. `onInsertReference` adds its button.
  */
 export function PhotoViewer({
   photo,

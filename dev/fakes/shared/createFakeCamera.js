@@ -1,6 +1,6 @@
 import { writeCacheFile } from './writeCacheFile';
 
-/** `createPhotoBytes({ seed })` draws the photo of each shot that has none queued. */
+/** `createPhotoBytes({ seed })` draws a photo when none is queued. */
 export function createFakeCamera(fileSystem, createPhotoBytes) {
   const queuedPhotos = [];
   let isGranted = false;

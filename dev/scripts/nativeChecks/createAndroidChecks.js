@@ -6,7 +6,7 @@ import { listAttributeValues, listElements, parseXml } from '../../testing/parse
 import { getAndroidPermissions, getLibraryDirectories } from './getAndroidPermissions';
 import { readTextFile } from './readTextFile';
 
-// docs/phone-checklist.md says what needs each one.
+// docs/phone-checklist.md states what needs each one.
 const RELEASE_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',

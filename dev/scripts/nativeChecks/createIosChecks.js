@@ -25,7 +25,7 @@ export function createIosChecks(projectDirectory) {
       );
       assert.deepEqual(promptKeys.sort(), PERMISSION_PROMPT_KEYS);
     },
-    'iOS: each permission prompt says what it is for'() {
+    'iOS: each permission prompt states what it is for'() {
       const prompts = [
         ...PERMISSION_PROMPT_KEYS.map((key) => infoPlist[key]),
         ...Object.values(infoPlist.NSLocationTemporaryUsageDescriptionDictionary),

@@ -149,7 +149,7 @@ describe('gisExporter', () => {
     ]);
   });
 
-  it('refuses a report that holds only activities', async () => {
+  it('rejects a report that holds only activities', async () => {
     await expect(exportBundle([buildActivity()])).rejects.toThrow('This report has no cards');
   });
 });

@@ -158,7 +158,7 @@ describe('kmzExporter', () => {
     expect(placemark.paths).toEqual([]);
   });
 
-  it('refuses a report without GPS before it writes a file', async () => {
+  it('rejects a report without GPS before it writes a file', async () => {
     const { fileSystem } = adapters;
 
     await expect(exportKmz({ entities: [buildCard()] })).rejects.toThrow('No card in this report');

@@ -48,7 +48,7 @@ describe('buildPacketVolumes', () => {
     expect(await buildVolumes([1000, 100_000_000, 1000])).toHaveLength(3);
   });
 
-  it('refuses an item whose volume would exceed 300 MB', async () => {
+  it('rejects an item whose volume would exceed 300 MB', async () => {
     await expect(buildVolumes([299_999_900])).rejects.toThrow('300 MB');
   });
 });

@@ -29,7 +29,7 @@ async function readFirstPhoto(bytes, signal) {
   return readPhotoBytes(items[0].card.photos[0], signal);
 }
 
-async function expectRefusal(result, message) {
+async function expectValidationError(result, message) {
   await expect(result).rejects.toMatchObject({
     name: 'UserError',
     message: expect.stringContaining(message),
@@ -57,53 +57,59 @@ describe('readPacket', () => {
     expect(items[0].card.nextShortId).toBe(2);
   });
 
-  it('refuses a truncated zip', async () => {
-    await expectRefusal(readPacket((await zipFiles(files)).subarray(0, -100)), 'incomplete');
+  it('rejects a truncated zip', async () => {
+    await expectValidationError(
+      readPacket((await zipFiles(files)).subarray(0, -100)),
+      'incomplete',
+    );
   });
 
-  it.each(['', '%PDF-1.7'])('refuses a file that holds %j', async (content) => {
-    await expectRefusal(readPacket(Buffer.from(content)), 'not a Field Notes packet');
+  it.each(['', '%PDF-1.7'])('rejects a file that holds %j', async (content) => {
+    await expectValidationError(readPacket(Buffer.from(content)), 'not a Field Notes packet');
   });
 
-  it('refuses a zip without packet.json', async () => {
-    await expectRefusal(
+  it('rejects a zip without packet.json', async () => {
+    await expectValidationError(
       readPacket(await zipFiles({ 'doc.kml': '<kml/>' })),
       'not a Field Notes packet',
     );
   });
 
-  it('refuses a zip of two unpacked packets', async () => {
+  it('rejects a zip of two unpacked packets', async () => {
     const allFiles = { ...mapPaths((path) => `a/${path}`), ...mapPaths((path) => `b/${path}`) };
 
-    await expectRefusal(readPacket(await zipFiles(allFiles)), 'exactly one packet.json');
+    await expectValidationError(readPacket(await zipFiles(allFiles)), 'exactly one packet.json');
   });
 
-  it('refuses a missing photo, naming its field', async () => {
+  it('rejects a missing photo, naming its field', async () => {
     delete files[photoPath];
 
-    await expectRefusal(readPacket(await zipFiles(files)), 'cards[0].photos[0].file is missing');
+    await expectValidationError(
+      readPacket(await zipFiles(files)),
+      'cards[0].photos[0].file is missing',
+    );
   });
 
-  it('refuses a packet.json with one changed letter', async () => {
+  it('rejects a packet.json with one changed letter', async () => {
     const bytes = await zipFiles(files);
     bytes.write('D', bytes.indexOf('Seal leaks'));
 
-    await expectRefusal(readPacket(bytes), 'packet.json is corrupted');
+    await expectValidationError(readPacket(bytes), 'packet.json is corrupted');
   });
 
-  it('refuses files that unpack to over 300 MB', async () => {
+  it('rejects files that unpack to over 300 MB', async () => {
     const bytes = await zipFiles({ ...files, padding: '' });
     bytes.writeUInt32LE(300_000_000, findLastHeader(bytes) + DECLARED_SIZE_OFFSET);
 
-    await expectRefusal(readPacket(bytes), '300 MB');
+    await expectValidationError(readPacket(bytes), '300 MB');
   });
 
-  it('refuses photos that share one file if their copies exceed 300 MB', async () => {
+  it('rejects photos that share one file if their copies exceed 300 MB', async () => {
     const cards = Array.from({ length: 301 }, () => buildCard({ photos: buildPhotos(1) }));
     const text = JSON.stringify(buildPacketJson(cards)).replace(/photos\/[\w-]+/g, 'shared');
     const largePhoto = Buffer.concat([files[photoPath]], 1_000_000);
 
-    await expectRefusal(
+    await expectValidationError(
       readPacket(await zipFiles({ 'packet.json': text, 'shared.jpg': largePhoto })),
       '300 MB',
     );
@@ -111,30 +117,30 @@ describe('readPacket', () => {
 });
 
 describe('readPhotoBytes', () => {
-  it('refuses a photo that is another kind of file', async () => {
+  it('rejects a photo that is another kind of file', async () => {
     files[photoPath] = '<svg/>';
 
-    await expectRefusal(
+    await expectValidationError(
       readFirstPhoto(await zipFiles(files)),
       'cards[0].photos[0].file is not a JPEG',
     );
   });
 
-  it('refuses a photo with one changed bit, naming its file and field', async () => {
+  it('rejects a photo with one changed bit, naming its file and field', async () => {
     const bytes = await zipFiles(files);
     bytes[bytes.indexOf(files[photoPath]) + 2000] ^= 1;
 
-    await expectRefusal(
+    await expectValidationError(
       readFirstPhoto(bytes),
       `“${photoPath}” at cards[0].photos[0].file is corrupted`,
     );
   });
 
-  it('refuses a photo whose declared size is false', async () => {
+  it('rejects a photo whose declared size is false', async () => {
     const bytes = await zipFiles(files);
     bytes.writeUInt32LE(10, findLastHeader(bytes) + DECLARED_SIZE_OFFSET);
 
-    await expectRefusal(readFirstPhoto(bytes), 'corrupted');
+    await expectValidationError(readFirstPhoto(bytes), 'corrupted');
   });
 
   it('does not report cancellation as damage', async () => {

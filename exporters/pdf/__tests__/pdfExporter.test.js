@@ -72,7 +72,7 @@ describe('pdfExporter', () => {
     ]);
   });
 
-  it('refuses over 12 MB of HTML before printing', async () => {
+  it('rejects over 12 MB of HTML before printing', async () => {
     const entities = Array.from({ length: 81 }, () => buildCard({ text: '漏'.repeat(50_000) }));
 
     await expect(exportPdf({ entities })).rejects.toMatchObject({

@@ -15,14 +15,14 @@ describe('parseDuration', () => {
   });
 
   it.each([{}, { minutes: '  ' }, { minutes: '0' }, { hours: '999', seconds: '1' }])(
-    'refuses the total of %j with the allowed range',
+    'rejects the total of %j with the allowed range',
     (duration) => {
       expect(() => parseDuration(buildDuration(duration))).toThrow('from 1 second to 999 hours');
     },
   );
 
   it.each(['ten', '5 min', '1 0', '-5', '1.5', '1,5', '1e2', '0x10', '1:30'])(
-    'refuses minutes=%j beside valid hours',
+    'rejects minutes=%j beside valid hours',
     (minutes) => {
       expect(() => parseDuration(buildDuration({ hours: '1', minutes }))).toThrow(
         'from 1 second to 999 hours, in whole numbers',

@@ -13,7 +13,7 @@ describe('parseInheritRadius', () => {
   });
 
   it.each(['', 'far', '9', '10001', '-50', '12.5', '12,5', '1e3', '20 km', '100 ft'])(
-    'refuses "%s" with the allowed range',
+    'rejects "%s" with the allowed range',
     (input) => {
       expect(() => parseInheritRadius(input)).toThrow('from 10 to 10,000 meters');
     },

@@ -95,11 +95,11 @@ describe('parsePacketJson', () => {
     ['activities[0].state', 'expired'],
     ['activities[0].events[1].id', CARD_ID],
     ['activities[0].events[1].photos[0].shortId', 1],
-  ])('refuses %s = %j, naming the field', async (fieldPath, value) => {
+  ])('rejects %s = %j, naming the field', async (fieldPath, value) => {
     await expect(parseField(fieldPath, value)).rejects.toThrow(`error at ${fieldPath}. `);
   });
 
-  it('refuses a 13th photo', async () => {
+  it('rejects a 13th photo', async () => {
     const json = buildPacketJson([buildCard({ photos: buildPhotos(13) })]);
 
     await expect(parseJson(json)).rejects.toThrow('error at cards[0].photos. ');
@@ -115,7 +115,7 @@ describe('parsePacketJson', () => {
     ['nested arrays', () => '['.repeat(20_000_000) + ']'.repeat(20_000_000)],
     ['empty objects', () => `[${'{},'.repeat(13_000_000)}{}]`],
     ['numbers', () => `[${'0,'.repeat(20_000_000)}0]`],
-  ])('refuses 40 MB of %s before parsing, and states the limit', async (_, createText) => {
+  ])('rejects 40 MB of %s before parsing, and states the limit', async (_, createText) => {
     const parseSpy = jest.spyOn(JSON, 'parse');
 
     await expect(parsePacketJson(Buffer.from(createText()))).rejects.toThrow(
@@ -151,7 +151,7 @@ describe('parsePacketJson', () => {
   it.each([
     ['truncated JSON', Buffer.from('{"format":')],
     ['Latin-1 text', Buffer.from('{"text":"Müller"}', 'latin1')],
-  ])('refuses %s', async (_, bytes) => {
+  ])('rejects %s', async (_, bytes) => {
     await expect(parsePacketJson(bytes)).rejects.toThrow('not valid JSON in UTF-8');
   });
 });

@@ -74,7 +74,7 @@ describe('a countdown', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('00:45');
   });
 
-  it.each(['0', 'ten'])('refuses minutes=%j with the allowed range', async (minutes) => {
+  it.each(['0', 'ten'])('rejects minutes=%j with the allowed range', async (minutes) => {
     await submitCountdown(minutes);
 
     expect(screen.getByText(/from 1 second to 999 hours/)).toBeVisible();

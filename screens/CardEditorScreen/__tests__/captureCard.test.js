@@ -56,7 +56,7 @@ describe('capturing a card', () => {
     expect(await findRow('Seal leaks')).toHaveTextContent(/Location off/);
   });
 
-  it('acceptance check 2: refuses a 13th photo before the picker opens', async () => {
+  it('acceptance check 2: rejects a 13th photo before the picker opens', async () => {
     await storeCard(runtime, { text: 'Roof', photos: buildPhotos(12) });
     await renderApp(runtime);
     await pressControl('Roof');
@@ -88,7 +88,7 @@ describe('capturing a card', () => {
     expect(await screen.findAllByRole('button', { name: 'Gauge reads 4 bar' })).toHaveLength(1);
   });
 
-  it('refuses an empty card and keeps its tags', async () => {
+  it('rejects an empty card and keeps its tags', async () => {
     await openNewCard();
     await enterText('New tag', 'pump,');
 

@@ -22,7 +22,7 @@ beforeEach(async () => {
 describe('cards', () => {
   beforeEach(() => openCamera(runtime));
 
-  it('appends shots to a card until Next card', async () => {
+  it('appends photos to a card until Next card', async () => {
     await pressShutter(3);
 
     await pressControl('Next card');
@@ -124,7 +124,7 @@ describe('Add note', () => {
     expect(await listStoredCards(runtime)).toMatchObject([{ text: 'Seal leaks' }, { text: '' }]);
   });
 
-  it('keeps the shots after Discard', async () => {
+  it('keeps the photos after Discard', async () => {
     runtime.dialogs.queueButtonPress('Discard');
 
     await pressBack();

@@ -130,7 +130,7 @@ describe('the actions on an item', () => {
     expect(listItemTitles()).toEqual(['Roof', 'Pump', 'Valve']);
   });
 
-  it('refuse a position outside the report', async () => {
+  it('reject a position outside the report', async () => {
     await enterText('Move to position', '4');
     await pressControl('Move');
 

@@ -33,7 +33,7 @@ async function chooseDrive() {
   await pressControl('Choose a folder');
 }
 
-describe('Restore from a folder', () => {
+describe('Restore from a directory', () => {
   it('shows the counts, and stores nothing until the user agrees', async () => {
     await backUpToDrive(source, drivePath);
 
@@ -84,7 +84,7 @@ describe('Restore from a folder', () => {
     expect(await countCards(runtime.database)).toBe(4);
   });
 
-  it('returns to the choice of a source if the folder has no backup', async () => {
+  it('returns to the choice of a source if the directory has no backup', async () => {
     await chooseDrive();
     await screen.findByText('No Field Notes backup or export was found there.');
 

@@ -69,7 +69,7 @@ describe('renaming', () => {
     expect(await screen.findByLabelText(`Rename ${label} Eastside`)).toBeVisible();
   });
 
-  it('refuses the name of another group and keeps the typed text', async () => {
+  it('rejects the name of another group and keeps the typed text', async () => {
     runtime.dialogs.queueButtonPress('Cancel');
     await renameItem('Group', 'Northside', 'harbor');
 
@@ -115,7 +115,7 @@ describe('GPS settings', () => {
     expect(screen.getByLabelText('Radius in meters')).toHaveDisplayValue('1200');
   });
 
-  it('refuses text as the radius, with the allowed range', async () => {
+  it('rejects text as the radius, with the allowed range', async () => {
     await saveRadius('far');
 
     expect(await screen.findByText('Enter a whole number from 10 to 10,000 meters')).toBeVisible();

@@ -130,7 +130,7 @@ describe('a packet of cards', () => {
     expect(await screen.findByText('This file may be too large to e-mail.')).toBeVisible();
   });
 
-  it('is refused on a full disk', async () => {
+  it('is rejected on a full disk', async () => {
     await openFromTimeline(await storeCard(runtime));
     runtime.fileSystem.setAvailableBytes(0);
 

@@ -65,9 +65,9 @@ describe('restoreBackup', () => {
   it.each([
     ['missing', (filePath) => fs.rmSync(path.dirname(filePath), { recursive: true })],
     ['truncated', (filePath) => fs.truncateSync(filePath, 700)],
-  ])('fills in the %s photo file of an existing card', async (_, damageFile) => {
+  ])('fills in the %s photo file of an existing card', async (_, corruptFile) => {
     const expectedBytes = readOriginal(source);
-    damageFile(getOriginalPath(source, card.photos[0]));
+    corruptFile(getOriginalPath(source, card.photos[0]));
 
     await restoreFromPaths(source, [drivePath]);
 
@@ -78,8 +78,8 @@ describe('restoreBackup', () => {
     ['missing', () => fs.rmSync(copyPath)],
     ['truncated', () => fs.truncateSync(copyPath, 700)],
     ['not a JPEG', () => fs.writeFileSync(copyPath, Buffer.alloc(fs.statSync(copyPath).size))],
-  ])('counts a photo that is %s, and keeps its card', async (_, damageCopy) => {
-    damageCopy();
+  ])('counts a photo that is %s, and keeps its card', async (_, corruptCopy) => {
+    corruptCopy();
 
     const result = await restoreFromPaths(target, [drivePath]);
 

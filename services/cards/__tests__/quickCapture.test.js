@@ -42,13 +42,13 @@ async function pickCards(sources, { isOneCardPerPhoto = true } = {}) {
 }
 
 describe('takeQuickPhoto', () => {
-  it('saves a card with a position on the first shot', async () => {
+  it('saves a card with a position on the first photo', async () => {
     const card = await readCard(runtime, await takePhoto());
 
     expect(card).toMatchObject({ ...DEVICE_LOCATION, photos: [{ shortId: 1 }] });
   });
 
-  it('appends a later shot under the next number', async () => {
+  it('appends a later photo under the next number', async () => {
     const card = await readCard(runtime, await takePhoto(await takePhoto()));
 
     expect(card).toMatchObject({ nextShortId: 3, photos: [{ shortId: 1 }, { shortId: 2 }] });

@@ -43,7 +43,7 @@ describe('saveCard', () => {
     expect(await readCard(runtime, cardId)).toMatchObject({ tags: ['pump', 'leak'] });
   });
 
-  it('refuses 50,001 characters and keeps the draft', async () => {
+  it('rejects 50,001 characters and keeps the draft', async () => {
     await expect(captureCard(runtime, { text: 'x'.repeat(50_001) })).rejects.toThrow(
       'Maximum 50,000 characters. Remove 1 character.',
     );

@@ -19,7 +19,7 @@ function copyWithOverrides(overrides) {
 }
 
 describe('copyIncomingFile', () => {
-  it('refuses a file over 300 MB without copying it', async () => {
+  it('rejects a file over 300 MB without copying it', async () => {
     const copyFile = jest.fn();
 
     const result = copyWithOverrides({ getFileSize: () => 300_000_001, copyFile });
@@ -28,7 +28,7 @@ describe('copyIncomingFile', () => {
     expect(copyFile).not.toHaveBeenCalled();
   });
 
-  it('deletes a refused file from the iOS Inbox', async () => {
+  it('deletes a rejected file from the iOS Inbox', async () => {
     await expect(copyWithOverrides({ getFileSize: () => 300_000_001 })).rejects.toThrow();
 
     expect(await fileSystem.listDirectory(inboxUri)).toEqual([]);

@@ -74,7 +74,7 @@ describe('exportPacket', () => {
     expect(files[0].name).toBe('Field notes 2027-03-01 at 14-05-09.ctxpkt');
   });
 
-  it('refuses an empty selection', async () => {
+  it('rejects an empty selection', async () => {
     await expect(exportPacket(runtime, {})).rejects.toThrow('Choose a card or an activity');
   });
 

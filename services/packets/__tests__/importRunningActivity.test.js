@@ -85,7 +85,7 @@ describe('a timer from a phone whose clock is 10 min ahead', () => {
     ]);
   });
 
-  it('is a duplicate if it is sent back untouched', async () => {
+  it('is a duplicate if it is returned unchanged', async () => {
     expect((await sendPacket(receiver, sender, [activity])).items).toMatchObject([
       { status: 'duplicate' },
     ]);

@@ -101,7 +101,7 @@ describe('keeping one version of a card', () => {
     expect(await getSummaryAfterKeepingCopy('It is wide (C1-P2).')).toBe('It is wide.');
   });
 
-  it('is refused if the other version was edited after it was shown', async () => {
+  it('is rejected if the other version was edited after it was shown', async () => {
     const choice = await loadChoiceOfCopy();
     await editCard(author, card.id, { text: 'Width 3 mm' });
 
@@ -109,7 +109,7 @@ describe('keeping one version of a card', () => {
     expect(await listCardTexts(author)).toEqual(['Width 3 mm', 'Width 9 mm']);
   });
 
-  it('is refused if that version was deleted after it was shown', async () => {
+  it('is rejected if that version was deleted after it was shown', async () => {
     const choice = await loadChoiceOfCopy();
     await deleteCardRows(author.database, [copyId]);
 
@@ -117,7 +117,7 @@ describe('keeping one version of a card', () => {
     expect(await listCardTexts(author)).toEqual(['Width 2 mm']);
   });
 
-  it('is refused while the other version is open in the editor', async () => {
+  it('is rejected while the other version is open in the editor', async () => {
     await openDraft(author, card.id);
 
     await expect(keepOnlyVersion(author, copyId)).rejects.toThrow('open for editing');

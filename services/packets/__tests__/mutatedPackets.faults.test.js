@@ -105,7 +105,7 @@ function mutateJson(text, { fieldIndex, value }) {
   return JSON.stringify(json);
 }
 
-/** Returns 'imported' or 'refused'. A validation error must be a UserError and must store no row. */
+/** Returns 'imported' or 'rejected'. A validation error must be a UserError and must store no row. */
 async function getImportOutcome(bytes) {
   const previousIds = await listEntityIds(runtime.database);
   try {
@@ -116,11 +116,11 @@ async function getImportOutcome(bytes) {
       throw error;
     }
     expect(await listEntityIds(runtime.database)).toEqual(previousIds);
-    return 'refused';
+    return 'rejected';
   }
 }
 
-async function expectImportOrRefusal(mutationArbitrary, createPacketBytes) {
+async function expectImportOrRejection(mutationArbitrary, createPacketBytes) {
   const { database, fileSystem } = runtime;
   const outcomes = new Set();
   for (const mutation of fc.sample(mutationArbitrary, SAMPLE_OPTIONS)) {
@@ -128,26 +128,26 @@ async function expectImportOrRefusal(mutationArbitrary, createPacketBytes) {
     const photoDirectories = await fileSystem.listDirectory(getPhotoRootUri(fileSystem));
     expect(photoDirectories).toHaveLength((await listPhotoIds(database)).length);
   }
-  expect(outcomes).toEqual(new Set(['imported', 'refused']));
+  expect(outcomes).toEqual(new Set(['imported', 'rejected']));
 }
 
 describe('1,000 mutated packets each end in an import or a validation error', () => {
   it.each(['STORE', 'DEFLATE'])('with changed bytes in a %s zip', async (compression) => {
     const bytes = await zipFiles(files, { compression });
 
-    await expectImportOrRefusal(byteMutation, (mutation) => mutateBytes(bytes, mutation));
+    await expectImportOrRejection(byteMutation, (mutation) => mutateBytes(bytes, mutation));
   });
 
   it('with changed bytes in one file and a valid checksum', async () => {
     const fileMutation = fc.tuple(fc.constantFrom(...Object.keys(files)), byteMutation);
 
-    await expectImportOrRefusal(fileMutation, ([path, mutation]) =>
+    await expectImportOrRejection(fileMutation, ([path, mutation]) =>
       zipFiles({ ...files, [path]: mutateBytes(Buffer.from(files[path]), mutation) }),
     );
   });
 
   it('with one changed field in packet.json', async () => {
-    await expectImportOrRefusal(fieldMutation, (mutation) =>
+    await expectImportOrRejection(fieldMutation, (mutation) =>
       zipFiles({ ...files, 'packet.json': mutateJson(files['packet.json'], mutation) }),
     );
   });

@@ -82,14 +82,14 @@ describe('openPacket', () => {
     expect(await getStatus(card)).toBe('new');
   });
 
-  it('refuses a file over 300 MB without reading it', async () => {
+  it('rejects a file over 300 MB without reading it', async () => {
     const fileSystem = { getFileSize: () => 300_000_001, readBytes: jest.fn() };
 
     await expect(openPacket({ ...runtime, fileSystem }, 'file:///a')).rejects.toThrow('300 MB');
     expect(fileSystem.readBytes).not.toHaveBeenCalled();
   });
 
-  it('refuses a file that cannot be read', async () => {
+  it('rejects a file that cannot be read', async () => {
     const uri = `${runtime.fileSystem.cacheDirectory}missing.ctxpkt`;
 
     await expect(openPacket(runtime, uri)).rejects.toThrow('could not be read');

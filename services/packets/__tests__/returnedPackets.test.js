@@ -27,7 +27,7 @@ function listStatuses(packet) {
   return packet.items.map((item) => item.status);
 }
 
-describe('cards that come back untouched', () => {
+describe('cards that return unchanged', () => {
   async function sendCards(cardCount) {
     const cards = [];
     for (let index = 0; index < cardCount; index += 1) {
@@ -122,7 +122,7 @@ describe('a packet with two versions of one card', () => {
   it.each([
     ['Width 9 mm', ['Width 2 mm', 'Width 9 mm']],
     ['Width 2 mm', ['Width 2 mm']],
-  ])('stores each distinct version once if the copy says "%s"', async (text, expected) => {
+  ])('stores each distinct version once if the copy states "%s"', async (text, expected) => {
     const card = buildCard({ text: 'Width 2 mm' });
     const packet = await openEntityPacket(author, [card, buildCard({ text, originId: card.id })]);
 

@@ -76,7 +76,7 @@ describe('exportReport', () => {
     expect(files[0].omissions).toEqual(expected);
   });
 
-  it('refuses a deleted report', async () => {
+  it('rejects a deleted report', async () => {
     await expect(exportDocx('unknown-id')).rejects.toThrow('This report was deleted');
   });
 

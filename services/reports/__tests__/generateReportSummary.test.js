@@ -108,7 +108,7 @@ describe('the output', () => {
     expect(await summarizeEntities([card])).toBe('Breaker C7-P4 trips.');
   });
 
-  it('is refused if it is blank', async () => {
+  it('is rejected if it is blank', async () => {
     setModelOutput(() => ' \n(C7-P1)');
 
     await expect(summarizeEntities([await storeCard(runtime)])).rejects.toThrow(
@@ -154,7 +154,7 @@ describe.each([
 });
 
 describe('generateReportSummary', () => {
-  it('refuses an empty report', async () => {
+  it('rejects an empty report', async () => {
     await expect(summarizeEntities([])).rejects.toThrow('This report has no cards');
   });
 

@@ -62,7 +62,7 @@ describe('saveSummary', () => {
     expect((await getSummary()).text).toBe('Breaker C7-P4');
   });
 
-  it('refuses text over the length limit', async () => {
+  it('rejects text over the length limit', async () => {
     await expect(saveSummary(runtime, reportId, 'a'.repeat(50_001))).rejects.toThrow(
       /^Maximum 50,000/,
     );
