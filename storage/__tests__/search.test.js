@@ -27,7 +27,7 @@ describe('searching card text', () => {
     ['50%', 'Tank at 50%', 'Tank at 500'],
     ['%', 'Tank at 50%', 'Tank at 500'],
     ['_', 'tank_a', 'tank a'],
-    ['pump*', 'See pump*', 'See pumps'],
+    ['M8*', 'See M8*', 'See M8s'],
     ['a OR b', 'a or b', 'a b'],
     ['漏水', '配管から漏水あり', '配管の水漏れ'],
     ['から漏水', '配管から漏水あり', '配管の漏水'],
