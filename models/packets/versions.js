@@ -1,4 +1,5 @@
-import { listItemPhotos } from '../item';
+import { listItemPhotos, mapItemPhotos } from '../item';
+import { NO_LOCATION } from '../location/location';
 
 // A conflict stores one card or activity several times. Each of those items is a version of it.
 
@@ -77,4 +78,26 @@ export function findSamePhoto(photo, version) {
 /** Returns the photos of `version` that `otherVersion` does not have. */
 export function listExclusivePhotos(version, otherVersion) {
   return listItemPhotos(version).filter((photo) => !findSamePhoto(photo, otherVersion));
+}
+
+/**
+ * Returns the packet `item` with the fields of `storedVersion` that release 1.0.0 drops from what it
+ * sends back. An item that a later release sends back has `ancestorHashes`, and is returned unchanged.
+ */
+export function addDroppedFields(item, storedVersion) {
+  if (!storedVersion || item.ancestorHashes.length > 0) {
+    return item;
+  }
+  function addPhotoFields(photo) {
+    const storedPhoto = findSamePhoto(photo, storedVersion) ?? photo;
+    return {
+      ...photo,
+      caption: photo.caption ?? storedPhoto.caption,
+      markup: photo.markup.length > 0 ? photo.markup : storedPhoto.markup,
+    };
+  }
+  const result = mapItemPhotos(item, (photos) => photos.map(addPhotoFields));
+  return storedVersion.card?.isInheritanceExcluded && result.card.gpsSource !== 'device'
+    ? { ...result, card: { ...result.card, ...NO_LOCATION, isInheritanceExcluded: true } }
+    : result;
 }

@@ -1,5 +1,5 @@
 import { getContentHash, getVersionHash } from '../../models/packets/contentHash';
-import { getOriginId } from '../../models/packets/versions';
+import { addDroppedFields, getOriginId } from '../../models/packets/versions';
 import { listRecordsOfOrigins } from '../../storage/versionRecords';
 import { getOriginIdsOfCopies, listVersionsOfOrigins } from '../../storage/versions';
 import { groupByKey } from '../../utils/groupByKey';
@@ -20,21 +20,24 @@ export async function classifyPacketItems(runtime, packetItems, signal) {
   const storedItemsByOriginId = groupByKey(storedItems, getOriginId);
   const knownVersionKeys = await getKnownVersionKeys(database, storedItems);
 
-  function isDuplicate(item) {
-    const key = getVersionKey(item.originId, getVersionHash(item));
-    // The records that release 1.0.0 wrote hold the second hash.
+  function isDuplicate(item, completeItem) {
+    const hasVersion = (hash) => knownVersionKeys.has(getVersionKey(item.originId, hash));
+    const hash = getVersionHash(completeItem);
+    // The records that release 1.0.0 wrote hold the last hash.
     const isKnown =
-      knownVersionKeys.has(key) ||
-      knownVersionKeys.has(getVersionKey(item.originId, getContentHash(item)));
+      hasVersion(hash) || hasVersion(getVersionHash(item)) || hasVersion(getContentHash(item));
     // The packet itself can hold this version a second time.
-    knownVersionKeys.add(key);
+    knownVersionKeys.add(getVersionKey(item.originId, hash));
     return isKnown;
   }
 
-  function getStatus(item, storedVersions) {
+  function getStatus(item, completeItem, storedVersions) {
     const isStored = storedVersions.length > 0;
     // Hashing is slow on a phone, and the only version of an item needs none.
-    if ((isStored || itemsByOriginId.get(item.originId).length > 1) && isDuplicate(item)) {
+    if (
+      (isStored || itemsByOriginId.get(item.originId).length > 1) &&
+      isDuplicate(item, completeItem)
+    ) {
       return 'duplicate';
     }
     return isStored ? 'conflict' : 'new';
@@ -44,7 +47,12 @@ export async function classifyPacketItems(runtime, packetItems, signal) {
     const storedVersions = (storedItemsByOriginId.get(item.originId) ?? []).filter(
       ({ itemType }) => itemType === item.itemType,
     );
-    return { ...item, storedVersions, status: getStatus(item, storedVersions) };
+    const completeItem = addDroppedFields(item, storedVersions[0]);
+    return {
+      ...completeItem,
+      storedVersions,
+      status: getStatus(item, completeItem, storedVersions),
+    };
   }
 
   return mapWithYields(items, classifyItem, signal);
