@@ -46,6 +46,10 @@ export function describeVersionPairs(olderVersions, items) {
   return `This report holds two versions: ${formatList(pairs, MAX_LISTED_PAIR_COUNT)}.`;
 }
 
+export function describeSupersededItems(items) {
+  return `This report holds the older version of ${formatList(items.map(formatItem), MAX_LISTED_COUNT)}.`;
+}
+
 function describePhotoOmissions(items) {
   const missingReferences = items
     .flatMap((item) => item.photos)

@@ -1,8 +1,9 @@
-import { describeVersionPairs } from '../../models/reports/exportNotices';
+import { findNewestVersion } from '../../models/packets/versions';
+import { describeSupersededItems, describeVersionPairs } from '../../models/reports/exportNotices';
 import { describeOutdatedSummary } from '../../models/reports/outdatedSummary';
 import { listReportItems } from '../../storage/reportItems';
 import { getReport, getStoredSummary, getSummaryDraft } from '../../storage/reports';
-import { listOlderVersions } from '../../storage/versions';
+import { listOlderVersions, listUnresolvedVersions } from '../../storage/versions';
 import { loadReportContent } from './loadReportDocument';
 
 /**
@@ -13,11 +14,27 @@ export async function getExportWarnings({ database }, reportId) {
   const report = await getReport(database, reportId);
   const items = await listReportItems(database, reportId);
   const olderVersions = await listOlderVersions(database, items);
+  const supersededItems = await listSupersededItems(database, items);
+  const versionMessages = [
+    olderVersions.length > 0 && describeVersionPairs(olderVersions, items),
+    supersededItems.length > 0 && describeSupersededItems(supersededItems),
+  ];
   return {
     summaryMessage: report?.includeSummary ? await getSummaryMessage(database, reportId) : null,
-    versionMessage: olderVersions.length > 0 ? describeVersionPairs(olderVersions, items) : null,
-    olderVersionIds: olderVersions.map((item) => item.itemId),
+    versionMessage: versionMessages.filter(Boolean).join(' ') || null,
+    olderVersionIds: [...olderVersions, ...supersededItems].map((item) => item.itemId),
   };
+}
+
+/** Returns those of `items` whose newest unresolved version is not among `items`. */
+async function listSupersededItems(database, items) {
+  const itemIds = new Set(items.map((item) => item.itemId));
+  const olderIds = new Set(
+    (await listUnresolvedVersions(database))
+      .filter((rows) => !itemIds.has(findNewestVersion(rows).itemId))
+      .flatMap((rows) => rows.map((row) => row.itemId)),
+  );
+  return items.filter((item) => olderIds.has(item.itemId));
 }
 
 async function getSummaryMessage(database, reportId) {
