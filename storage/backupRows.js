@@ -11,6 +11,16 @@ export async function isAppEmpty(database) {
   return row === null;
 }
 
+/** Counts the stored cards that were last changed before the one of `cards` with the same id. */
+export async function countOlderCards(database, cards) {
+  const { cardCount } = await database.getRow(
+    `SELECT count(*) AS cardCount FROM json_each(?) CROSS JOIN cards
+     WHERE cards.id = value ->> 'id' AND updatedAt < value ->> 'updatedAt'`,
+    [cards.map(({ id, updatedAt }) => ({ id, updatedAt }))],
+  );
+  return cardCount;
+}
+
 /** Returns the photos of all cards and events, with the columns that determine their files. */
 export async function listSavedPhotos(database) {
   const rows = await database.getRows(

@@ -47,6 +47,12 @@ export function RestoreReview({ backup, onChooseAnother, children }) {
       )}
       {children}
       <MissingPhotosNotice photoCount={counts.missingPhotoCount} />
+      {counts.newerCardCount > 0 && (
+        <Notice
+          tone="error"
+          message={`This backup holds a newer version of ${formatCount(counts.newerCardCount, 'card')}. To get it, delete the card on this phone and restore again.`}
+        />
+      )}
       {hasChanges ? (
         <Section
           title="Restore will add"
@@ -58,7 +64,9 @@ export function RestoreReview({ backup, onChooseAnother, children }) {
           <CountTable counts={counts} />
         </Section>
       ) : (
-        <Notice message="Everything in this backup is already on this phone." />
+        counts.newerCardCount === 0 && (
+          <Notice message="Everything in this backup is already on this phone." />
+        )
       )}
     </FormScreen>
   );

@@ -105,7 +105,11 @@ async function readNewestContent(dataFiles, signal) {
   throw errors[0];
 }
 
-function countPlan({ items, reports, incompletePhotos, appliesSettings }, content, imageFilesById) {
+function countPlan(
+  { items, reports, incompletePhotos, newerCardCount, appliesSettings },
+  content,
+  imageFilesById,
+) {
   const photos = items.flatMap(listItemPhotos);
   const missingPhotoCount = photos.filter((photo) => !imageFilesById.has(photo.id)).length;
   return {
@@ -113,6 +117,7 @@ function countPlan({ items, reports, incompletePhotos, appliesSettings }, conten
     photoCount: photos.length - missingPhotoCount + incompletePhotos.length,
     missingPhotoCount,
     existingCount: content.items.length + content.reports.length - items.length - reports.length,
+    newerCardCount,
     appliesSettings,
   };
 }

@@ -1,6 +1,6 @@
 import { listItemPhotos } from '../../models/item';
 import { getOriginalUri } from '../../models/photos/photo';
-import { isAppEmpty, listSavedPhotos } from '../../storage/backupRows';
+import { countOlderCards, isAppEmpty, listSavedPhotos } from '../../storage/backupRows';
 import { listEntityIds } from '../../storage/database';
 import { createYielder } from '../../utils/createYielder';
 import { isCompleteJpeg } from '../../utils/imageFiles';
@@ -22,6 +22,10 @@ export async function planRestore(runtime, content, imageFilesById, signal) {
       ...photo,
       byteCount: declaredPhotosById.get(photo.id)?.byteCount,
     })),
+    newerCardCount: await countOlderCards(
+      database,
+      content.items.flatMap((item) => item.card ?? []),
+    ),
     appliesSettings: content.labels !== null && (await isAppEmpty(database)),
   };
 }

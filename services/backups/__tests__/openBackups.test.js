@@ -46,6 +46,7 @@ describe('openBackups', () => {
       photoCount: 2,
       missingPhotoCount: 0,
       existingCount: 1,
+      newerCardCount: 0,
       appliesSettings: false,
     });
   });
