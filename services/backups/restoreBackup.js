@@ -5,7 +5,7 @@ import { insertMissingGroups } from '../../storage/backupRows';
 import { findUsedIds } from '../../storage/importedItems';
 import { appendReportItems } from '../../storage/reportItems';
 import { insertReport, upsertSummary, setSummaryDraft } from '../../storage/reports';
-import { setGeoExportCount, setLabel, updateSettings } from '../../storage/settings';
+import { getLetterhead, setGeoExportCount, setLabel, updateSettings } from '../../storage/settings';
 import { createYielder } from '../../utils/createYielder';
 import { hasSpace } from '../../utils/diskSpace';
 import { formatFileSize } from '../../utils/formatFileSize';
@@ -55,8 +55,9 @@ async function restoreContent(runtime, backup, { onProgress, signal }) {
 
   // Settings come first: once an item is stored, the app is no longer empty.
   if (plan.appliesSettings) {
-    await restoreSettings(runtime, content, readImage);
+    await restoreSettings(runtime, content);
   }
+  await restoreLogo(runtime, content.letterhead, readImage);
   const getCurrentNames = await insertMissingGroups(database, content.groups);
   const applyCurrentNames = (entity) => entity && { ...entity, ...getCurrentNames(entity) };
   const items = await mapWithYields(
@@ -101,32 +102,38 @@ async function assertSpace(fileSystem, { items, incompletePhotos }, imageFilesBy
   }
 }
 
-async function restoreSettings(runtime, { exportedAt, labels, settings, letterhead }, readImage) {
-  const { database, keyValueStore } = runtime;
+async function restoreSettings(
+  { database, keyValueStore },
+  { exportedAt, labels, settings, letterhead },
+) {
   const { geoExportCount, ...columns } = settings;
-  const { logo, ...companyColumns } = letterhead ?? {};
+  const { companyName, companyDetails } = letterhead ?? {};
   for (const level of Object.keys(DEFAULT_LABELS)) {
     await setLabel(keyValueStore, level, labels[level]);
   }
   if (geoExportCount) {
     await setGeoExportCount(keyValueStore, geoExportCount);
   }
-  const logoBytes = logo && (await readImage(logo));
-  const logoColumns = logoBytes && (await writeLogo(runtime.fileSystem, logo, logoBytes));
   await updateSettings(database, {
     ...columns,
-    ...companyColumns,
-    ...logoColumns,
+    ...((companyName || companyDetails) && { companyName, companyDetails }),
     lastBackupAt: exportedAt,
   });
 }
 
-/** Writes the file of `logo`, and returns its columns in the settings. */
-async function writeLogo(fileSystem, { id, width, height }, bytes) {
+/** Like a photo, the logo is filled in by a later restore if the stored letterhead is the same. */
+async function restoreLogo({ database, fileSystem }, letterhead, readImage) {
+  const { logoId, companyName } = await getLetterhead(database);
+  const isMissing = letterhead?.logo && logoId === null && companyName === letterhead.companyName;
+  const bytes = isMissing && (await readImage(letterhead.logo));
+  if (!bytes) {
+    return;
+  }
+  const { id, width, height } = letterhead.logo;
   await fileSystem.createDirectory(getLogoDirectoryUri(fileSystem));
   await fileSystem.deleteEntry(getLogoUri(fileSystem, id));
   await fileSystem.writeBytes(getLogoUri(fileSystem, id), bytes);
-  return { logoId: id, logoWidth: width, logoHeight: height };
+  await updateSettings(database, { logoId: id, logoWidth: width, logoHeight: height });
 }
 
 function getItemWeight(item) {
