@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatShortIds, quoteItemTitle } from '../../models/packets/itemNames';
 import { listRemovedPhotos } from '../../models/packets/versionNotices';
-import { listExclusivePhotos } from '../../models/packets/versions';
+import { listDifferingPhotos } from '../../models/packets/versions';
 import { colors, sharedStyles, spacing, typography } from '../../theme';
 import { RowThumbnail } from '../photos/RowThumbnail';
 import { Button } from '../ui/Button';
@@ -13,7 +13,7 @@ export function VersionDetails({ versionSet, index, differences, actions }) {
   const owner = index === 0 ? 'Yours' : 'Theirs';
   const buttonTitle = `Keep ${owner.toLowerCase()}`;
   const choice = { versions, keptVersion: version };
-  const ownPhotos = [...new Set(versions.flatMap((other) => listExclusivePhotos(version, other)))];
+  const ownPhotos = [...new Set(versions.flatMap((other) => listDifferingPhotos(version, other)))];
   return (
     <View style={styles.version}>
       <View style={sharedStyles.row}>

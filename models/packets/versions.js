@@ -80,6 +80,14 @@ export function listExclusivePhotos(version, otherVersion) {
   return listItemPhotos(version).filter((photo) => !findSamePhoto(photo, otherVersion));
 }
 
+/** Returns the photos of `version` that `otherVersion` does not have, or has with other markup. */
+export function listDifferingPhotos(version, otherVersion) {
+  return listItemPhotos(version).filter(
+    (photo) =>
+      JSON.stringify(photo.markup) !== JSON.stringify(findSamePhoto(photo, otherVersion)?.markup),
+  );
+}
+
 /**
  * Returns the packet `item` with the fields of `storedVersion` that release 1.0.0 drops from what it
  * sends back. An item that a later release sends back has `ancestorHashes`, and is returned unchanged.
