@@ -2,6 +2,7 @@ import { getCardTitle } from '../../models/cards/card';
 import { splitSentences } from '../../models/photos/splitSentences';
 
 const MAX_TITLE_LENGTH = 90;
+const LIST_ITEM_PATTERN = /^(?:[-*•]|\d{1,2}[.)]) /;
 
 /**
  * Splits the `lines` of a card into `{ title, bodyLines }`, so that no text is in both. The
@@ -11,6 +12,9 @@ export function splitTitle(lines) {
   const firstIndex = lines.findIndex((line) => line !== '');
   const firstLine = getCardTitle({ text: lines[firstIndex] ?? '' });
   const otherLines = lines.slice(firstIndex + 1);
+  if (LIST_ITEM_PATTERN.test(firstLine) && LIST_ITEM_PATTERN.test(otherLines[0] ?? '')) {
+    return { title: null, bodyLines: lines };
+  }
   if (firstLine.length <= MAX_TITLE_LENGTH) {
     return { title: firstLine, bodyLines: otherLines };
   }

@@ -47,6 +47,10 @@ const CLEANUP_RULES = [
   createRule(`(${TERMINATOR})(?:${SPACES}${INTRODUCTION}${MARKER}${TERMINATOR})+`, '$1'),
   // "the seal, X, leaks" and "(north side, see X)" lose the clause of X.
   createRule(`${COMMA}${SPACES}${INTRODUCTION}${MARKER}${SPACES}(?=${CLAUSE_END})`),
+  // "Seal leaks - see X." and "Seal leaks: see X." become "Seal leaks."
+  createRule(
+    `(?<=\\w)${SPACES}[:–—-]${SPACE}(?=see )${INTRODUCTION}${MARKER}${SPACES}(?=${CLAUSE_END})`,
+  ),
   // Any other X takes the space before it, unless that would join two words.
   createRule(`${SPACE}${MARKER}(?=${SPACE}|${CLAUSE_END})`),
   createRule(`(\\w)${MARKER}(?=\\w)`, '$1 '),

@@ -2,6 +2,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { formatList } from '../../utils/formatList';
 import { mapWithYields } from '../../utils/mapWithYields';
 import { listItemPhotos } from '../item';
+import { parseSummaryLine } from './summary';
 import { listRemovedCitations, listReportPhotos } from './summaryCitations';
 
 // Summaries store the hash, so a change to this value or to the hashed fields outdates them all.
@@ -52,7 +53,7 @@ function hashValue(value) {
 
 function formatCitation({ reference, sentence }) {
   const name = reference ?? 'a photo';
-  const characters = [...sentence.replace(/\.$/, '')];
+  const characters = [...parseSummaryLine(sentence).text.replace(/\.$/, '')];
   const ellipsis = characters.length > MAX_QUOTE_LENGTH ? '…' : '';
   return sentence
     ? `${name} in “${characters.slice(0, MAX_QUOTE_LENGTH).join('')}${ellipsis}”`
