@@ -79,7 +79,6 @@ export const fileSystem = {
     new Directory(sourceUri).move(new Directory(destinationUri)),
   readBytes: async (uri) => new File(uri).bytes(),
   readByteRange,
-
   writeBytes,
   openWriter,
 };

@@ -6,7 +6,8 @@ import { insertRow } from './rows';
 /** Returns whether there is no card, no activity and no report that the user edited. */
 export async function isAppEmpty(database) {
   const row = await database.getRow(
-    'SELECT id FROM cards UNION ALL SELECT id FROM activities UNION ALL SELECT id FROM reports WHERE NOT isPristine LIMIT 1',
+    `SELECT id FROM cards UNION ALL SELECT id FROM activities
+     UNION ALL SELECT id FROM reports WHERE NOT isPristine LIMIT 1`,
   );
   return row === null;
 }

@@ -26,7 +26,6 @@ const MEMBER_NAMES = {
     'moveFile',
     'moveDirectory',
     'readBytes',
-
     'readByteRange',
     'writeBytes',
     'openWriter',

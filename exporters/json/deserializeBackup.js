@@ -1,6 +1,7 @@
 import { createActivityItem, createCardItem } from '../../models/item';
 import { NO_LOCATION } from '../../models/location/location';
 import { getOriginId } from '../../models/packets/versions';
+import { proposeTitle } from '../../models/reports/reportItems';
 import { encodeCitations, listReportPhotos } from '../../models/reports/summaryCitations';
 import { groupByKey } from '../../utils/groupByKey';
 import { mapWithYields } from '../../utils/mapWithYields';
@@ -80,9 +81,14 @@ function hasComputedLocation(card, fixKeys) {
 
 function readReport({ items, summary, summaryDraft = null, ...report }, itemsById) {
   const sortedItems = [...items].sort((first, second) => first.sortOrder - second.sortOrder);
+  const groupNames = sortedItems
+    .flatMap(({ itemId }) => itemsById.get(itemId) ?? [])
+    .map(({ card, activity }) => (card ?? activity).groupName);
   return {
     report: {
       ...report,
+      // Release 1.0.0 did not record whether the user wrote the title.
+      isTitleProposed: report.isTitleProposed ?? report.title === proposeTitle(groupNames),
       preparedBy: report.preparedBy ?? '',
       preparedFor: report.preparedFor ?? '',
       jobReference: report.jobReference ?? '',

@@ -3,7 +3,7 @@ import { createRow, stackTextAndRows } from './blocks';
 import { getColumnWidthPt } from './getPageGeometry';
 import { buildGroupedBlocks } from './groupHeadings';
 import { buildItemEntries } from './itemEntries';
-import { buildCaption, isWholeText } from './photoCaptions';
+import { buildCaption, isSpanWholeText } from './photoCaptions';
 import { buildPhotoCell, getCellAspectRatio, getFillingHeightPt } from './photoRows';
 
 // The tallest photo as a fraction of the content height, by photos per row. A page then holds two
@@ -52,7 +52,7 @@ function buildPhotoRow(photos, page, photosPerRow) {
 }
 
 function buildCaptionOrSpans(photo) {
-  return photo.caption || isWholeText(photo, photo.spanText)
+  return photo.caption || isSpanWholeText(photo)
     ? buildCaption(photo, photo.caption)
     : buildCaption(photo, photo.spanText, 'QuotedText');
 }

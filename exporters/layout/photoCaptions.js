@@ -64,6 +64,15 @@ export function isWholeText(photo, text) {
   return text === normalizeSpaces(photo.owner.text);
 }
 
+/** Returns whether the span of `photo` is the whole text of its card or event, or its excerpt. */
+export function isSpanWholeText(photo) {
+  const { owner, reference, spanText } = photo;
+  return (
+    isWholeText(photo, spanText) ||
+    excerptAroundReference(normalizeSpaces(owner.text), reference, MAX_SPAN_LENGTH) === spanText
+  );
+}
+
 /** Returns the ID of `photo`, which links back to its text, then `text` in the run style `style`. */
 export function buildCaption({ reference, textAnchor }, text, style) {
   const segments = splitByCitations(text ?? '');

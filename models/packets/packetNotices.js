@@ -6,7 +6,7 @@ import { formatItemPhotos, MAX_LISTED_ITEM_COUNT } from './itemNames';
 /** Returns the message for `omissions`, the `{ item, photos }` that a packet cannot carry. */
 export function describeOmittedPhotos(omissions) {
   const photoCount = formatCount(omissions.flatMap(({ photos }) => photos).length, 'photo');
-  return `${photoCount} could not be read and will be left out: ${formatItemPhotos(omissions)}.`;
+  return `${photoCount} could not be read, so the packet lacks ${formatItemPhotos(omissions)}.`;
 }
 
 /** Returns the message for a packet's `part`, or null if the packet is not one of several. */

@@ -62,7 +62,7 @@ function describePhotoOmissions(items) {
   return [
     missingReferences.length > 0 && describeMissingPhotos(missingReferences),
     brokenReferences.length > 0 &&
-      `Left out (no such photo): ${formatList(brokenReferences, MAX_LISTED_COUNT)}.`,
+      `Printed as typed (no such photo): ${formatList(brokenReferences, MAX_LISTED_COUNT)}.`,
   ].filter(Boolean);
 }
 

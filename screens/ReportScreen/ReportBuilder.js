@@ -45,10 +45,12 @@ export function ReportBuilder({ report, changeReport, errorMessage, omissions })
     changeItems(remainingItems, `Removed item ${openIndex + 1}`);
   }
 
+  // After Remove all, the counts of `omissions` do not hold.
+  const hasOmissionsNotice = Boolean(omissions) && !(items.length === 0 && undoableChange);
   const header = (
     <View style={styles.header}>
       <TitleField report={report} items={items} changeReport={changeReport} />
-      {omissions && (
+      {hasOmissionsNotice && (
         <OmissionsNotice
           omissions={omissions}
           onAdd={addOmittedItems}
@@ -83,7 +85,7 @@ export function ReportBuilder({ report, changeReport, errorMessage, omissions })
           {() => (
             <ItemList
               // The list caches the offsets of its rows, which the notice's height is part of.
-              key={Boolean(omissions)}
+              key={hasOmissionsNotice}
               items={items}
               header={header}
               onAdd={openItemPicker}

@@ -4,12 +4,13 @@ import { OutcomeScreen } from '../../components/ui/OutcomeScreen';
 import { describeRestore } from '../../models/backups/backupMessages';
 import { MissingPhotosNotice } from './MissingPhotosNotice';
 
-export function RestoreResult({ result }) {
+/** If the restore `isContinued`, `result` counts only its last run. */
+export function RestoreResult({ result, isContinued }) {
   const navigation = useNavigation();
   return (
     <OutcomeScreen
       icon="checkmark-circle-outline"
-      title={describeRestore(result)}
+      title={isContinued ? 'Restore finished' : describeRestore(result)}
       footer={
         <Button
           title="Open Timeline"

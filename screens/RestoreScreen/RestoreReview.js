@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { JobProgress } from '../../components/ui/JobProgress';
@@ -14,21 +15,31 @@ import { RestoreResult } from './RestoreResult';
 /** Shows what restoring `backup` will add, and runs the restore. `children` are further notices. */
 export function RestoreReview({ backup, onChooseAnother, children }) {
   const { startJob, cancelJob, isRunning, percent, result, errorMessage } = useRestoreJob(backup);
+  const [isContinued, setIsContinued] = useState(false);
   const { counts, isFallback } = backup;
   const hasChanges = counts.appliesSettings || formatEntityCounts(counts) !== '';
+
+  const isInterrupted = percent > 0;
+
+  function startRestore() {
+    setIsContinued(isInterrupted);
+    startJob();
+  }
 
   function renderFooter() {
     if (isRunning) {
       return <JobProgress title="Restoring…" percent={percent} onCancel={cancelJob} />;
     }
-    const isInterrupted = percent > 0;
+
     return (
       <>
         {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
         {errorMessage === null && isInterrupted && (
           <Notice message={`Stopped at ${percent}%. What was added is kept.`} />
         )}
-        {hasChanges && <Button title={isInterrupted ? 'Continue' : 'Restore'} onPress={startJob} />}
+        {hasChanges && (
+          <Button title={isInterrupted ? 'Continue' : 'Restore'} onPress={startRestore} />
+        )}
         {!isInterrupted && (
           <Button title="Choose another" variant="text" onPress={onChooseAnother} />
         )}
@@ -37,7 +48,7 @@ export function RestoreReview({ backup, onChooseAnother, children }) {
   }
 
   if (result) {
-    return <RestoreResult result={result} />;
+    return <RestoreResult result={result} isContinued={isContinued} />;
   }
   return (
     <FormScreen footer={renderFooter()}>
@@ -67,6 +78,9 @@ export function RestoreReview({ backup, onChooseAnother, children }) {
         counts.newerCardCount === 0 && (
           <Notice message="Everything in this backup is already on this phone." />
         )
+      )}
+      {hasChanges && !counts.appliesSettings && (
+        <Notice message="This phone is already in use, so it keeps its own settings and letterhead." />
       )}
     </FormScreen>
   );

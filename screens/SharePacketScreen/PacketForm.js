@@ -17,7 +17,7 @@ export function PacketForm({ activities, cardIds, initialActivityIds }) {
   const { estimateQuery, exportJob } = usePacketExport({ cardIds, activityIds });
 
   if (exportJob.result) {
-    return <PacketFiles files={exportJob.result.files} />;
+    return <PacketFiles {...exportJob.result} />;
   }
 
   const isEmpty = cardIds.length + activityIds.length === 0;

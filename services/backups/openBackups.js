@@ -70,7 +70,9 @@ export async function openBackups(runtime, entries, { signal } = {}) {
   );
   if (photoPart.counts.photoCount === 0) {
     throw new UserError(
-      'This part holds only photos that no card here is missing. Choose it together with part 1.',
+      entries[0].isDirectory
+        ? 'This folder holds photos but no cards. Choose the folder above it, or finish the backup on the old phone.'
+        : 'This part holds only photos that no card here is missing. Choose it together with part 1.',
     );
   }
   return { backups: [photoPart], failures };

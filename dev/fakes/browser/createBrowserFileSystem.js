@@ -102,7 +102,6 @@ export async function createBrowserFileSystem() {
       const range = getBlob(uri).slice(offset, offset + byteCount);
       return new Uint8Array(await range.arrayBuffer());
     },
-
     async writeBytes(uri, bytes) {
       assertBytes(bytes);
       await createEntry(uri, new File([bytes], ''));

@@ -104,7 +104,6 @@ export function createNodeFileSystem(rootDirectory) {
     moveDirectory: moveEntry,
     readBytes,
     readByteRange,
-
     writeBytes,
     openWriter,
 

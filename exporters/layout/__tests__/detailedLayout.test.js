@@ -17,6 +17,10 @@ describe('captions', () => {
     expect(await listCaptions('It leaks [P1].')).toEqual(['C1-P1', 'C1-P2']);
   });
 
+  it('hold no excerpt of a long span that is the whole text of the card', async () => {
+    expect(await listCaptions(`${'word '.repeat(200)}[P1]`)).toEqual(['C1-P1', 'C1-P2']);
+  });
+
   it.each([
     ['[P1] North wall is sound. [P2] South wall is cracked.', 'C1-P2 South wall is cracked.'],
     ['Door is sound. ([P1]) Window is broken. ([P2])', 'C1-P2  Window is broken. (C1-P2)'],

@@ -85,7 +85,7 @@ describe('a result', () => {
   it('names a removed photo that a card cites', async () => {
     await exportEntities([card, await storeCard(runtime, { text: 'Crack [P2]' })], 'DOCX');
 
-    expect(screen.getByText('Left out (no such photo): [P2] in card 2.')).toBeVisible();
+    expect(screen.getByText('Printed as typed (no such photo): [P2] in card 2.')).toBeVisible();
   });
 });
 

@@ -121,7 +121,20 @@ describe('a packet of cards', () => {
 
     await openFromTimeline(card);
 
-    expect(await screen.findByText(/will be left out: P2 of “Gate is rusted”/)).toBeVisible();
+    expect(await screen.findByText(/lacks P2 of “Gate is rusted”/)).toBeVisible();
+  });
+
+  it('also names a missing photo beside the finished file', async () => {
+    const card = await storeCard(runtime, { text: 'Gate is rusted', photos: buildPhotos(1) });
+    await runtime.fileSystem.deleteEntry(
+      getPhotoUri(runtime.fileSystem, card.photos[0].id, 'full'),
+    );
+    await openFromTimeline(card);
+
+    await pressControl('Share');
+    await screen.findByText('Ready to share');
+
+    expect(screen.getByText(/lacks P1 of “Gate is rusted”/)).toBeVisible();
   });
 
   it('warns of a file that may be too large to e-mail', async () => {
