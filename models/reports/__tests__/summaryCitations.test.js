@@ -75,6 +75,8 @@ describe('retainCitations', () => {
     ['Seal leaks (north side, C9-P1).', 'Seal leaks (north side).'],
     ['Seal leaks (C9-P1, north side).', 'Seal leaks (north side).'],
     ['Roof needs tiles, see C9-P1.', 'Roof needs tiles.'],
+    ['Roof needs tiles - see C9-P1.', 'Roof needs tiles.'],
+    ['Roof needs tiles: see C9-P1.', 'Roof needs tiles.'],
     ['Roof needs tiles. See photo C9-P1.', 'Roof needs tiles.'],
     ['The seal, C9-P1, leaks.', 'The seal, leaks.'],
     ['Seal leaks (C9-P1), and C1-P1 shows rust.', 'Seal leaks, and C1-P1 shows rust.'],

@@ -98,7 +98,11 @@ describe('versionMessage', () => {
     );
   });
 
-  it('is null if the report holds one of them', async () => {
+  it('names a card whose newer version is not in the report', async () => {
+    expect(await getMessage([olderCard])).toBe('This report holds the older version of card 1.');
+  });
+
+  it('is null if the report holds only the newer one', async () => {
     expect(await getMessage([newerCard])).toBeNull();
   });
 });
