@@ -64,13 +64,13 @@ export function isWholeText(photo, text) {
   return text === normalizeSpaces(photo.owner.text);
 }
 
-/** Returns whether the span of `photo` is the whole text of its card or event, or its excerpt. */
+/** Returns whether the spans of `photo` are the whole text of its card or event, or its excerpt. */
 export function isSpanWholeText(photo) {
   const { owner, reference, spanText } = photo;
-  return (
-    isWholeText(photo, spanText) ||
-    excerptAroundReference(normalizeSpaces(owner.text), reference, MAX_SPAN_LENGTH) === spanText
-  );
+  const isSingleLine = !/[\r\n]/.test(owner.text.trim());
+  return isSingleLine
+    ? spanText === excerptAroundReference(normalizeSpaces(owner.text), reference, MAX_SPAN_LENGTH)
+    : isWholeText(photo, spanText);
 }
 
 /** Returns the ID of `photo`, which links back to its text, then `text` in the run style `style`. */

@@ -45,12 +45,10 @@ export function ReportBuilder({ report, changeReport, errorMessage, omissions })
     changeItems(remainingItems, `Removed item ${openIndex + 1}`);
   }
 
-  // After Remove all, the counts of `omissions` do not hold.
-  const hasOmissionsNotice = Boolean(omissions) && !(items.length === 0 && undoableChange);
   const header = (
     <View style={styles.header}>
       <TitleField report={report} items={items} changeReport={changeReport} />
-      {hasOmissionsNotice && (
+      {omissions && (
         <OmissionsNotice
           omissions={omissions}
           onAdd={addOmittedItems}
@@ -85,7 +83,7 @@ export function ReportBuilder({ report, changeReport, errorMessage, omissions })
           {() => (
             <ItemList
               // The list caches the offsets of its rows, which the notice's height is part of.
-              key={hasOmissionsNotice}
+              key={Boolean(omissions)}
               items={items}
               header={header}
               onAdd={openItemPicker}

@@ -52,8 +52,11 @@ describe('a card with a caption and markup that release 1.0.0 sends back', () =>
 
 describe('listDifferingPhotos', () => {
   it('includes a photo whose arrow was moved', () => {
-    const photos = [{ ...card.photos[0], markup: [{ ...ARROW, x2: 0.9 }] }];
+    const photo = { ...card.photos[0], entry: { byteCount: 1000 } };
+    const movedPhotos = [{ ...photo, markup: [{ ...ARROW, x2: 0.9 }] }];
 
-    expect(listDifferingPhotos({ card: { ...card, photos } }, { card })).toEqual(photos);
+    expect(
+      listDifferingPhotos({ card: { photos: movedPhotos } }, { card: { photos: [photo] } }),
+    ).toEqual(movedPhotos);
   });
 });
