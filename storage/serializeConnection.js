@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../utils/createSerialQueue';
+import { trackPriorityCall } from '../utils/createYielder';
 import { sanitizeText } from '../utils/sanitizeText';
 import { retryAfterIndexRebuild } from './searchIndexRecovery';
 
@@ -14,9 +15,11 @@ export function serializeConnection(connection) {
   const enqueue = createSerialQueue();
 
   const transaction = {
-    executeScript: (sql) => connection.executeScript(sql),
-    runStatement: (sql, params = []) => connection.runStatement(sql, params.map(encodeParam)),
-    getRows: (sql, params = []) => connection.getRows(sql, params.map(encodeParam)),
+    executeScript: (sql) => trackPriorityCall(connection.executeScript(sql)),
+    runStatement: (sql, params = []) =>
+      trackPriorityCall(connection.runStatement(sql, params.map(encodeParam))),
+    getRows: (sql, params = []) =>
+      trackPriorityCall(connection.getRows(sql, params.map(encodeParam))),
     getRow: async (sql, params) => (await transaction.getRows(sql, params))[0] ?? null,
     // A nested transaction joins the outer one.
     runTransaction: (callback) => callback(transaction),
@@ -24,13 +27,13 @@ export function serializeConnection(connection) {
 
   async function runTransaction(callback) {
     try {
-      await connection.executeScript('BEGIN');
+      await transaction.executeScript('BEGIN');
       const result = await callback(transaction);
-      await connection.executeScript('COMMIT');
+      await transaction.executeScript('COMMIT');
       return result;
     } catch (error) {
       // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already, and ROLLBACK fails.
-      await connection.executeScript('ROLLBACK').catch(() => {});
+      await transaction.executeScript('ROLLBACK').catch(() => {});
       throw error;
     }
   }

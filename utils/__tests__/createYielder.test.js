@@ -1,4 +1,4 @@
-import { createYielder } from '../createYielder';
+import { createYielder, trackPriorityCall } from '../createYielder';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -23,5 +23,26 @@ describe('createYielder', () => {
     jest.runAllTimers();
 
     await expect(result).rejects.toMatchObject({ name: 'AbortError' });
+  });
+});
+
+describe('trackPriorityCall', () => {
+  /** Returns how long a loop pauses while a priority call takes `callDurationMs`. */
+  async function measurePauseMs(callDurationMs) {
+    const yieldIfDue = createYielder();
+    jest.advanceTimersByTime(50);
+    const startMs = Date.now();
+    trackPriorityCall(new Promise((resolve) => setTimeout(resolve, callDurationMs)));
+    const result = yieldIfDue().then(() => Date.now() - startMs);
+    await jest.runAllTimersAsync();
+    return result;
+  }
+
+  it('pauses a loop until the call has settled', async () => {
+    expect(await measurePauseMs(100)).toBe(100);
+  });
+
+  it('pauses a loop for at most 250 ms', async () => {
+    expect(await measurePauseMs(1000)).toBe(250);
   });
 });
