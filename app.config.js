@@ -3,6 +3,7 @@ const launcherBadgePermissions = require('./plugins/launcherBadgePermissions.jso
 const { widgetActions } = require('./widgets/widgetActions.json');
 
 const APP_ID = 'com.fieldnotescapture.app';
+const BUILD_NUMBER = 2;
 const PACKET_TYPE_ID = `${APP_ID}.packet`;
 const PACKET_TYPE_NAME = 'Field Notes packet';
 const PACKET_MIME_TYPE = 'application/vnd.field-notes-capture.packet+zip';
@@ -22,6 +23,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 const ios = {
   bundleIdentifier: APP_ID,
+  buildNumber: String(BUILD_NUMBER),
   config: { usesNonExemptEncryption: false },
   infoPlist: {
     UTExportedTypeDeclarations: [
@@ -51,6 +53,7 @@ const ios = {
 
 const android = {
   package: APP_ID,
+  versionCode: BUILD_NUMBER,
   allowBackup: false,
   adaptiveIcon: {
     foregroundImage: './assets/adaptive-icon.png',
