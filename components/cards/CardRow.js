@@ -11,8 +11,11 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { GroupChips } from './GroupChips';
 
-/** A card in a list. `timePattern` is a date-fns format string; other props go to ListRow. */
-export function CardRow({ card, timePattern = 'HH:mm', ...rowProps }) {
+/**
+ * A card in a list. `timePattern` is a date-fns format string, and `tags` replaces the card's tags.
+ * Other props go to ListRow.
+ */
+export function CardRow({ card, tags = card.tags, timePattern = 'HH:mm', ...rowProps }) {
   const { status } = useLocationStatus(card.id, card);
   const time = formatCaptureTime(card.createdAt, card.utcOffsetMinutes, timePattern);
   const photoCount = card.photos.length;
@@ -29,11 +32,11 @@ export function CardRow({ card, timePattern = 'HH:mm', ...rowProps }) {
         <LocationBadge status={status} />
       </View>
       <GroupChips item={card} />
-      {card.tags.length > 0 && (
+      {tags.length > 0 && (
         <View style={styles.tags}>
           <Icon name="pricetag-outline" size={14} color={colors.textSecondary} />
           <Text style={[typography.caption, sharedStyles.fill]} numberOfLines={1}>
-            {card.tags.join(', ')}
+            {tags.join(', ')}
           </Text>
         </View>
       )}

@@ -136,12 +136,12 @@ export function describeMatches({ card, activity, event }, terms, labels) {
     ...photos.map(({ shortId, caption }) => ({ label: `Photo P${shortId}`, text: caption })),
     { label: labels.group, text: groupName },
     { label: labels.subgroup, text: subgroupName },
-    { label: 'Tags', text: tags.join(', ') },
+    { label: 'Tags', text: tags.join(', '), isTagList: true },
   ];
   return {
     titleSnippet: getSnippet(title, terms),
     fields: fields
-      .map(({ label, text }) => ({ label, snippet: getSnippet(text ?? '', terms) }))
+      .map(({ text, ...field }) => ({ ...field, snippet: getSnippet(text ?? '', terms) }))
       .filter(({ snippet }) => snippet !== null),
   };
 }

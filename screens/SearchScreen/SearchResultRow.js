@@ -33,7 +33,9 @@ export const SearchResultRow = memo(function ResultRow({ entry, terms, onOpen })
   };
 
   if (card) {
-    return <CardRow card={card} timePattern={TIME_PATTERN} {...rowProps} />;
+    // Matching tags are already in the subtitle, highlighted.
+    const tags = fields.some(({ isTagList }) => isTagList) ? [] : card.tags;
+    return <CardRow card={card} tags={tags} timePattern={TIME_PATTERN} {...rowProps} />;
   }
   if (event) {
     // With terms, the subtitle shows the note, because EventRow could truncate it before the match.
