@@ -18,7 +18,7 @@ import { convertNewPhotos } from '../photos/convertPendingPhotos';
 import { buildCameraPhoto, buildLibraryPhoto, writePendingPhoto } from '../photos/pendingPhotos';
 import { pickLibraryImages } from '../photos/pickedPhotos';
 
-export const MAX_LIBRARY_CARD_COUNT = 100;
+const MAX_LIBRARY_CARD_COUNT = 100;
 const MAX_CARD_IDLE_MS = 10 * 60_000;
 
 const CAPTURE_TIMEOUT_MS = 15_000;
