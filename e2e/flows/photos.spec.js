@@ -57,7 +57,7 @@ async function drawArrow(page, photo) {
   const canvas = page.getByTestId('markup-canvas');
   await expect(canvas.locator('img')).toHaveJSProperty('naturalWidth', photo.width);
   await dragAcross(page, canvas, ARROW_TAIL, photo.target);
-  await pressButton(page, 'Done marking up');
+  await pressDestructiveButton(page, 'Done marking up');
 }
 
 /** Saves a card with an arrow on each of ARROW_PHOTOS and a caption, after a reload of its draft. */
@@ -153,7 +153,7 @@ test('an arrow can be removed on a second phone after a packet', async ({ page, 
   await pressButton(secondPage, 'Open photo P1');
   await pressButton(secondPage, 'Mark up');
   await pressDestructiveButton(secondPage, 'Clear');
-  await pressButton(secondPage, 'Done marking up');
+  await pressDestructiveButton(secondPage, 'Done marking up');
   await pressDestructiveButton(secondPage, 'Close');
   await pressButton(secondPage, 'Done');
 
