@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readTextFile } from './readTextFile';
 import { listSourceBuiltModules } from './runPackageScript';
 
-const SCANNER_ARTIFACT_PATTERN = /mlkit|code-scanner/;
+const SCANNER_ARTIFACT_PATTERN = /mlkit|play-services/;
 
 /** The permission lists of the Android and iOS checks exclude the microphone. */
 export function createCameraChecks(projectDirectory) {
