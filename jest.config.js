@@ -31,7 +31,6 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: '100%',
   // After many suites a worker holds gigabytes, and needs over the default 500 ms to free them.
   workerGracefulExitTimeout: 10_000,
   projects: [
