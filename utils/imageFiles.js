@@ -21,11 +21,16 @@ const END_OF_IMAGE = 0xd9;
 
 const PNG_TRAILER = 'IEND\xae\x42\x60\x82';
 
-/** Returns the image format that the signature of the file `uri` names, such as 'png', or null. */
-export async function readImageFormat(fileSystem, uri) {
-  const signature = await readLatin1(fileSystem, uri, 0, SIGNATURE_BYTE_COUNT);
+/** Returns the image format that the signature of `bytes` names, such as 'png', or null. */
+export function getImageFormat(bytes) {
+  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTE_COUNT));
   const formats = Object.keys(SIGNATURE_PATTERNS);
   return formats.find((format) => SIGNATURE_PATTERNS[format].test(signature)) ?? null;
+}
+
+/** Like getImageFormat for the file `uri`, of which it reads only the signature. */
+export async function readImageFormat(fileSystem, uri) {
+  return getImageFormat(await fileSystem.readByteRange(uri, 0, SIGNATURE_BYTE_COUNT));
 }
 
 /** Returns false if the JPEG `uri` is missing or truncated. For most files it reads two bytes. */
@@ -46,11 +51,8 @@ export async function isCompleteJpeg(fileSystem, uri) {
 /** Returns false if the existing PNG `uri` is truncated. */
 export async function isCompletePng(fileSystem, uri) {
   const offset = Math.max(0, fileSystem.getFileSize(uri) - PNG_TRAILER.length);
-  return (await readLatin1(fileSystem, uri, offset, PNG_TRAILER.length)) === PNG_TRAILER;
-}
-
-async function readLatin1(fileSystem, uri, offset, byteCount) {
-  return String.fromCharCode(...(await fileSystem.readByteRange(uri, offset, byteCount)));
+  const trailerBytes = await fileSystem.readByteRange(uri, offset, PNG_TRAILER.length);
+  return String.fromCharCode(...trailerBytes) === PNG_TRAILER;
 }
 
 /** Skips the header segments, because an EXIF thumbnail has its own end marker. */

@@ -1,5 +1,6 @@
 /* global require */
 import { createBytesSource } from '../../utils/byteSources';
+import { getImageFormat } from '../../utils/imageFiles';
 import { readZipDirectory } from '../../utils/readZipDirectory';
 import { sumBy } from '../../utils/sumBy';
 import { throwIfAborted } from '../../utils/throwIfAborted';
@@ -8,7 +9,6 @@ import { assertPacketSize, CorruptPacketError, describePhoto } from './packetErr
 import { PACKET_JSON_NAME } from './packetFormat';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const NOT_A_PACKET_MESSAGE = 'This file is not a Field Notes packet.';
 
 /**
@@ -16,7 +16,7 @@ const NOT_A_PACKET_MESSAGE = 'This file is not a Field Notes packet.';
  * Paths are relative to packet.json.
  */
 export async function openPacketArchive(bytes, signal) {
-  if (!hasSignature(bytes, ZIP_SIGNATURE)) {
+  if (!hasZipSignature(bytes)) {
     throw new UserError(NOT_A_PACKET_MESSAGE);
   }
   const entries = await listEntries(bytes, signal);
@@ -37,7 +37,7 @@ export function readPacketJsonBytes(archive, signal) {
 /** Returns the verified content of the file of `photo`, a photo of readPacket's result. */
 export async function readPhotoBytes(photo, signal) {
   const bytes = await readEntry(photo.entry, describePhoto(photo), signal);
-  if (!hasSignature(bytes, JPEG_SIGNATURE)) {
+  if (getImageFormat(bytes) !== 'jpeg') {
     throw new CorruptPacketError(`${describePhoto(photo)} is not a JPEG`);
   }
   return bytes;
@@ -80,6 +80,6 @@ function findRootPath(paths) {
   return jsonPaths[0].slice(0, -PACKET_JSON_NAME.length);
 }
 
-function hasSignature(bytes, signature) {
-  return signature.every((byte, index) => bytes[index] === byte);
+function hasZipSignature(bytes) {
+  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }

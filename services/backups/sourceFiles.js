@@ -3,6 +3,7 @@
 // `{ name, uri, getByteCount(), readBytes(signal) }`. An entry's `uri` is that of its zip.
 import { createFileSource } from '../../utils/byteSources';
 import { formatFileSize } from '../../utils/formatFileSize';
+import { getImageFormat } from '../../utils/imageFiles';
 import { logError } from '../../utils/logError';
 import { readZipDirectory } from '../../utils/readZipDirectory';
 import { throwIfAborted } from '../../utils/throwIfAborted';
@@ -10,7 +11,6 @@ import { UserError } from '../../utils/UserError';
 
 // Each file is read into memory whole.
 const MAX_FILE_BYTE_COUNT = 200_000_000;
-const JPEG_START = [0xff, 0xd8, 0xff];
 const JPEG_END = [0xff, 0xd9];
 
 export function describePlainFile(fileSystem, { name, uri }) {
@@ -75,9 +75,8 @@ export async function readImageBytes(fileSystem, files, image, signal) {
 }
 
 function isIntactImage(bytes, { status, byteCount }) {
-  const hasBytesAt = (offset, values) =>
-    values.every((value, index) => bytes.at(offset + index) === value);
   // The picked file of a pending photo can have any format, and a packet's JPEG can have a trailer.
-  const hasStart = status === 'pending' || hasBytesAt(0, JPEG_START);
-  return hasStart && (bytes.length === byteCount || hasBytesAt(-JPEG_END.length, JPEG_END));
+  const hasStart = status === 'pending' || getImageFormat(bytes) === 'jpeg';
+  const hasEnd = JPEG_END.every((byte, index) => bytes.at(index - JPEG_END.length) === byte);
+  return hasStart && (bytes.length === byteCount || hasEnd);
 }
