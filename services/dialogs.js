@@ -1,4 +1,5 @@
 // A prompt is a native dialog or picker. Code cannot close one, so a link waits until it has closed.
+import { waitForTimer } from '../utils/waitForTimer';
 
 /** Returns `promise`, and counts it as an open prompt until it settles. */
 export function trackPrompt({ openPrompts }, promise) {
@@ -10,7 +11,7 @@ export function trackPrompt({ openPrompts }, promise) {
 export async function waitForPrompts({ openPrompts }) {
   while (openPrompts.size > 0) {
     await Promise.allSettled(openPrompts);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForTimer(0);
   }
 }
 

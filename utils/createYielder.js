@@ -1,4 +1,5 @@
 import { throwIfAborted } from './throwIfAborted';
+import { waitForTimer } from './waitForTimer';
 
 const TIME_SLICE_MS = 50;
 const MAX_PAUSE_MS = 250;
@@ -40,8 +41,4 @@ async function pauseLoop() {
   while (priorityCallCount > 0 && Date.now() - Math.min(startMs, lastCallStartMs) < MAX_PAUSE_MS) {
     await waitForTimer(POLL_INTERVAL_MS);
   }
-}
-
-function waitForTimer(delayMs) {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/ui/useAction';
 import { isBackAction } from '../../hooks/ui/useDiscardGuard';
 import { colors, sharedStyles, spacing } from '../../theme';
+import { waitForTimer } from '../../utils/waitForTimer';
 import { Button } from './Button';
 
 const CLOSE_DURATION_MS = 300;
@@ -28,7 +29,7 @@ export function Sheet({ header, confirmClose = () => true, onClose, children }) 
     sheetRef.current?.forceClose({ duration: CLOSE_DURATION_MS });
     Keyboard.dismiss();
     // The library omits its own onClose when a layout change interrupts the animation.
-    await new Promise((resolve) => setTimeout(resolve, CLOSE_DURATION_MS));
+    await waitForTimer(CLOSE_DURATION_MS);
     onClose();
   });
 

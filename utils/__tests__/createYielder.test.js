@@ -1,4 +1,5 @@
 import { createYielder, trackPriorityCall } from '../createYielder';
+import { waitForTimer } from '../waitForTimer';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -32,7 +33,7 @@ describe('trackPriorityCall', () => {
     const yieldIfDue = createYielder();
     jest.advanceTimersByTime(50);
     const startMs = Date.now();
-    trackPriorityCall(new Promise((resolve) => setTimeout(resolve, callDurationMs)));
+    trackPriorityCall(waitForTimer(callDurationMs));
     const result = yieldIfDue().then(() => Date.now() - startMs);
     await jest.runAllTimersAsync();
     return result;

@@ -1,0 +1,3 @@
+export function waitForTimer(delayMs) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
