@@ -25,7 +25,7 @@ async function decodeImage(sourceUri, maxEdgePx) {
 }
 
 /** Saves `image` to a temporary file, which exists until `consumeFile(uri)` has settled. */
-async function withEncodedFile(image, saveOptions, consumeFile) {
+async function consumeEncodedFile(image, saveOptions, consumeFile) {
   const { uri } = await image.saveAsync(saveOptions);
   try {
     // On Android, saveAsync ignores the result of Bitmap.compress, so on a full disk it resolves
@@ -44,7 +44,7 @@ async function writeJpeg({ sourceUri, outputUri, maxEdgePx, quality, overlay }) 
   const image = await decodeImage(sourceUri, maxEdgePx);
   try {
     if (overlay || ALPHA_FORMATS.includes(await readImageFormat(fileSystem, sourceUri))) {
-      const pngBytes = await withEncodedFile(
+      const pngBytes = await consumeEncodedFile(
         image,
         { format: SaveFormat.PNG },
         fileSystem.readBytes,
@@ -53,7 +53,7 @@ async function writeJpeg({ sourceUri, outputUri, maxEdgePx, quality, overlay }) 
       const skia = require('@shopify/react-native-skia');
       await fileSystem.writeBytes(outputUri, drawJpeg(skia, { pngBytes, overlay, quality }));
     } else {
-      await withEncodedFile(image, { format: SaveFormat.JPEG, compress: quality }, (uri) =>
+      await consumeEncodedFile(image, { format: SaveFormat.JPEG, compress: quality }, (uri) =>
         fileSystem.moveFile(uri, outputUri),
       );
     }

@@ -77,17 +77,17 @@ const PACKET_FIELDS = {
 
 /** `extraFields` maps an entity type to the fields that only this kind of file has. */
 function createDataSchema({ requiresTimes, requiresFiles, extraFields }) {
-  const asTimeField = (schema) => (requiresTimes ? schema : schema.nullable());
-  const asFileField = (schema) => (requiresFiles ? schema : schema.nullable());
+  const buildTimeField = (schema) => (requiresTimes ? schema : schema.nullable());
+  const buildFileField = (schema) => (requiresFiles ? schema : schema.nullable());
 
   const photo = z.object({
     id,
     shortId,
     reference: z.string().optional(),
-    file: asFileField(z.string().min(1)),
-    width: asFileField(edgePx),
-    height: asFileField(edgePx),
-    takenAt: asTimeField(timestamp),
+    file: buildFileField(z.string().min(1)),
+    width: buildFileField(edgePx),
+    height: buildFileField(edgePx),
+    takenAt: buildTimeField(timestamp),
     ...coordinateFields,
     ...applyDefaults('photo', {
       utcOffsetMinutes: utcOffsetMinutes.nullable(),
@@ -108,9 +108,9 @@ function createDataSchema({ requiresTimes, requiresFiles, extraFields }) {
     altitudeM: z.number().nullable(),
     altitudeDatum: z.enum(['msl', 'wgs84']).nullable(),
     gpsSource,
-    createdAt: asTimeField(timestamp),
-    updatedAt: asTimeField(timestamp),
-    utcOffsetMinutes: asTimeField(utcOffsetMinutes),
+    createdAt: buildTimeField(timestamp),
+    updatedAt: buildTimeField(timestamp),
+    utcOffsetMinutes: buildTimeField(utcOffsetMinutes),
     deviceId,
     originDeviceId: deviceId,
     nextShortId,
@@ -122,8 +122,8 @@ function createDataSchema({ requiresTimes, requiresFiles, extraFields }) {
   const event = z.object({
     id,
     type: z.enum(['start', 'pause', 'resume', 'stop', 'expire']),
-    at: asTimeField(timestamp),
-    utcOffsetMinutes: asTimeField(utcOffsetMinutes),
+    at: buildTimeField(timestamp),
+    utcOffsetMinutes: buildTimeField(utcOffsetMinutes),
     note: text.nullable(),
     ...coordinateFields,
     photos,
@@ -138,7 +138,7 @@ function createDataSchema({ requiresTimes, requiresFiles, extraFields }) {
     accumulatedSec: z.int32().min(0),
     lastStartedAt: timestamp.nullable(),
     ...groupFields,
-    createdAt: asTimeField(timestamp),
+    createdAt: buildTimeField(timestamp),
     nextShortId,
     ...applyDefaults('activity', { originId: id.nullable() }),
     ...extraFields.activity,
@@ -148,14 +148,14 @@ function createDataSchema({ requiresTimes, requiresFiles, extraFields }) {
   const summary = z.object({
     style: z.enum(['narrative', 'bullets']),
     text: z.string(),
-    generatedAt: asTimeField(timestamp),
+    generatedAt: buildTimeField(timestamp),
     ...extraFields.summary,
   });
 
   const report = z.object({
     id,
     title,
-    createdAt: asTimeField(timestamp),
+    createdAt: buildTimeField(timestamp),
     includeTimestamps: z.boolean(),
     includeSummary: z.boolean(),
     aiOverview: z.boolean(),
@@ -180,7 +180,7 @@ function createDataSchema({ requiresTimes, requiresFiles, extraFields }) {
   return z.object({
     format: z.literal(FORMAT_NAME),
     schemaVersion: z.literal(SCHEMA_VERSION),
-    exportedAt: asTimeField(timestamp),
+    exportedAt: buildTimeField(timestamp),
     labels: z.object({ group: z.string(), subgroup: z.string() }),
     cards: z.array(card),
     activities: z.array(activity),

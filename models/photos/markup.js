@@ -36,14 +36,14 @@ export function buildOverlay({ markup, width, height }) {
 
 /** Returns the shape of a drag from `start` to `end`, which are points on a photo shown at `size`. */
 export function buildShape(type, { start, end }, size) {
-  const toFraction = (offset, length) =>
+  const getFraction = (offset, length) =>
     Number(Math.min(1, Math.max(0, offset / length)).toFixed(4));
   return {
     type,
-    x1: toFraction(start.x, size.width),
-    y1: toFraction(start.y, size.height),
-    x2: toFraction(end.x, size.width),
-    y2: toFraction(end.y, size.height),
+    x1: getFraction(start.x, size.width),
+    y1: getFraction(start.y, size.height),
+    x2: getFraction(end.x, size.width),
+    y2: getFraction(end.y, size.height),
   };
 }
 

@@ -21,10 +21,13 @@ export async function readExif(bytes) {
   }
   const names = TAG_NAMES.filter((name) => name in tags);
   return Object.fromEntries(
-    names.map((name) => [name, Array.isArray(tags[name]) ? toDegrees(tags[name]) : tags[name]]),
+    names.map((name) => [
+      name,
+      Array.isArray(tags[name]) ? getDecimalDegrees(tags[name]) : tags[name],
+    ]),
   );
 }
 
-function toDegrees([degrees, minutes, seconds]) {
+function getDecimalDegrees([degrees, minutes, seconds]) {
   return degrees + minutes / 60 + seconds / 3600;
 }
